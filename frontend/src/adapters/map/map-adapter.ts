@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { ColorScheme } from '@/constants/theme';
 import type { Bounds } from '@/services/api-schema.gen';
 
 export interface MapPoint {
@@ -29,7 +30,6 @@ export interface MapViewport extends MapCamera {
   isGesture: boolean;
 }
 
-export type MapColorScheme = 'light' | 'dark';
 export type MapLayer = 'standard' | 'satellite';
 export type PinVerdict = 'allowed' | 'restricted' | 'prohibited' | 'unknown';
 
@@ -106,7 +106,7 @@ export interface MapViewHandle {
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   initialCamera: MapCamera;
-  colorScheme: MapColorScheme;
+  colorScheme: ColorScheme;
   /** Defaults to `standard`. */
   layer?: MapLayer;
   padding?: Partial<MapPadding>;
