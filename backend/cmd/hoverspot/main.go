@@ -1,0 +1,12 @@
+// Command hoverspot is the production server.
+package main
+
+import (
+	"os"
+
+	"hoverspot/internal/cli"
+)
+
+func main() {
+	os.Exit(cli.Execute(cli.Options{}))
+}

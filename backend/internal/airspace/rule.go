@@ -1,0 +1,118 @@
+package airspace
+
+import (
+	"fmt"
+	"slices"
+	"time"
+
+	"gorm.io/gorm"
+)
+
+// Regime tells whether a visitor may fly in a country without a permit.
+type Regime string
+
+// The regimes.
+const (
+	RegimeOpen           Regime = "open"
+	RegimePermit         Regime = "permit"
+	RegimeVisitorsBarred Regime = "visitors_barred"
+	RegimeBanned         Regime = "banned"
+)
+
+// RuleContent is the part of a country rule that the data file or a reviewer defines.
+type RuleContent struct {
+	Regime                        Regime
+	DefaultMaxAltitudeM           *int
+	Registration                  string
+	RegistrationAboveG            *int
+	RegistrationIncludesThreshold bool
+	RegistrationIfCamera          bool
+	CameraRuleMinWeightG          *int
+	Summary                       string
+	SummaryTranslations           map[string]string `gorm:"serializer:json"`
+	Authority                     string
+	AuthorityURL                  *string
+	OfficialMapURL                *string
+	ReviewedOn                    time.Time
+}
+
+// IsPublishable reports whether the rule may ever give the verdict Allowed.
+func (r RuleContent) IsPublishable() bool {
+	return r.Regime == RegimeOpen && r.DefaultMaxAltitudeM != nil
+}
+
+// CountryRule is a row of the country_rules table.
+type CountryRule struct {
+	CountryCode string `gorm:"primaryKey"`
+	RuleContent
+	// PublicationOverride is a reviewer's decision to publish or withdraw. With nil, the zone sources decide.
+	PublicationOverride *bool
+	// EditedAt is the time at which a reviewer last changed the content. The seed never changes such a rule.
+	EditedAt  *time.Time
+	Version   int
+	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
+
+	// Published and PublishedUntil are computed by ListCountryRules.
+	Published      bool       `gorm:"-"`
+	PublishedUntil *time.Time `gorm:"-"`
+}
+
+// ListCountryRules returns every rule with its publication state at now, ordered by country code.
+func ListCountryRules(db *gorm.DB, now time.Time) ([]CountryRule, error) {
+	return findRules(db, db.Model(&CountryRule{}), now)
+}
+
+// ListPublishedCountryCodes returns the countries whose rule is published at now, in order. Call it in the
+// database.ReadSnapshot that reads the zones of the same response.
+func ListPublishedCountryCodes(db *gorm.DB, now time.Time) ([]string, error) {
+	rules, err := findRules(db, db.Select("country_code", "regime", "default_max_altitude_m", "publication_override"), now)
+	if err != nil {
+		return nil, err
+	}
+	codes := []string{}
+	for _, rule := range rules {
+		if rule.Published {
+			codes = append(codes, rule.CountryCode)
+		}
+	}
+	return codes, nil
+}
+
+func findRules(db, ruleQuery *gorm.DB, now time.Time) ([]CountryRule, error) {
+	var rules []CountryRule
+	if err := ruleQuery.Order("country_code").Find(&rules).Error; err != nil {
+		return nil, fmt.Errorf("list country rules: %w", err)
+	}
+	sources, err := ListSources(db)
+	if err != nil {
+		return nil, err
+	}
+	for index := range rules {
+		rules[index].computePublication(sources, now)
+	}
+	return rules, nil
+}
+
+// computePublication sets Published and PublishedUntil. Expiry of the zones overrides a reviewer's decision too.
+func (r *CountryRule) computePublication(sources []Source, now time.Time) {
+	var covered, incomplete bool
+	for _, source := range sources {
+		if source.Partial || !slices.Contains(source.CountryCodes, r.CountryCode) {
+			continue
+		}
+		covered = covered || source.PublishesRules
+		if source.Kind != SourceOfficial {
+			continue
+		}
+		incomplete = incomplete || !source.PublishesRules
+		if source.ExpiresAt != nil && (r.PublishedUntil == nil || source.ExpiresAt.Before(*r.PublishedUntil)) {
+			r.PublishedUntil = source.ExpiresAt
+		}
+	}
+	requested := covered && !incomplete
+	if r.PublicationOverride != nil {
+		requested = *r.PublicationOverride
+	}
+	expired := r.PublishedUntil != nil && r.PublishedUntil.Before(now)
+	r.Published = requested && r.IsPublishable() && !expired
+}

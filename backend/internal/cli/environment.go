@@ -1,0 +1,71 @@
+package cli
+
+import (
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/redis/go-redis/v9"
+	"github.com/spf13/cobra"
+	"gorm.io/gorm"
+
+	"hoverspot/internal/config"
+	"hoverspot/internal/database"
+)
+
+// Environment holds the resources of a running command.
+type Environment struct {
+	Config config.Config
+	// DB carries the context of the command.
+	DB *gorm.DB
+	// Redis connects on first use, so a command that does not use it runs without Redis.
+	Redis  *redis.Client
+	Logger *slog.Logger
+	Now    func() time.Time
+}
+
+// RunFunc is the body of a command.
+type RunFunc func(command *cobra.Command, arguments []string, environment Environment) error
+
+// withEnvironment opens the resources for run, and refuses a database with pending migrations.
+func withEnvironment(run RunFunc) func(*cobra.Command, []string) error {
+	return withUnmigratedEnvironment(func(command *cobra.Command, arguments []string, environment Environment) error {
+		pool, err := environment.DB.DB()
+		if err != nil {
+			return err
+		}
+		if err := database.RequireCurrentSchema(command.Context(), pool); err != nil {
+			return err
+		}
+		return run(command, arguments, environment)
+	})
+}
+
+func withUnmigratedEnvironment(run RunFunc) func(*cobra.Command, []string) error {
+	return func(command *cobra.Command, arguments []string) error {
+		// cobra prints to stderr unless an output is set.
+		command.SetOut(command.OutOrStdout())
+		settings, err := config.Load()
+		if err != nil {
+			return err
+		}
+		redisOptions, err := redis.ParseURL(settings.RedisURL)
+		if err != nil {
+			return fmt.Errorf("parse REDIS_URL: %w", err)
+		}
+		redisOptions.ContextTimeoutEnabled = true
+		db, err := database.Open(command.Context(), settings.DatabaseURL, settings.DatabaseMaxConnections)
+		if err != nil {
+			return err
+		}
+		environment := Environment{
+			Config: settings,
+			DB:     db.WithContext(command.Context()),
+			Redis:  redis.NewClient(redisOptions),
+			Logger: slog.New(slog.NewJSONHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: settings.LogLevel})),
+			Now:    time.Now,
+		}
+		return errors.Join(run(command, arguments, environment), environment.Redis.Close(), database.Close(db))
+	}
+}

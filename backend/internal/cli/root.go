@@ -1,0 +1,44 @@
+// Package cli defines the commands that cmd/hoverspot and cmd/devserver share, one file each.
+package cli
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+)
+
+// Options holds what differs between the production and the development binary.
+type Options struct {
+	// AfterSeed runs at the end of the seed command when it is set.
+	AfterSeed RunFunc
+}
+
+// NewRootCommand returns the command tree.
+func NewRootCommand(options Options) *cobra.Command {
+	root := &cobra.Command{
+		Use:           "hoverspot",
+		Short:         "The Hoverspot server and its operator commands",
+		SilenceUsage:  true,
+		SilenceErrors: true,
+	}
+	root.AddCommand(
+		newMigrateCommand(),
+		newServeCommand(options),
+	)
+	return root
+}
+
+// Execute runs the command that the process arguments name, until SIGINT or SIGTERM, and returns the exit code.
+func Execute(options Options) int {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	if err := NewRootCommand(options).ExecuteContext(ctx); err != nil {
+		fmt.Fprintln(os.Stderr, "Error:", err)
+		return 1
+	}
+	return 0
+}

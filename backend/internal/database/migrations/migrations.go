@@ -1,0 +1,15 @@
+// Package migrations holds the forward-only schema migrations, one file each. They never refer to the live models.
+package migrations
+
+import "gorm.io/gorm"
+
+// ByVersion lists every migration under the number of its file.
+var ByVersion = map[int64]func(tx *gorm.DB) error{
+	1: createPostGISExtension,
+	2: createAirspaceTables,
+	3: createSpotTable,
+	4: createMapRevision,
+	5: createDroneModelTable,
+	6: createGeocodingTables,
+	7: createSeedChecksumTable,
+}

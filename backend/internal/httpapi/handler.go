@@ -1,0 +1,44 @@
+// Package httpapi implements the OpenAPI contract on Echo. Handlers convert between the generated types and the
+// feature packages, which hold the rules.
+package httpapi
+
+import (
+	"log/slog"
+	"time"
+
+	"github.com/redis/go-redis/v9"
+	"gorm.io/gorm"
+
+	"hoverspot/internal/config"
+	"hoverspot/internal/openapi"
+)
+
+// Dependencies are the resources that the handlers use.
+type Dependencies struct {
+	Config config.Config
+	DB     *gorm.DB
+	Redis  *redis.Client
+	Logger *slog.Logger
+	Now    func() time.Time
+}
+
+// handler implements the operations, in one file per feature.
+type handler struct {
+	openapi.StrictServerInterface
+	Dependencies
+}
+
+func newHandler(dependencies Dependencies) *handler {
+	return &handler{
+		Dependencies: dependencies,
+	}
+}
+
+// convertAll applies convert to each item. The result is never nil, so it is encoded as a JSON array.
+func convertAll[From, To any](items []From, convert func(From) To) []To {
+	converted := make([]To, len(items))
+	for index, item := range items {
+		converted[index] = convert(item)
+	}
+	return converted
+}

@@ -1,0 +1,11 @@
+package: openapi
+output: openapi.gen.go
+generate:
+  models: true
+  echo-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  skip-prune: true

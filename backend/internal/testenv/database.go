@@ -1,0 +1,54 @@
+package testenv
+
+import (
+	"context"
+	"database/sql"
+	"os"
+	"path/filepath"
+	"runtime"
+	"strconv"
+	"testing"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"hoverspot/internal/database"
+)
+
+// GetRepositoryPath returns the absolute path of a file, given relative to the repository root.
+func GetRepositoryPath(relativePath string) string {
+	_, sourceFile, _, _ := runtime.Caller(0)
+	return filepath.Join(filepath.Dir(sourceFile), "../../..", relativePath)
+}
+
+// migrator builds the template database, which pgtestdb reuses until a migration file changes.
+type migrator struct{}
+
+func (migrator) Hash() (string, error) {
+	return common.HashDirs(os.DirFS(GetRepositoryPath("backend/internal/database")), "*.go", "migrations")
+}
+
+func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
+	_, err := database.Migrate(ctx, pool)
+	return err
+}
+
+// cloneDatabase creates a database from the template on the server of serverURL, and returns its URL.
+func cloneDatabase(t testing.TB, serverURL string, template pgtestdb.Migrator) string {
+	t.Helper()
+	server, err := pgx.ParseConfig(serverURL)
+	require.NoError(t, err)
+	return pgtestdb.Custom(t, pgtestdb.Config{
+		DriverName: "pgx",
+		Host:       server.Host,
+		Port:       strconv.Itoa(int(server.Port)),
+		User:       server.User,
+		Password:   server.Password,
+		Database:   "postgres",
+		// The connecting user owns the clones, because the default role of pgtestdb cannot create PostGIS.
+		TestRole:                  &pgtestdb.Role{Username: server.User, Password: server.Password},
+		ForceTerminateConnections: true,
+	}, template).URL()
+}
