@@ -1,0 +1,17 @@
+import { randomUUID } from 'expo-crypto';
+
+import { showToast } from '@/services/toast';
+import { registerApp } from '@/shell/register-app';
+
+import { getDevApiUrl } from '../api-url';
+import { browserFileStore } from './browser-file-store';
+import { browserMapAdapter } from './map/browser-map-adapter';
+
+registerApp({
+  apiUrl: getDevApiUrl(location.host),
+  createId: randomUUID,
+  crashReporter: { reportError: (error, operation) => console.error(operation, error), setUserId: () => undefined },
+  files: browserFileStore,
+  map: browserMapAdapter,
+  openSystemSettings: async () => showToast({ message: 'In the preview, use the site settings of the browser.' }),
+});

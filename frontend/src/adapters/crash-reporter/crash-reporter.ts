@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  reportError(error: unknown, operation: string): void;
+  setUserId(userId: string | null): void;
+}

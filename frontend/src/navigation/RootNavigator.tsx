@@ -1,0 +1,28 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+
+import { useTheme } from '@/hooks/use-theme';
+
+import { linking } from './linking';
+import { navigationRef, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+function useNavigationTheme(): Theme {
+  const { scheme, colors } = useTheme();
+  const { accent, background, surface, text, border, prohibited } = colors;
+  return {
+    dark: scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: { primary: accent, background, card: surface, text, border, notification: prohibited },
+  };
+}
+
+export function RootNavigator() {
+  const navigationTheme = useNavigationTheme();
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ZoneSummary } from '@/services/api-schema.gen';
+
+export type TabParamList = {
+  /** With a point, the map moves there and opens the legality check. */
+  Map: { lat: number; lng: number } | undefined;
+  Spots: undefined;
+  Fleet: undefined;
+  Licences: undefined;
+  Profile: undefined;
+};
+
+type DiscoveryParamList = {
+  SpotDetail: { spotId: string };
+};
+
+type LegalityParamList = {
+  ZoneDetail: { zone: ZoneSummary };
+  CountryRules: undefined;
+  CountryRule: { countryCode: string };
+};
+
+type AccountParamList = {
+  SignIn: undefined;
+  Paywall: undefined;
+};
+
+type WalletParamList = {
+  Favourites: undefined;
+};
+
+type SubmissionParamList = {
+  /** Edits the spot `spotId`, or adds a spot, starting at `point` when it is given. */
+  SpotForm: { spotId?: string; point?: { lat: number; lng: number } } | undefined;
+  MySubmissions: undefined;
+  Report: { spotId: string } | { lat: number; lng: number };
+};
+
+type ReviewParamList = {
+  ReviewQueue: undefined;
+};
+
+type RegionParamList = {
+  OfflineRegions: undefined;
+};
+
+export type RootParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & DiscoveryParamList &
+  LegalityParamList &
+  AccountParamList &
+  WalletParamList &
+  SubmissionParamList &
+  ReviewParamList &
+  RegionParamList;
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+
+type AppRootParamList = RootParamList;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AppRootParamList {}
+  }
+}

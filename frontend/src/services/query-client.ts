@@ -1,0 +1,34 @@
+import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { ApiError } from './api-error';
+import { logError, runInBackground } from './logger';
+import { showErrorToast } from './toast';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `suppressErrorToast` is for a query whose screen shows the failure with its own Retry, or has a fallback. */
+    queryMeta: { suppressErrorToast?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 60_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // The default networkMode pauses a query offline, which would also pause its read of the local cache.
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: STALE_TIME_MS },
+    mutations: { networkMode: 'always' },
+  },
+  queryCache: new QueryCache({
+    onError(error, query) {
+      logError('query', error);
+      const isServerFailure = error instanceof ApiError && error.isTransient && onlineManager.isOnline();
+      if (isServerFailure && !query.meta?.suppressErrorToast) showErrorToast(error, retryFailedQueries);
+    },
+  }),
+});
+
+function retryFailedQueries(): void {
+  const refetch = queryClient.refetchQueries({ type: 'active', predicate: (query) => query.state.status === 'error' });
+  runInBackground('retry failed queries', refetch);
+}

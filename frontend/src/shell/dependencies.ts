@@ -1,0 +1,13 @@
+import type { CrashReporter } from '@/adapters/crash-reporter/crash-reporter';
+import type { FileStore } from '@/adapters/files/file-store';
+import type { MapAdapter } from '@/adapters/map/map-adapter';
+
+/** Everything that an entry point passes to the app. */
+export interface AppDependencies {
+  apiUrl: string;
+  createId: () => string;
+  crashReporter: CrashReporter;
+  files: FileStore;
+  map: MapAdapter;
+  openSystemSettings: () => Promise<void>;
+}

@@ -1,0 +1,15 @@
+import { apiClient } from '@/services/api-client';
+import { watchConnectivity } from '@/services/connectivity';
+import { setCrashReporter } from '@/services/logger';
+import { usePreferencesStore } from '@/services/preferences';
+import { useServerClockStore } from '@/services/server-clock';
+
+import type { AppDependencies } from './dependencies';
+
+/** Runs behind the splash screen. It reads local storage only and never waits for the network. */
+export async function startServices(dependencies: AppDependencies): Promise<void> {
+  setCrashReporter(dependencies.crashReporter);
+  apiClient.defaults.baseURL = dependencies.apiUrl;
+  watchConnectivity(dependencies.apiUrl);
+  await Promise.all([usePreferencesStore.persist.rehydrate(), useServerClockStore.persist.rehydrate()]);
+}

@@ -1,0 +1,25 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, render, waitFor } from '@testing-library/react-native';
+
+import type { RootParamList } from '@/navigation/route-params';
+import { navigationRef } from '@/navigation/stack';
+import { App } from '@/shell/App';
+import type { AppDependencies } from '@/shell/dependencies';
+
+import { createTestDependencies } from './test-dependencies';
+
+/** Starts the whole app and returns its dependencies. */
+export async function renderApp(overrides: Partial<AppDependencies> = {}): Promise<AppDependencies> {
+  const dependencies = createTestDependencies(overrides);
+  render(<App dependencies={dependencies} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 10_000 });
+  return dependencies;
+}
+
+export async function openScreen<Name extends keyof RootParamList>(name: Name, params?: RootParamList[Name]) {
+  await act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
+}
+
+export async function setOnline(isOnline: boolean) {
+  await act(async () => onlineManager.setOnline(isOnline));
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import * as zustand from 'zustand';
+
+import { queryClient } from '@/services/query-client';
+
+import { apiMock } from './api-mock';
+
+const { resetStores } = zustand as unknown as typeof import('../__mocks__/zustand');
+
+// A finite gcTime leaves timers that keep the Jest worker alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  apiMock.reset();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+  resetStores();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppDependencies } from '@/shell/dependencies';
+
+import { fakeMapAdapter } from './fake-map-adapter';
+import { createMemoryFileStore } from './memory-file-store';
+
+export function createTestDependencies(overrides: Partial<AppDependencies> = {}): AppDependencies {
+  return {
+    apiUrl: 'http://127.0.0.1',
+    createId: randomUUID,
+    crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    files: createMemoryFileStore(),
+    map: fakeMapAdapter,
+    openSystemSettings: jest.fn(async () => undefined),
+    ...overrides,
+  };
+}
