@@ -38,11 +38,15 @@ module.exports = {
   extra: { hasMapsApiKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) } },
   plugins: [
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
-    ['expo-splash-screen', { image: getAssetPath('splash-icon.png'), imageWidth: 180, backgroundColor: BRAND_BACKGROUND }],
+    [
+      'expo-splash-screen',
+      { image: getAssetPath('splash-icon.png'), imageWidth: 180, backgroundColor: BRAND_BACKGROUND },
+    ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Hoverspot uses your position to check whether you may fly here and to find spots nearby.',
+        locationWhenInUsePermission:
+          'Hoverspot uses your position to check whether you may fly here and to find spots nearby.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

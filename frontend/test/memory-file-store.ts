@@ -2,7 +2,8 @@ import type { FileStore } from '@/adapters/files/file-store';
 
 export function createMemoryFileStore() {
   const contents = new Map<string, string>();
-  const listPaths = (directoryPath: string) => [...contents.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  const listPaths = (directoryPath: string) =>
+    [...contents.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
   const store = {
     readText: async (path) => contents.get(path) ?? null,
     writeText: async (path, text) => void contents.set(path, text),
@@ -18,7 +19,9 @@ export function createMemoryFileStore() {
       status: 201,
       body: JSON.stringify({ id: fields.id, url: `/media/${fields.id}` }),
     })),
-    download: jest.fn<Promise<void>, Parameters<FileStore['download']>>(async (path, { url }) => void contents.set(path, url)),
+    download: jest.fn<Promise<void>, Parameters<FileStore['download']>>(
+      async (path, { url }) => void contents.set(path, url),
+    ),
     share: jest.fn(async () => undefined),
   } satisfies FileStore;
   return { ...store, contents };

@@ -8,16 +8,23 @@ import type { AppDependencies } from '@/shell/dependencies';
 
 import { createTestDependencies } from './test-dependencies';
 
+/** The tab navigator sets state on a 32 ms timer after each change, which must fire inside `act`. */
+async function settleNavigation() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+}
+
 /** Starts the whole app and returns its dependencies. */
 export async function renderApp(overrides: Partial<AppDependencies> = {}): Promise<AppDependencies> {
   const dependencies = createTestDependencies(overrides);
   render(<App dependencies={dependencies} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 10_000 });
+  await settleNavigation();
   return dependencies;
 }
 
 export async function openScreen<Name extends keyof RootParamList>(name: Name, params?: RootParamList[Name]) {
   await act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
+  await settleNavigation();
 }
 
 export async function setOnline(isOnline: boolean) {

@@ -22,7 +22,16 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isLoading?: boolean;
 }
 
-export function Button({ label, variant = 'primary', icon: Icon, isCompact, isLoading, disabled, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon: Icon,
+  isCompact,
+  isLoading,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
   const { tw, colors } = useTheme();
   const { background, color } = VARIANTS[variant];
   const size = isCompact ? 'min-h-11 px-4' : 'min-h-13 px-6';

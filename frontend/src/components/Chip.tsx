@@ -30,7 +30,12 @@ export function Chip({ label, icon: Icon, isSelected = false, onPress, role = 'c
   );
   if (!onPress) return pill;
   return (
-    <Touchable role={role} aria-checked={role === 'button' ? undefined : isSelected} onPress={onPress} style={tw`min-h-11 max-w-full justify-center`}>
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={tw`min-h-11 max-w-full justify-center`}
+    >
       {pill}
     </Touchable>
   );

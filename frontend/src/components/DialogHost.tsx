@@ -36,7 +36,12 @@ export function DialogHost() {
       style={[tw`absolute inset-0 justify-end bg-black/55`, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <Pressable accessible={false} tabIndex={-1} onPress={() => dialog.close(null)} style={tw`absolute inset-0`} />
-      <View role="dialog" aria-modal aria-label={dialog.title} style={tw`m-3 shrink rounded-sheet border border-border bg-surface`}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={dialog.title}
+        style={tw`m-3 shrink rounded-sheet border border-border bg-surface`}
+      >
         <ScrollView bounces={false} contentContainerStyle={tw`gap-2 p-5`}>
           <Text role="heading" variant="title">
             {dialog.title}
@@ -46,7 +51,12 @@ export function DialogHost() {
             {dialog.choices.map(({ label, variant = 'secondary' }, index) => (
               <Button key={label} label={label} variant={variant} onPress={() => dialog.close(index)} />
             ))}
-            <Button label={dialog.cancelLabel ?? t('common.cancel')} variant="plain" isCompact onPress={() => dialog.close(null)} />
+            <Button
+              label={dialog.cancelLabel ?? t('common.cancel')}
+              variant="plain"
+              isCompact
+              onPress={() => dialog.close(null)}
+            />
           </View>
         </ScrollView>
       </View>

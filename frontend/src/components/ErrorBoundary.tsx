@@ -21,7 +21,12 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <EmptyState icon={TriangleAlertIcon} tone="restricted" title={i18n.t('common.crashTitle')} message={i18n.t('common.crashMessage')}>
+      <EmptyState
+        icon={TriangleAlertIcon}
+        tone="restricted"
+        title={i18n.t('common.crashTitle')}
+        message={i18n.t('common.crashMessage')}
+      >
         <Button label={i18n.t('common.retry')} onPress={() => this.setState({ hasError: false })} />
       </EmptyState>
     );

@@ -10,7 +10,12 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<Te
 }
 
 /** A TextField that is bound to a react-hook-form field. */
-export function FormTextField<Values extends FieldValues, Output>({ form, name, nextName, ...props }: FormTextFieldProps<Values, Output>) {
+export function FormTextField<Values extends FieldValues, Output>({
+  form,
+  name,
+  nextName,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -21,6 +26,14 @@ export function FormTextField<Values extends FieldValues, Output>({ form, name, 
     onSubmitEditing: () => form.setFocus(nextName),
   };
   return (
-    <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} {...returnKeyProps} {...props} />
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...returnKeyProps}
+      {...props}
+    />
   );
 }

@@ -15,7 +15,15 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   isFilled?: boolean;
 }
 
-export function IconButton({ icon: Icon, label, variant = 'plain', color, isFilled, style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon: Icon,
+  label,
+  variant = 'plain',
+  color,
+  isFilled,
+  style,
+  ...props
+}: IconButtonProps) {
   const { tw, colors } = useTheme();
   const iconColor = colors[color ?? (variant === 'primary' ? 'onAccent' : 'text')];
   return (
@@ -28,7 +36,11 @@ export function IconButton({ icon: Icon, label, variant = 'plain', color, isFill
       ]}
       {...props}
     >
-      <Icon size={variant === 'floating' ? ICON_SIZES.medium : ICON_SIZES.large} color={iconColor} fill={isFilled ? iconColor : 'none'} />
+      <Icon
+        size={variant === 'floating' ? ICON_SIZES.medium : ICON_SIZES.large}
+        color={iconColor}
+        fill={isFilled ? iconColor : 'none'}
+      />
     </Touchable>
   );
 }

@@ -23,7 +23,16 @@ interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-c
   trailingIcon?: LucideIcon | null;
 }
 
-export function ListRow({ title, subtitle, icon, tone, value, accessory, trailingIcon, ...touchableProps }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  accessory,
+  trailingIcon,
+  ...touchableProps
+}: ListRowProps) {
   const { tw, colors } = useTheme();
   const defaultTrailingIcon = touchableProps.onPress ? ChevronRightIcon : null;
   const TrailingIcon = trailingIcon === undefined ? defaultTrailingIcon : trailingIcon;

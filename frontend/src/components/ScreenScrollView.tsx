@@ -7,13 +7,19 @@ import { runInBackground } from '@/services/logger';
 type RefreshHandler = () => Promise<unknown>;
 
 /** A RefreshControl that spins until `onRefresh` settles. */
-export function PullToRefresh({ onRefresh, ...props }: Omit<RefreshControlProps, 'refreshing'> & { onRefresh: RefreshHandler }) {
+export function PullToRefresh({
+  onRefresh,
+  ...props
+}: Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> & { onRefresh: RefreshHandler }) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function handleRefresh() {
     setIsRefreshing(true);
-    runInBackground('pull to refresh', onRefresh().finally(() => setIsRefreshing(false)));
+    runInBackground(
+      'pull to refresh',
+      onRefresh().finally(() => setIsRefreshing(false)),
+    );
   }
 
   return (
@@ -29,7 +35,11 @@ export function PullToRefresh({ onRefresh, ...props }: Omit<RefreshControlProps,
 }
 
 /** The scrolling body of a screen, with the standard margins and gaps. */
-export function ScreenScrollView({ onRefresh, contentContainerStyle, ...props }: ScrollViewProps & { onRefresh?: RefreshHandler }) {
+export function ScreenScrollView({
+  onRefresh,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { onRefresh?: RefreshHandler }) {
   const { tw } = useTheme();
   return (
     <ScrollView

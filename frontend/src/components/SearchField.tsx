@@ -20,7 +20,12 @@ export function SearchField({ isFloating, ...inputProps }: SearchFieldProps) {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   return (
-    <View style={[tw`flex-row items-center rounded-full border border-border bg-surface pl-4 pr-1`, isFloating && FLOATING_SHADOW]}>
+    <View
+      style={[
+        tw`flex-row items-center rounded-full border border-border bg-surface pl-4 pr-1`,
+        isFloating && FLOATING_SHADOW,
+      ]}
+    >
       <SearchIcon size={ICON_SIZES.medium} color={colors.textMuted} />
       <TextInput
         role="searchbox"
@@ -32,7 +37,12 @@ export function SearchField({ isFloating, ...inputProps }: SearchFieldProps) {
         {...inputProps}
       />
       {inputProps.value !== '' && (
-        <IconButton icon={XIcon} color="textMuted" label={t('common.clear')} onPress={() => inputProps.onChangeText('')} />
+        <IconButton
+          icon={XIcon}
+          color="textMuted"
+          label={t('common.clear')}
+          onPress={() => inputProps.onChangeText('')}
+        />
       )}
     </View>
   );

@@ -15,7 +15,16 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   accessory?: ReactNode;
 }
 
-export function TextField({ label, hint, error, characterLimit, accessory, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  hint,
+  error,
+  characterLimit,
+  accessory,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const { tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-accent' : 'border-border';
@@ -41,7 +50,11 @@ export function TextField({ label, hint, error, characterLimit, accessory, onFoc
           {accessory}
         </View>
         {characterLimit !== undefined && (
-          <Text variant="secondary" color={characterCount > characterLimit ? 'prohibited' : 'textMuted'} style={tw`px-3.5 pb-2 text-right`}>
+          <Text
+            variant="secondary"
+            color={characterCount > characterLimit ? 'prohibited' : 'textMuted'}
+            style={tw`px-3.5 pb-2 text-right`}
+          >
             {characterCount} / {characterLimit}
           </Text>
         )}

@@ -16,7 +16,11 @@ export function TextInput({ style, ...props }: TextInputProps) {
       selectionColor={colors.accent}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[tw`min-w-0 flex-1`, { fontFamily, fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 }, style]}
+      style={[
+        tw`min-w-0 flex-1`,
+        { fontFamily, fontSize, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   );

@@ -36,7 +36,13 @@ export function ToastHost() {
       entering={FadeInUp}
       style={[tw`absolute inset-x-4 mt-16`, { top: insets.top, pointerEvents: action ? 'auto' : 'none' }]}
     >
-      <View role="status" style={[tw`min-h-13 flex-row items-center gap-3 rounded-card border border-border bg-surfaceRaised py-1 pl-4 pr-2`, FLOATING_SHADOW]}>
+      <View
+        role="status"
+        style={[
+          tw`min-h-13 flex-row items-center gap-3 rounded-card border border-border bg-surfaceRaised py-1 pl-4 pr-2`,
+          FLOATING_SHADOW,
+        ]}
+      >
         <Icon size={ICON_SIZES.medium} color={isError ? colors.prohibited : colors.accent} style={tw`shrink-0`} />
         <Text variant="control" style={tw`flex-1 py-2`}>
           {message}

@@ -41,8 +41,16 @@ export function TabNavigator() {
       <Tab.Screen name="Map" component={MapScreen} options={createTabOptions(t('common.tabs.map'), MapIcon)} />
       <Tab.Screen name="Spots" component={SpotsScreen} options={createTabOptions(t('common.tabs.spots'), ListIcon)} />
       <Tab.Screen name="Fleet" component={FleetScreen} options={createTabOptions(t('common.tabs.fleet'), DroneIcon)} />
-      <Tab.Screen name="Licences" component={LicencesScreen} options={createTabOptions(t('common.tabs.licences'), IdCardIcon)} />
-      <Tab.Screen name="Profile" component={ProfileScreen} options={createTabOptions(t('common.tabs.profile'), UserIcon)} />
+      <Tab.Screen
+        name="Licences"
+        component={LicencesScreen}
+        options={createTabOptions(t('common.tabs.licences'), IdCardIcon)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={createTabOptions(t('common.tabs.profile'), UserIcon)}
+      />
     </Tab.Navigator>
   );
 }

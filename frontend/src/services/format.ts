@@ -24,7 +24,8 @@ export function createFormatter(language: Language, units: UnitSystem) {
   }
 
   function formatDistance(distanceM: number): string {
-    if (units === 'metric') return distanceM < 1000 ? formatAltitude(distanceM) : formatLongDistance(distanceM / 1000, 'km');
+    if (units === 'metric')
+      return distanceM < 1000 ? formatAltitude(distanceM) : formatLongDistance(distanceM / 1000, 'km');
     const miles = distanceM / METRES_PER_MILE;
     return miles < 0.2 ? formatAltitude(distanceM) : formatLongDistance(miles, 'mi');
   }
@@ -42,6 +43,7 @@ export function createFormatter(language: Language, units: UnitSystem) {
     formatDateTime: (instant: string | number, timeZone?: string) =>
       new Date(instant).toLocaleString(localeTag, { ...dateOptions, ...timeOptions, timeZone }),
     /** Formats a YYYY-MM-DD value. It is parsed and printed in UTC, so no time zone shifts it. */
-    formatCalendarDate: (date: string) => new Date(date).toLocaleDateString(localeTag, { ...dateOptions, timeZone: 'UTC' }),
+    formatCalendarDate: (date: string) =>
+      new Date(date).toLocaleDateString(localeTag, { ...dateOptions, timeZone: 'UTC' }),
   };
 }

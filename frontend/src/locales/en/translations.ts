@@ -18,4 +18,24 @@ import rules from './rules.json';
 import spots from './spots.json';
 import submissions from './submissions.json';
 
-export const en = { auth,billing,common,errors,favourites,fleet,legality,licences,map,media,offline,planning,profile,regions,reports,review,rules,spots,submissions };
+export const en = {
+  auth,
+  billing,
+  common,
+  errors,
+  favourites,
+  fleet,
+  legality,
+  licences,
+  map,
+  media,
+  offline,
+  planning,
+  profile,
+  regions,
+  reports,
+  review,
+  rules,
+  spots,
+  submissions,
+};
