@@ -6,6 +6,9 @@ import { registerApp } from '@/shell/register-app';
 import { getDevApiUrl } from '../api-url';
 import { browserFileStore } from './browser-file-store';
 import { browserMapAdapter } from './map/browser-map-adapter';
+import { exposePreviewControls } from './preview-controls';
+
+exposePreviewControls();
 
 registerApp({
   apiUrl: getDevApiUrl(location.host),

@@ -1,0 +1,48 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../scripts/environment';
+
+const MANUAL_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs/screenshots');
+const REVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/screenshots');
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const ANIMATION_DURATION_MS = 600;
+
+async function saveScreenshot(page: Page, directory: string, fileName: string) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await expect(page.locator('[data-testid=base-map][aria-busy=true]:visible')).toHaveCount(0);
+  await page.screenshot({ path: path.join(directory, `${fileName}.png`) });
+}
+
+async function expectNoSeriousAccessibilityFault(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const faults = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+  expect.soft(faults, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Switches the language without a reload, through the function that the browser entry point exposes. */
+async function setLanguage(page: Page, language: 'de' | 'system') {
+  await page.evaluate((value) => window.setPreviewLanguage(value), language);
+}
+
+/**
+ * Saves the current screen in light and dark, and once more in German on a small phone, and audits its accessibility.
+ * Screens of the manual go to docs/screenshots. Everything else goes to .local/screenshots, which git ignores.
+ */
+export async function captureScreen(page: Page, name: string, { isInManual = false } = {}) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await saveScreenshot(page, isInManual ? MANUAL_DIRECTORY : REVIEW_DIRECTORY, `${name}-${colorScheme}`);
+    await expectNoSeriousAccessibilityFault(page, `${name}-${colorScheme}`);
+  }
+  const viewport = page.viewportSize() ?? SMALL_VIEWPORT;
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await setLanguage(page, 'de');
+  await saveScreenshot(page, REVIEW_DIRECTORY, `${name}-small-de`);
+  await setLanguage(page, 'system');
+  await page.setViewportSize(viewport);
+}
