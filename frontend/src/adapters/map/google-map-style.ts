@@ -31,7 +31,7 @@ function createMapStyle(colorScheme: ColorScheme): MapStyleElement[] {
   ];
 }
 
-export const googleMapStyles: Record<MapStyleElement[]> = {
+export const googleMapStyles: Record<ColorScheme, MapStyleElement[]> = {
   light: createMapStyle('light'),
   dark: createMapStyle('dark'),
 };
