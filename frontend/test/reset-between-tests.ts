@@ -5,6 +5,7 @@ import * as zustand from 'zustand';
 import { queryClient } from '@/services/query-client';
 
 import { apiMock } from './api-mock';
+import { mockDeviceLocation } from './device-location';
 
 const { resetStores } = zustand as unknown as typeof import('../__mocks__/zustand');
 
@@ -17,6 +18,7 @@ queryClient.setDefaultOptions({
 
 beforeEach(async () => {
   apiMock.reset();
+  mockDeviceLocation(null);
   queryClient.clear();
   onlineManager.setOnline(true);
   resetStores();

@@ -14,6 +14,8 @@ export type TabParamList = {
 
 type DiscoveryParamList = {
   SpotDetail: { spotId: string };
+  SpotPhotos: { name: string; photoIds: string[]; initialIndex: number };
+  InvalidLink: undefined;
 };
 
 type LegalityParamList = {

@@ -1,0 +1,77 @@
+import * as Location from 'expo-location';
+
+import { logError } from '@/services/logger';
+
+import { type DevicePosition, type LocationStatus, useLocationStore } from './store';
+
+const FIX_TIMEOUT_MS = 10_000;
+const MAX_POSITION_AGE_MS = 60_000;
+/** Android blurs an approximate position to about 2 km, and iOS to 1 km or more. */
+const MAX_PRECISE_ACCURACY_M = 500;
+const WATCH_DISTANCE_INTERVAL_M = 5;
+
+let runningRefresh: Promise<DevicePosition | null> | null = null;
+
+function storeFailure(status: LocationStatus): null {
+  useLocationStore.setState({ status, position: null });
+  return null;
+}
+
+function storeFix({ coords }: Location.LocationObject, permission: Location.LocationPermissionResponse) {
+  const point = { lat: coords.latitude, lng: coords.longitude };
+  const isReduced = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
+  // A reduced permission blurs the point, so a small or missing radius would overstate the accuracy.
+  const accuracyM = isReduced ? Math.max(coords.accuracy ?? 0, MAX_PRECISE_ACCURACY_M) : coords.accuracy;
+  const isApproximate = (accuracyM ?? 0) >= MAX_PRECISE_ACCURACY_M;
+  const position = { point, accuracyM, receivedAtMs: Date.now() };
+  useLocationStore.setState({ status: isApproximate ? 'approximate' : 'granted', position });
+  return position;
+}
+
+/** Resolves with null after FIX_TIMEOUT_MS. `getCurrentPositionAsync` has no timeout option and can hang. */
+function getFixWithTimeout(): Promise<Location.LocationObject | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
+async function readPosition(shouldPrompt: boolean): Promise<DevicePosition | null> {
+  // With the services off, iOS also reports the permission as denied, so they are checked first.
+  if (!(await Location.hasServicesEnabledAsync())) return storeFailure('switchedOff');
+  const permission = await (shouldPrompt
+    ? Location.requestForegroundPermissionsAsync()
+    : Location.getForegroundPermissionsAsync());
+  if (permission.status !== Location.PermissionStatus.GRANTED) return storeFailure('denied');
+  const fix = await getFixWithTimeout();
+  return fix ? storeFix(fix, permission) : storeFailure('timedOut');
+}
+
+/** Updates the location store. Concurrent calls share one request. Resolves with null on every failure. */
+export function refreshPosition({ shouldPrompt }: { shouldPrompt: boolean }): Promise<DevicePosition | null> {
+  runningRefresh ??= readPosition(shouldPrompt)
+    .catch((error: unknown) => {
+      logError('read device position', error);
+      return storeFailure('timedOut');
+    })
+    .finally(() => {
+      runningRefresh = null;
+    });
+  return runningRefresh;
+}
+
+/** Resolves with a position that is at most 60 s old, or with null. The store's `status` then has the cause. */
+export async function requestFreshPosition(): Promise<DevicePosition | null> {
+  const { position } = useLocationStore.getState();
+  const isFresh = position !== null && Math.abs(Date.now() - position.receivedAtMs) <= MAX_POSITION_AGE_MS;
+  return isFresh ? position : refreshPosition({ shouldPrompt: true });
+}
+
+/** Keeps the location store current until the subscription is removed. Requires a granted permission. */
+export async function watchPosition(): Promise<Location.LocationSubscription> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  const options = { accuracy: Location.Accuracy.High, distanceInterval: WATCH_DISTANCE_INTERVAL_M };
+  return Location.watchPositionAsync(options, (fix) => storeFix(fix, permission));
+}

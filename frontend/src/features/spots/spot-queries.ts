@@ -1,0 +1,62 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import type { FileStore } from '@/adapters/files/file-store';
+import { doBoundsIntersect } from '@/features/map/geometry';
+import type { Bounds } from '@/services/api-schema.gen';
+import { runInBackground } from '@/services/logger';
+import { queryClient } from '@/services/query-client';
+
+import { listOfflineSpotAreas } from './offline-content';
+import { fetchSpotArea } from './services/spots.api';
+import type { SpotArea } from './spot-area';
+import { formatBbox, listParentTiles } from './spot-tiles';
+import { saveVisitedArea } from './visited-spot-cache';
+
+/** Live updates invalidate a tile sooner. This bounds the age of a pin while the socket is down. */
+const TILE_STALE_TIME_MS = 5 * 60_000;
+const TILE_KEY_PREFIX = ['spots', 'tile'];
+
+const getTileKey = (tile: Bounds) => [...TILE_KEY_PREFIX, formatBbox(tile)];
+
+async function loadTile(files: FileStore, tile: Bounds): Promise<SpotArea> {
+  const area = await fetchSpotArea(tile);
+  runInBackground('cache visited spots', saveVisitedArea(files, area));
+  return area;
+}
+
+export function createTileQuery(files: FileStore, tile: Bounds) {
+  return queryOptions({
+    queryKey: getTileKey(tile),
+    queryFn: () => loadTile(files, tile),
+    staleTime: TILE_STALE_TIME_MS,
+    refetchInterval: TILE_STALE_TIME_MS,
+    structuralSharing: false,
+  });
+}
+
+export function createOfflineAreasQuery(files: FileStore, bounds: Bounds) {
+  return queryOptions({
+    queryKey: ['spots', 'offline', formatBbox(bounds)],
+    queryFn: () => listOfflineSpotAreas(files, bounds),
+    staleTime: 0,
+    structuralSharing: false,
+  });
+}
+
+function isTileReusable(tile: Bounds): boolean {
+  const query = queryClient.getQueryCache().find<SpotArea>({ queryKey: getTileKey(tile) });
+  return query?.state.data?.isComplete === true && !query.isStaleByTime(TILE_STALE_TIME_MS);
+}
+
+/** Replaces each of `tiles` that a fresh and complete larger tile contains, so zooming in sends no request. */
+export function reuseLoadedTiles(tiles: Bounds[]): Bounds[] {
+  const resolvedTiles = tiles.map((tile) => [tile, ...listParentTiles(tile)].find(isTileReusable) ?? tile);
+  return [...new Map(resolvedTiles.map((tile) => [formatBbox(tile), tile])).values()];
+}
+
+/** Lists the areas in memory that intersect `bounds` and that no live update has invalidated. */
+export function listLoadedAreas(bounds: Bounds): SpotArea[] {
+  return queryClient
+    .getQueriesData<SpotArea>({ queryKey: TILE_KEY_PREFIX, predicate: (query) => !query.state.isInvalidated })
+    .flatMap(([, area]) => (area && doBoundsIntersect(area.bounds, bounds) ? [area] : []));
+}
