@@ -38,8 +38,8 @@ export const SCENES: Record<SpotKind, Scene> = {
   canyon: { draw: drawCanyon, palettes: ARID_PALETTES, maxSunY: 96 },
   desert: { draw: drawDesert, palettes: ARID_PALETTES, maxSunY: 124 },
   quarry: { draw: drawQuarry, palettes: TEMPERATE_PALETTES, maxSunY: 88 },
-  castle: { draw: drawCastle, palettes: TEMPERATE_PALETTES, maxSunY: 124 },
-  bridge: { draw: drawBridge, palettes: TEMPERATE_PALETTES, maxSunY: 96 },
+  castle: { draw: drawCastle, palettes: TEMPERATE_PALETTES, maxSunY: 100 },
+  bridge: { draw: drawBridge, palettes: TEMPERATE_PALETTES, maxSunY: 80 },
   other: { draw: drawRidges, palettes: TEMPERATE_PALETTES, maxSunY: 116 },
 };
 

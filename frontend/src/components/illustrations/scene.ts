@@ -51,9 +51,9 @@ export function drawRidge(context: SceneContext, y: number, amplitude: number, p
   return fillLand(context, traceSkyline(createRidge(context.random, y, amplitude)), proximity);
 }
 
-/** A range behind the horizon that fades into the sky. */
+/** A range behind the horizon tinted by the sky. */
 export function drawDistantRidge({ random, palette }: SceneContext, y: number, amplitude: number): Layer {
-  return { path: traceSkyline(createRidge(random, y, amplitude)), fill: mixColors(palette.far, palette.horizon, 0.35) };
+  return { path: traceSkyline(createRidge(random, y, amplitude)), fill: mixColors(palette.far, palette.zenith, 0.14) };
 }
 
 /** Open water below `top`, with the sun's reflection and ripples. */

@@ -30,6 +30,7 @@ interface Tower {
 }
 
 const MERLON_WIDTH = 4;
+const STONE_COLOR = '#FBE7C6';
 
 function traceBattlements(left: number, width: number, top: number): string {
   const count = Math.round((width + MERLON_WIDTH) / (2 * MERLON_WIDTH));
@@ -71,7 +72,7 @@ function drawTowers(context: SceneContext, towers: Tower[], stone: string): Laye
 
 export function drawCastle(context: SceneContext): Layer[] {
   const { random, palette } = context;
-  const stone = mixColors(palette.light, palette.middle, 0.24);
+  const stone = mixColors(STONE_COLOR, palette.middle, 0.16);
   const hasSpire = random.getItem([true, true, false]);
   const keep = { x: random.getNumber(-16, -4), halfWidth: 15, height: random.getNumber(72, 84), hasSpire };
   const turret = { x: 26, halfWidth: 9, height: random.getNumber(54, 64), hasSpire: true };
@@ -99,10 +100,10 @@ export function drawCastle(context: SceneContext): Layer[] {
     random,
     [
       [-10, 262],
-      [84, 226],
-      [116, 193],
-      [264, 193],
-      [300, 228],
+      [78, 226],
+      [110, 193],
+      [270, 193],
+      [306, 228],
       [410, 256],
     ],
     0.05,
@@ -111,7 +112,7 @@ export function drawCastle(context: SceneContext): Layer[] {
   return [
     drawDistantRidge(context, 158, 24),
     drawRidge(context, 192, 18, 0.2),
-    ...transformLayers(castle, 'translate(190 186)'),
+    ...transformLayers(castle, 'translate(190 186) scale(1.12)'),
     fillLand(context, traceSkyline(crag), 0.66),
     { path: 'M190 198q-22 12 8 20t-8 26', stroke: getLandColor(palette, 0.3), strokeWidth: 4 },
     fillLand(
@@ -131,7 +132,7 @@ export function drawBridge(context: SceneContext): Layer[] {
   const archXs = [-4, -3, -2, -1, 0, 1, 2, 3, 4].map((index) => 200 + index * span);
   // The arches wind opposite to the wall, so the nonzero fill rule leaves them open.
   const viaduct = `M-90 ${deckY}V${waterY}H490V${deckY}Z${archXs.map((x) => traceArch(x, deckY + 13, radius, waterY)).join('')}`;
-  const stone = mixColors(palette.light, palette.middle, 0.22);
+  const stone = mixColors(STONE_COLOR, palette.middle, 0.22);
   const train = [
     {
       path: `${repeatPath(3, (index) => traceRectangle(index * 36, -14, 34, 12))}M108-14h22q9 1 12 12H108Z`,
@@ -139,24 +140,13 @@ export function drawBridge(context: SceneContext): Layer[] {
     },
     { path: repeatPath(15, (index) => traceRectangle(3 + index * 9, -11.5, 5, 4)), fill: palette.light },
   ];
-  const leftSlope = (x: number) => deckY + 6 + Math.max(0, x) ** 1.25 * 0.24;
-  const traceSlope = (x: number, side: number) =>
-    traceSkyline(
-      roughenLine(
-        random,
-        [
-          [x, deckY + 4],
-          [x + side * 70, deckY + 54],
-          [x + side * 150, 268],
-        ],
-        0.07,
-      ),
-      276,
-    );
+  const getBankY = (x: number) => Math.min(310, deckY + 2 + Math.max(0, 205 - Math.abs(x - 200)) ** 1.3 * 0.2);
+  const bankPines = tracePines(random, getBankY, 30, 0, 90) + tracePines(random, getBankY, 30, 316);
   return [
-    drawDistantRidge(context, 122, 22),
-    drawRidge(context, 156, 16, 0.3),
-    drawRidge(context, 200, 14, 0.58),
+    drawDistantRidge(context, 104, 18),
+    drawRidge(context, 124, 14, 0.24),
+    drawRidge(context, 168, 14, 0.48),
+    drawRidge(context, 204, 12, 0.66),
     ...drawWater(context, 228),
     { path: viaduct, fill: stone, opacity: 0.22, transform: `translate(0 ${waterY * 1.5}) scale(1 -0.5)` },
     { path: viaduct, fill: stone },
@@ -166,18 +156,12 @@ export function drawBridge(context: SceneContext): Layer[] {
         traceRectangle(0, deckY + 4, 400, 2.5),
     ),
     ...transformLayers(train, `translate(${random.getNumber(90, 170)} ${deckY + 1.5})`),
-    fillLand(context, traceSlope(-10, 1), 0.84),
-    fillLand(context, traceSlope(420, -1), 0.84),
+    fillLand(context, traceProfile(getBankY) + bankPines, 0.84),
     fillLand(
       context,
-      tracePines(random, leftSlope, 30, 0, 96) + tracePines(random, (x) => leftSlope(404 - x), 30, 320),
-      0.84,
-    ),
-    fillLand(
-      context,
-      traceProfile((x) => 300 - ((x - 205) / 200) ** 2 * 56),
+      traceProfile((x) => 304 - ((x - 205) / 200) ** 2 * 70),
       1,
     ),
-    drawBirds(context, 110, 80),
+    drawBirds(context, 110, 66),
   ];
 }
