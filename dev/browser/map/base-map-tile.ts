@@ -7,7 +7,8 @@ export const TILE_BUFFER = 256;
 
 export type TilePosition = [x: number, y: number];
 export type ShapeLayer = 'seas' | 'lakes' | 'rivers' | 'borders';
-export type TileTown = [x: number, y: number, population: number, name: string];
+/** Of two labels that overlap, the one with the higher `priority` is drawn. */
+export type TileTown = [x: number, y: number, population: number, priority: number, name: string];
 
 /** Each shape layer is a list of rings or lines. */
 export type BaseMapTile = Record<ShapeLayer, TilePosition[][]> & { towns: TileTown[] };

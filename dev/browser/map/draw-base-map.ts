@@ -26,6 +26,7 @@ interface PlacedTown {
   x: number;
   y: number;
   population: number;
+  priority: number;
   name: string;
 }
 
@@ -33,7 +34,6 @@ const EQUATOR_LENGTH_M = 40_075_017;
 const MIN_RIVER_ZOOM = 4;
 const MIN_TOWN_AREA_ZOOM = 7;
 const MIN_TOWN_AREA_POPULATION = 15_000;
-const MIN_LAKE_OUTLINE_ZOOM = 9;
 const LABEL_SPACING = { x: 26, y: 42 };
 
 /** No package has aerial imagery, so the satellite layer is the same map in terrain colours. */
@@ -61,26 +61,27 @@ export function getBaseMapColors(colorScheme: ColorScheme, layer: MapLayer): Bas
   };
 }
 
-/** Returns the towns on or near the canvas, largest first. */
+/** Returns the towns on or near the canvas, highest priority first. */
 function placeTowns(tiles: PlacedTile[], width: number, height: number): PlacedTown[] {
   return tiles
     .flatMap(({ tile, left, top, size }) =>
-      tile.towns.map(([x, y, population, name]) => ({
+      tile.towns.map(([x, y, population, priority, name]) => ({
         x: left + (x * size) / TILE_EXTENT,
         y: top + (y * size) / TILE_EXTENT,
         population,
+        priority,
         name,
       })),
     )
     .filter(({ x, y }) => x > -100 && x < width + 100 && y > -100 && y < height + 100)
-    .sort((first, second) => second.population - first.population);
+    .sort((first, second) => second.priority - first.priority);
 }
 
 /** The data has no outlines of built-up areas, so each town is a soft disc whose area follows its population. */
 function drawTownAreas(context: CanvasRenderingContext2D, towns: PlacedTown[], zoom: number, color: string): void {
   const pixelsPerMeter = (256 * 2 ** zoom) / EQUATOR_LENGTH_M;
   for (const { x, y, population } of towns) {
-    if (population < MIN_TOWN_AREA_POPULATION) break;
+    if (population < MIN_TOWN_AREA_POPULATION) continue;
     const radius = 100 * population ** 0.39 * pixelsPerMeter;
     const gradient = context.createRadialGradient(x, y, 0, x, y, radius);
     gradient.addColorStop(0, `${color}70`);
@@ -107,11 +108,6 @@ function drawShapes(context: CanvasRenderingContext2D, placed: PlacedTile, zoom:
   context.fillStyle = colors.water;
   context.fill(tile.seas, 'evenodd');
   context.fill(tile.lakes);
-  if (zoom >= MIN_LAKE_OUTLINE_ZOOM) {
-    // Simplification has split long lakes where they are narrow. An outline of about 300 m joins the parts.
-    Object.assign(context, { strokeStyle: colors.water, lineWidth: 24, lineJoin: 'round' });
-    context.stroke(tile.lakes);
-  }
   context.strokeStyle = colors.border;
   context.lineWidth = (zoom < 5 ? 0.6 : 1.1) / scale;
   context.stroke(tile.borders);
@@ -124,7 +120,7 @@ function drawLabels(context: CanvasRenderingContext2D, towns: PlacedTown[], zoom
   const drawnLabels: { x: number; y: number; halfWidth: number }[] = [];
   Object.assign(context, { textAlign: 'center', lineJoin: 'round', lineWidth: 3, strokeStyle: colors.land });
   for (const [index, { x, y, population, name }] of towns.entries()) {
-    if (population < majorPopulation / 15) break;
+    if (population < majorPopulation / 15) continue;
     const halfWidth = name.length * 3.5;
     if (x < halfWidth || x > width - halfWidth) continue;
     const hasCollision = drawnLabels.some(
