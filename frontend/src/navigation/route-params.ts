@@ -19,7 +19,9 @@ type DiscoveryParamList = {
 };
 
 type LegalityParamList = {
-  ZoneDetail: { zone: ZoneSummary };
+  /** Dates are shown in `timeZone`, which defaults to that of the device. */
+  ZoneDetail: { zone: ZoneSummary; timeZone?: string };
+  MyDrone: undefined;
   CountryRules: undefined;
   CountryRule: { countryCode: string };
 };

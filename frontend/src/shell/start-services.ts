@@ -1,3 +1,5 @@
+import { useSavedCellStore } from '@/features/legality/services/cell-storage';
+import { useDroneChoiceStore } from '@/features/planning/store';
 import { apiClient } from '@/services/api-client';
 import { watchConnectivity } from '@/services/connectivity';
 import { setCrashReporter } from '@/services/logger';
@@ -11,5 +13,10 @@ export async function startServices(dependencies: AppDependencies): Promise<void
   setCrashReporter(dependencies.crashReporter);
   apiClient.defaults.baseURL = dependencies.apiUrl;
   watchConnectivity(dependencies.apiUrl);
-  await Promise.all([usePreferencesStore.persist.rehydrate(), useServerClockStore.persist.rehydrate()]);
+  await Promise.all([
+    usePreferencesStore.persist.rehydrate(),
+    useServerClockStore.persist.rehydrate(),
+    useSavedCellStore.persist.rehydrate(),
+    useDroneChoiceStore.persist.rehydrate(),
+  ]);
 }

@@ -1,0 +1,68 @@
+import XIcon from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MapLine } from '@/adapters/map/map-adapter';
+import { IconButton } from '@/components/IconButton';
+import { Skeleton } from '@/components/Skeleton';
+import { LightCard } from '@/features/planning/components/LightCard';
+import { RoomToFly } from '@/features/planning/components/RoomToFly';
+import { ZoneAnnouncements } from '@/features/planning/components/ZoneAnnouncements';
+import { useNearestZoneLine } from '@/features/planning/hooks/use-nearest-zone-line';
+import { usePlannedTimeStore } from '@/features/planning/store';
+import { getTimeZone } from '@/features/planning/time-zone';
+import { useTheme } from '@/hooks/use-theme';
+
+import type { CheckedPoint } from '../checked-point';
+import { usePointCheck } from '../hooks/use-point-check';
+import { CheckNotices } from './CheckNotices';
+import { CheckStats } from './CheckStats';
+import { DataSources } from './DataSources';
+import { UnknownExplanation } from './UnknownExplanation';
+import { VerdictHeader, VerdictHeaderSkeleton } from './VerdictHeader';
+import { ZoneList } from './ZoneList';
+
+interface CheckContentProps {
+  point: CheckedPoint;
+  onClose: () => void;
+  onLinesChange: (lines: MapLine[]) => void;
+}
+
+/** The check, ordered by urgency: the verdict, its reasons, and then what helps to plan the flight. */
+export function CheckContent({ point, onClose, onLinesChange }: CheckContentProps) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const plannedAtMs = usePlannedTimeStore((state) => state.plannedAtMs);
+  const { check, error, isFetching } = usePointCheck(point, plannedAtMs);
+  const timeZone = useMemo(() => getTimeZone(point), [point]);
+  useNearestZoneLine(point, check, onLinesChange);
+
+  return (
+    <>
+      <View>
+        <View style={tw`flex-row items-start`}>
+          {check ? <VerdictHeader verdict={check.verdict} /> : <VerdictHeaderSkeleton />}
+          <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
+        </View>
+      </View>
+      {check ? (
+        <>
+          <CheckNotices point={point} check={check} error={error} isFetching={isFetching} />
+          <ZoneAnnouncements check={check} timeZone={timeZone} />
+          <CheckStats point={point} check={check} timeZone={timeZone} />
+          <UnknownExplanation check={check} error={error} />
+          <ZoneList verdict={check.verdict} title={t('legality.why')} timeZone={timeZone} showsNotes={false} />
+          <RoomToFly check={check} accuracyM={point.accuracyM} timeZone={timeZone} />
+          <LightCard point={point} atMs={check.verdictInput.evaluatedAtMs} title={t('planning.light.title')} />
+          <DataSources check={check} />
+        </>
+      ) : (
+        <>
+          <Skeleton style={tw`h-18 rounded-card`} />
+          <Skeleton style={tw`h-32 rounded-card`} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { useCountryRules } from '@/features/rules/hooks/use-country-rules';
+import { invalidateCountryRules } from '@/features/rules/services/rule-queries';
+import { runInBackground } from '@/services/logger';
+
+import { isValidPoint } from '../containment';
+import { getBoundsAround } from '../geodesy';
+import { getCellAt, getCellKey, listCellsInBounds } from '../grid';
+import { checkPoint, listCellsForCheck, type PointCheck, type PointWithAccuracy } from '../point-check';
+import { useCurrentTimeMs } from './use-current-time';
+import { useZoneCells, type ZoneCells } from './use-zone-cells';
+
+/** How long a check waits for a download before it answers from saved data. */
+const DOWNLOAD_TIMEOUT_MS = 2_500;
+/** How far a check without its own cell looks for saved zones that extend to the point. */
+const FALLBACK_RADIUS_M = 20_000;
+
+export interface PointCheckState {
+  /** Null while the data is loading. */
+  check: PointCheck | null;
+  /** Why the zones or the rules could not be downloaded. `check` then uses saved data, if any. */
+  error: Error | null;
+  isFetching: boolean;
+}
+
+/** Returns true from `timeoutMs` after `key` last changed. */
+function useHasTimedOut(key: object, timeoutMs: number): boolean {
+  const [timedOutKey, setTimedOutKey] = useState<object | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setTimedOutKey(key), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [key, timeoutMs]);
+  return timedOutKey === key;
+}
+
+function useCellsForCheck(point: PointWithAccuracy): ZoneCells & { hasOwnCell: boolean; error: Error | null } {
+  const ownKey = getCellKey(getCellAt(point));
+  const required = useZoneCells(useMemo(() => listCellsForCheck(point), [point]));
+  const hasOwnCell = required.cells.has(ownKey);
+  const error = required.errors.get(ownKey) ?? null;
+  const needsFallback = error !== null && !hasOwnCell && isValidPoint(point);
+  const fallback = useZoneCells(
+    useMemo(() => {
+      const cells = needsFallback ? listCellsInBounds(getBoundsAround(point, FALLBACK_RADIUS_M)) : [];
+      // A second observer of the failed cell would fetch it again.
+      const requiredKeys = listCellsForCheck(point).map(getCellKey);
+      return cells.filter((cell) => !requiredKeys.includes(getCellKey(cell)));
+    }, [needsFallback, point]),
+  );
+  const cells = useMemo(() => new Map([...fallback.cells, ...required.cells]), [fallback.cells, required.cells]);
+  return { ...required, cells, hasOwnCell, error };
+}
+
+/** Checks `point` for now, or for `plannedAtMs` while that is in the future. */
+export function usePointCheck(
+  { lat, lng, accuracyM }: PointWithAccuracy,
+  plannedAtMs?: number | null,
+): PointCheckState {
+  const point = useMemo(() => ({ lat, lng, accuracyM }), [lat, lng, accuracyM]);
+  const zoneCells = useCellsForCheck(point);
+  const rules = useCountryRules();
+  const nowMs = useCurrentTimeMs();
+  const hasTimedOut = useHasTimedOut(point, DOWNLOAD_TIMEOUT_MS);
+
+  // The server omits expired zones, so a past time cannot be checked.
+  const evaluatedAtMs = Math.max(nowMs, plannedAtMs ?? 0);
+  const { cells } = zoneCells;
+  const check = useMemo(
+    () => checkPoint({ point, cells, rules: rules.data ?? [], evaluatedAtMs, nowMs }),
+    [point, cells, rules.data, evaluatedAtMs, nowMs],
+  );
+
+  const isFetching = zoneCells.isFetching || rules.isFetching;
+  const lacksData = (zoneCells.isFetching && !zoneCells.hasOwnCell) || (rules.isFetching && !rules.data);
+  // A saved restriction shows at once, but a saved "allowed" waits for the download that may overturn it.
+  const isProvisional = check.verdict.status === 'allowed' || check.verdict.status === 'unknown';
+  const isLoading = isProvisional && (lacksData || (isFetching && !hasTimedOut));
+  return {
+    check: isLoading ? null : check,
+    error: zoneCells.error ?? (rules.data ? null : rules.error),
+    isFetching,
+  };
+}
+
+/** Downloads the rules and the cells in use again. */
+export function retryCheck(): void {
+  runInBackground('retry check', invalidateCountryRules());
+}

@@ -1,0 +1,35 @@
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useDependencies } from '@/hooks/use-dependencies';
+
+import { getCellKey, type GridCell } from '../grid';
+import { zoneCellQuery } from '../services/zone-cell-query';
+import type { IndexedCell } from '../zone-index';
+
+export interface ZoneCells {
+  /** The cells that have data, saved or downloaded, by key. */
+  cells: ReadonlyMap<string, IndexedCell>;
+  /** The errors of the cells whose last download failed, by key. */
+  errors: ReadonlyMap<string, Error>;
+  isFetching: boolean;
+}
+
+/** Loads `gridCells` from the files and the server. The result is stable while `gridCells` and their data are. */
+export function useZoneCells(gridCells: readonly GridCell[]): ZoneCells {
+  const { files } = useDependencies();
+  const combine = useCallback(
+    (results: UseQueryResult<IndexedCell>[]) => {
+      const cells = new Map<string, IndexedCell>();
+      const errors = new Map<string, Error>();
+      gridCells.forEach((gridCell, index) => {
+        const result = results[index];
+        if (result?.data) cells.set(getCellKey(gridCell), result.data);
+        if (result?.error) errors.set(getCellKey(gridCell), result.error);
+      });
+      return { cells, errors, isFetching: results.some((result) => result.isFetching) };
+    },
+    [gridCells],
+  );
+  return useQueries({ queries: gridCells.map((cell) => zoneCellQuery(files, cell)), combine });
+}

@@ -1,0 +1,10 @@
+import { createCoverage } from '../coverage';
+import { getCellBounds, type GridCell } from '../grid';
+import { zoneListSchema, type CellData } from '../zone-schema';
+import { getValidated } from './validated-request';
+
+export async function fetchCell(cell: GridCell): Promise<CellData> {
+  const { west, south, east, north } = getCellBounds(cell);
+  const zoneList = await getValidated('/zones', zoneListSchema, { bbox: [west, south, east, north].join(',') });
+  return { zones: zoneList.items, ...createCoverage(zoneList.publishedCountryCodes) };
+}

@@ -1,0 +1,39 @@
+import type { QueryFunctionContext } from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import type { FileStore } from '@/adapters/files/file-store';
+import { logError, runInBackground } from '@/services/logger';
+
+/** Returns null when the file is missing, unreadable or does not match `schema`. */
+export async function readSavedJson<Data>(files: FileStore, path: string, schema: z.ZodType<Data>) {
+  try {
+    const text = await files.readText(path);
+    return text === null ? null : schema.parse(JSON.parse(text));
+  } catch (error) {
+    // The error's message can contain the path, and the path of a cell reveals a position.
+    logError('read saved response', new Error(error instanceof Error ? error.name : 'unknown error'));
+    return null;
+  }
+}
+
+interface SavedResponse<Data> {
+  readSaved: () => Promise<Data | null>;
+  download: () => Promise<Data>;
+  save: (data: Data) => Promise<void>;
+}
+
+/**
+ * Creates a query function that publishes the saved data first and then replaces it with a download.
+ * After a failed download the query has both the saved data and the error.
+ */
+export function createSavedQueryFunction<Data>({ readSaved, download, save }: SavedResponse<Data>) {
+  return async ({ client, queryKey }: QueryFunctionContext): Promise<Data> => {
+    const savedData = client.getQueryData(queryKey) === undefined ? await readSaved() : null;
+    if (savedData && client.getQueryData(queryKey) === undefined) {
+      client.setQueryData(queryKey, savedData, { updatedAt: 0 });
+    }
+    const data = await download();
+    runInBackground('save response', save(data));
+    return data;
+  };
+}
