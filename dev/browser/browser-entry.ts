@@ -4,7 +4,9 @@ import { showToast } from '@/services/toast';
 import { registerApp } from '@/shell/register-app';
 
 import { getDevApiUrl } from '../api-url';
+import { createFakeBilling } from '../billing.fake';
 import { browserFileStore } from './browser-file-store';
+import { browserSecureStore } from './browser-secure-store';
 import { browserMapAdapter } from './map/browser-map-adapter';
 import { exposePreviewControls } from './preview-controls';
 
@@ -12,9 +14,11 @@ exposePreviewControls();
 
 registerApp({
   apiUrl: getDevApiUrl(location.host),
+  billing: createFakeBilling(),
   createId: randomUUID,
   crashReporter: { reportError: (error, operation) => console.error(operation, error), setUserId: () => undefined },
   files: browserFileStore,
   map: browserMapAdapter,
   openSystemSettings: async () => showToast({ message: 'In the preview, use the site settings of the browser.' }),
+  secureStore: browserSecureStore,
 });

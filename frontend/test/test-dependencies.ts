@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
+import { unavailableBilling } from '@/features/billing/billing';
 import type { AppDependencies } from '@/shell/dependencies';
 
 import { fakeMapAdapter } from './fake-map-adapter';
 import { createMemoryFileStore } from './memory-file-store';
+import { createMemorySecureStore } from './memory-secure-store';
 
 export function createTestDependencies(overrides: Partial<AppDependencies> = {}): AppDependencies {
   return {
     apiUrl: 'http://127.0.0.1',
+    billing: unavailableBilling,
     createId: randomUUID,
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     files: createMemoryFileStore(),
     map: fakeMapAdapter,
     openSystemSettings: jest.fn(async () => undefined),
+    secureStore: createMemorySecureStore(),
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { ColorScheme } from '@/constants/theme';
+import { AccountSync } from '@/features/auth/components/AccountSync';
 import { DependenciesContext } from '@/hooks/use-dependencies';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { getDeviceLanguage, i18n } from '@/services/i18n';
@@ -44,6 +45,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
             <ThemeProvider scheme={scheme}>
               <AppFrame>
                 <RootNavigator />
+                <AccountSync />
               </AppFrame>
             </ThemeProvider>
           </QueryClientProvider>

@@ -1,13 +1,17 @@
 import type { CrashReporter } from '@/adapters/crash-reporter/crash-reporter';
 import type { FileStore } from '@/adapters/files/file-store';
 import type { MapAdapter } from '@/adapters/map/map-adapter';
+import type { SecureStore } from '@/adapters/secure-store/secure-store';
+import type { Billing } from '@/features/billing/billing';
 
 /** Everything that an entry point passes to the app. */
 export interface AppDependencies {
   apiUrl: string;
+  billing: Billing;
   createId: () => string;
   crashReporter: CrashReporter;
   files: FileStore;
   map: MapAdapter;
   openSystemSettings: () => Promise<void>;
+  secureStore: SecureStore;
 }

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { Billing } from '@/features/billing/billing';
+import { submitReceipt } from '@/features/billing/services/subscription.api';
+import { useDependencies } from '@/hooks/use-dependencies';
+import { getLanguage } from '@/services/i18n';
+
+import { fetchUser, updateUser } from '../services/account.api';
+import { updateSessionUser } from '../session';
+import { useCurrentUser } from '../session-store';
+
+export const PROFILE_QUERY_KEY = ['profile'];
+
+/** `signal` aborts when the session ends. Each write checks it, so it is never sent for the next user. */
+async function syncProfile(billing: Billing, signal: AbortSignal): Promise<null> {
+  const user = await fetchUser(signal);
+  await updateSessionUser(user);
+
+  // The store renews a subscription without telling the server.
+  const hasLapsed = !user.plus && user.plusUntil !== null;
+  const receipt = hasLapsed ? await billing.entitlement() : null;
+  if (receipt && !signal.aborted) await updateSessionUser(await submitReceipt(receipt));
+
+  // The server writes mail in this language.
+  const language = getLanguage();
+  if (user.language !== language && !signal.aborted) await updateSessionUser(await updateUser({ language }));
+  return null;
+}
+
+/** Refreshes the saved profile at startup, in the foreground, on reconnection and after a change of language. */
+export function useProfileSync(): void {
+  const { billing } = useDependencies();
+  const userId = useCurrentUser()?.id;
+  const { language } = useTranslation().i18n;
+  useQuery({
+    queryKey: [...PROFILE_QUERY_KEY, userId, language],
+    queryFn: ({ signal }) => syncProfile(billing, signal),
+    enabled: userId !== undefined,
+    staleTime: 0,
+    meta: { suppressErrorToast: true },
+  });
+}

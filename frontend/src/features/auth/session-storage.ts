@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { SecureStore } from '@/adapters/secure-store/secure-store';
+import type { User } from '@/services/api-schema.gen';
+
+import type { ExpiredAccount } from './session-store';
+
+export const TOKEN_KEY = 'hoverspot.token';
+export const PROFILE_KEY = 'hoverspot.profile';
+
+export interface SavedProfile {
+  user: User | null;
+  expiredAccount: ExpiredAccount | null;
+}
+
+export async function writeProfile(profile: SavedProfile): Promise<void> {
+  await AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(profile));
+}
+
+export async function readSession(secureStore: SecureStore): Promise<SavedProfile & { token: string | null }> {
+  const text = await AsyncStorage.getItem(PROFILE_KEY);
+  const { user, expiredAccount }: SavedProfile = text ? JSON.parse(text) : { user: null, expiredAccount: null };
+  if (!user) {
+    // The iOS keychain survives a reinstall and AsyncStorage does not, so a token without a profile is stale.
+    await secureStore.deleteItem(TOKEN_KEY);
+    return { user: null, token: null, expiredAccount };
+  }
+  const token = await secureStore.getItem(TOKEN_KEY);
+  // A backup that is restored on another phone contains the profile and the edits, but no token.
+  if (!token) return { user: null, token: null, expiredAccount: { id: user.id, email: user.email } };
+  return { user, token, expiredAccount };
+}

@@ -1,0 +1,39 @@
+import { runInBackground } from '@/services/logger';
+
+import { applyPendingEdits, type RecordEntry } from './apply-pending-edits';
+import type { Collection, RecordInputs } from './collections';
+import { listKeptMedia } from './snapshot';
+import { getAccountRecords, useRecordStore, type AccountRecords } from './store';
+
+/** Creates or replaces a record, online or not. Resolves when the edit is on disk; the queue then sends it. */
+export async function saveRecord<Name extends Collection>(collection: Name, id: string, input: RecordInputs[Name]) {
+  await getAccountRecords().editor.write(collection, id, input);
+}
+
+export async function removeRecord(collection: Collection, id: string): Promise<void> {
+  await getAccountRecords().editor.write(collection, id, null);
+}
+
+export function getEntries<Name extends Collection>(collection: Name): RecordEntry<Name>[] {
+  const { snapshots, queue } = useRecordStore.getState();
+  return applyPendingEdits<Name>(collection, snapshots[collection], queue);
+}
+
+async function storeKeptMedia({ media }: AccountRecords, collection: Collection): Promise<void> {
+  const files = listKeptMedia(collection, useRecordStore.getState().snapshots);
+  await Promise.all(files.map((file) => media.storeFile(file)));
+}
+
+/** Describes the query that fetches `collection` into the record store. The query itself holds no records. */
+export function buildRecordsQuery(collection: Collection) {
+  return {
+    queryKey: ['records', collection],
+    async queryFn() {
+      const { account } = useRecordStore.getState();
+      if (!account) return null;
+      await account.synchronizer.fetchCollection(collection);
+      if (!account.signal.aborted) runInBackground('store media', storeKeptMedia(account, collection));
+      return null;
+    },
+  };
+}
