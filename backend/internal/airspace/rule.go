@@ -93,7 +93,7 @@ func findRules(db, ruleQuery *gorm.DB, now time.Time) ([]CountryRule, error) {
 	return rules, nil
 }
 
-// computePublication sets Published and PublishedUntil. Expiry of the zones overrides a reviewer's decision too.
+// computePublication sets Published and PublishedUntil. An expired or incompletely read source overrides a reviewer's decision too.
 func (r *CountryRule) computePublication(sources []Source, now time.Time) {
 	var covered, incomplete bool
 	for _, source := range sources {
@@ -109,10 +109,10 @@ func (r *CountryRule) computePublication(sources []Source, now time.Time) {
 			r.PublishedUntil = source.ExpiresAt
 		}
 	}
-	requested := covered && !incomplete
+	requested := covered
 	if r.PublicationOverride != nil {
 		requested = *r.PublicationOverride
 	}
 	expired := r.PublishedUntil != nil && r.PublishedUntil.Before(now)
-	r.Published = requested && r.IsPublishable() && !expired
+	r.Published = requested && !incomplete && r.IsPublishable() && !expired
 }

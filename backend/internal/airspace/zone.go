@@ -108,10 +108,13 @@ func ListZonesInBounds(db *gorm.DB, bounds geo.Bounds, now time.Time) ([]Zone, e
 	return zones, nil
 }
 
-// FindNextExpiry returns the earliest end of an unexpired zone, or nil when none has an end.
+// FindNextExpiry returns the next time at which a zone or a source expires, or nil when none will.
 func FindNextExpiry(db *gorm.DB, now time.Time) (*time.Time, error) {
 	var expiry *time.Time
-	if err := db.Raw("SELECT min(valid_to) FROM zones WHERE valid_to >= ?", now).Row().Scan(&expiry); err != nil {
+	err := db.Raw(`SELECT least(
+		(SELECT min(valid_to) FROM zones WHERE valid_to >= ?),
+		(SELECT min(expires_at) FROM zone_sources WHERE expires_at >= ?))`, now, now).Row().Scan(&expiry)
+	if err != nil {
 		return nil, fmt.Errorf("find next zone expiry: %w", err)
 	}
 	return expiry, nil

@@ -27,6 +27,7 @@ func NewRootCommand(options Options) *cobra.Command {
 	}
 	root.AddCommand(
 		newMigrateCommand(),
+		newSeedCommand(options),
 		newServeCommand(options),
 	)
 	return root

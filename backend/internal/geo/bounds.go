@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"github.com/paulmach/orb"
+	orbgeo "github.com/paulmach/orb/geo"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -89,4 +90,9 @@ func (b Bounds) BuildIntersectsCondition(column string) clause.Expr {
 		arguments = append(arguments, clause.Column{Name: column}, part.West, part.South, part.East, part.North)
 	}
 	return gorm.Expr("("+strings.Join(conditions, " OR ")+")", arguments...)
+}
+
+// NewBoundsAround returns the smallest box that contains every point within radiusM of center.
+func NewBoundsAround(center orb.Point, radiusM float64) Bounds {
+	return NewBounds(orbgeo.NewBoundAroundPoint(center, radiusM))
 }

@@ -12,6 +12,8 @@ const (
 	// Vertices are rounded to 6 decimals, which moves them by at most 0.08 m.
 	coordinateScale = 1_000_000
 	roundingMarginM = 0.2
+	// Only a ring close to a pole spans more than maxLongitudeSpan degrees.
+	maxLongitudeSpan = 60
 )
 
 // BuildCircle returns a polygon of vertexCount vertices that circumscribes the circle on the WGS 84 ellipsoid, so that
@@ -41,9 +43,8 @@ func BuildCapsule(start, end orb.Point, radiusM float64, vertexCount int) []orb.
 	}
 	ring = append(ring, ring[0])
 
-	pole := orb.Point{start.Lon(), math.Copysign(90, start.Lat())}
-	if MeasureDistanceM(start, pole) <= vertexDistanceM*(1+sphereError) {
-		return []orb.Polygon{buildPolarCap(ring.Bound(), pole)}
+	if bound := ring.Bound(); bound.Right()-bound.Left() > maxLongitudeSpan {
+		return []orb.Polygon{buildPolarCap(bound)}
 	}
 	parts := SplitAtAntimeridian(orb.Polygon{ring})
 	for _, part := range parts {
@@ -62,9 +63,9 @@ func computeVertexDistanceM(center orb.Point, radiusM, stepDegrees float64) floa
 	return (radiusM + deviationM + roundingMarginM) / math.Cos(halfStep)
 }
 
-// buildPolarCap covers a ring that encloses a pole, which has no simple outline in degrees.
-func buildPolarCap(ringBound orb.Bound, pole orb.Point) orb.Polygon {
-	bound := ringBound.Extend(pole)
+// buildPolarCap covers a ring around or close to a pole, which has no simple outline in degrees.
+func buildPolarCap(ringBound orb.Bound) orb.Polygon {
+	bound := ringBound.Extend(orb.Point{0, math.Copysign(90, ringBound.Center().Lat())})
 	bound.Min[0], bound.Max[0] = -180, 180
 	return bound.ToPolygon()
 }

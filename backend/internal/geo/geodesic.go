@@ -8,10 +8,8 @@ import (
 )
 
 const (
-	flattening   = 1 / 298.257223563
-	polarRadiusM = orb.EarthRadius * (1 - flattening)
-	// sphereError is the largest relative difference between a distance on the sphere and on the ellipsoid.
-	sphereError      = 0.007
+	flattening       = 1 / 298.257223563
+	polarRadiusM     = orb.EarthRadius * (1 - flattening)
 	radiansPerDegree = math.Pi / 180
 )
 

@@ -2,12 +2,14 @@
 package geocoding
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/lib/pq"
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
+	"hoverspot/internal/apperror"
 	"hoverspot/internal/geo"
 )
 
@@ -58,4 +60,28 @@ func FindCountryCodes(db *gorm.DB, points []orb.Point) ([]*string, error) {
 		codes[match.Position-1] = &match.CountryCode
 	}
 	return codes, nil
+}
+
+// GetCountry returns the country with code, or NotFound.
+func GetCountry(db *gorm.DB, code string) (Country, error) {
+	var country Country
+	err := db.Take(&country, "code = ?", code).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Country{}, apperror.New(apperror.NotFound, "country %q does not exist", code)
+	}
+	if err != nil {
+		return Country{}, fmt.Errorf("get country %q: %w", code, err)
+	}
+	return country, nil
+}
+
+// ListCountriesByPrefix returns the countries with a name that starts with the normalized prefix.
+func ListCountriesByPrefix(db *gorm.DB, prefix string) ([]Country, error) {
+	var countries []Country
+	err := db.Where("EXISTS (SELECT FROM unnest(search_names) AS search_name WHERE starts_with(search_name, ?))", prefix).
+		Find(&countries).Error
+	if err != nil {
+		return nil, fmt.Errorf("list countries by prefix: %w", err)
+	}
+	return countries, nil
 }

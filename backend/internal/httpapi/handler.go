@@ -10,7 +10,9 @@ import (
 	"gorm.io/gorm"
 
 	"hoverspot/internal/config"
+	"hoverspot/internal/geocoding"
 	"hoverspot/internal/openapi"
+	"hoverspot/internal/spot"
 )
 
 // Dependencies are the resources that the handlers use.
@@ -26,11 +28,15 @@ type Dependencies struct {
 type handler struct {
 	openapi.StrictServerInterface
 	Dependencies
+	spotIndex *spot.MapIndex
+	ipLocator *geocoding.IPLocator
 }
 
 func newHandler(dependencies Dependencies) *handler {
 	return &handler{
 		Dependencies: dependencies,
+		spotIndex:    spot.NewMapIndex(dependencies.DB, dependencies.Now, encodeSpot),
+		ipLocator:    geocoding.NewIPLocator(dependencies.Config.DataDirectory),
 	}
 }
 

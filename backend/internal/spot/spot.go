@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"hoverspot/internal/airspace"
 	"hoverspot/internal/apperror"
@@ -36,6 +37,15 @@ const (
 
 // KindOther is the kind of submitted spots, and of imported spots without a known kind.
 const KindOther = "other"
+
+// Styles are the flying styles.
+var Styles = []string{"fpv", "cinematic", "miniquad", "fun"}
+
+// Kinds are the landscape kinds, which select the illustration of a spot without photos.
+var Kinds = []string{
+	"coast", "cliff", "island", "lake", "river", "waterfall", "mountain", "volcano", "canyon", "desert", "forest", "field",
+	"castle", "lighthouse", "bridge", "quarry", KindOther,
+}
 
 // Spot is a row of the spots table. The database derives the location column from Lat and Lng.
 type Spot struct {
@@ -89,6 +99,15 @@ func GetVisible(db *gorm.DB, id uuid.UUID, userID *uuid.UUID, now time.Time) (Sp
 	}
 	err = AttachZones(db, spots, now)
 	return spots[0], err
+}
+
+// ListApproved returns the approved spots that meet condition, with their zones, ordered by id.
+func ListApproved(db *gorm.DB, condition clause.Expression, now time.Time) ([]Spot, error) {
+	var spots []Spot
+	if err := db.Scopes(VisibleTo(nil)).Where(condition).Order("id").Find(&spots).Error; err != nil {
+		return nil, fmt.Errorf("list approved spots: %w", err)
+	}
+	return spots, AttachZones(db, spots, now)
 }
 
 // AttachZones sets Zones of each stored spot to the unexpired zones that contain it, with one query.

@@ -1,0 +1,52 @@
+package httpapi
+
+import (
+	"bytes"
+	"context"
+	"encoding/json"
+	"fmt"
+	"net/http"
+	"slices"
+	"strings"
+
+	"github.com/labstack/echo/v4"
+
+	"hoverspot/internal/openapi"
+	"hoverspot/internal/spot"
+)
+
+func (h *handler) ListSpots(ctx context.Context, request openapi.ListSpotsRequestObject) (openapi.ListSpotsResponseObject, error) {
+	bounds, err := parseBboxParameter(request.Params.Bbox)
+	if err != nil {
+		return nil, err
+	}
+	var styles []string
+	if request.Params.Styles != nil {
+		styles = strings.Split(*request.Params.Styles, ",")
+	}
+	page, err := h.spotIndex.ListInBounds(ctx, bounds, styles)
+	if err != nil {
+		return nil, err
+	}
+	return mapPageResponse(page), nil
+}
+
+func encodeSpot(stored spot.Spot) ([]byte, error) {
+	return json.Marshal(convertSpot(stored))
+}
+
+// mapPageResponse writes a SpotList from spots that are already encoded, which json.Marshal would scan again.
+type mapPageResponse spot.MapPage
+
+func (r mapPageResponse) VisitListSpotsResponse(writer http.ResponseWriter) error {
+	countryCodes, err := json.Marshal(r.PublishedCountryCodes)
+	if err != nil {
+		return err
+	}
+	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
+	_, err = writer.Write(slices.Concat(
+		fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes),
+		bytes.Join(r.EncodedSpots, []byte(",")),
+		[]byte("]}")))
+	return err
+}
