@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ZoneSummary } from '@/services/api-schema.gen';
+import type { Report, ZoneSummary } from '@/services/api-schema.gen';
 
 export type TabParamList = {
   /** With a point, the map moves there and opens the legality check. */
@@ -39,11 +39,21 @@ type SubmissionParamList = {
   /** Edits the spot `spotId`, or adds a spot, starting at `point` when it is given. */
   SpotForm: { spotId?: string; point?: { lat: number; lng: number } } | undefined;
   MySubmissions: undefined;
-  Report: { spotId: string } | { lat: number; lng: number };
+  /** Reports a problem with the spot `spotId`, or a wrong or missing zone at the point. */
+  Report: { lat: number; lng: number; spotId?: string; spotName?: string };
 };
 
 type ReviewParamList = {
   ReviewQueue: undefined;
+  ReviewSpot: { spotId: string };
+  UnpublishSpot: { spotId: string; name: string; version: number };
+  ReviewReports: undefined;
+  ReviewReport: { report: Report };
+  ReviewZones: undefined;
+  /** Edits the zone `zoneId`, or draws a zone, starting at `point` when it is given. */
+  ZoneEditor: { zoneId?: string; point?: { lat: number; lng: number } } | undefined;
+  ReviewRules: undefined;
+  RuleEditor: { countryCode: string };
 };
 
 type RegionParamList = {
