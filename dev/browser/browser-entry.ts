@@ -6,7 +6,9 @@ import { registerApp } from '@/shell/register-app';
 import { getDevApiUrl } from '../api-url';
 import { createFakeBilling } from '../billing.fake';
 import { browserFileStore } from './browser-file-store';
+import { browserNotificationAdapter } from './browser-notification-adapter';
 import { browserSecureStore } from './browser-secure-store';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserMapAdapter } from './map/browser-map-adapter';
 import { exposePreviewControls } from './preview-controls';
 
@@ -17,8 +19,12 @@ registerApp({
   billing: createFakeBilling(),
   createId: randomUUID,
   crashReporter: { reportError: (error, operation) => console.error(operation, error), setUserId: () => undefined },
+  DatePicker: BrowserDatePicker,
+  // A browser cannot change the brightness.
+  display: { startPresentation: () => () => undefined },
   files: browserFileStore,
   map: browserMapAdapter,
+  notifications: browserNotificationAdapter,
   openSystemSettings: async () => showToast({ message: 'In the preview, use the site settings of the browser.' }),
   secureStore: browserSecureStore,
 });

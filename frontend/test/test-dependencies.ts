@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { unavailableBilling } from '@/features/billing/billing';
 import type { AppDependencies } from '@/shell/dependencies';
 
+import { FakeDatePicker } from './fake-date-picker';
 import { fakeMapAdapter } from './fake-map-adapter';
+import { createFakeNotificationAdapter } from './fake-notification-adapter';
 import { createMemoryFileStore } from './memory-file-store';
 import { createMemorySecureStore } from './memory-secure-store';
 
@@ -13,8 +15,11 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     billing: unavailableBilling,
     createId: randomUUID,
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
+    DatePicker: FakeDatePicker,
+    display: { startPresentation: jest.fn(() => jest.fn()) },
     files: createMemoryFileStore(),
     map: fakeMapAdapter,
+    notifications: createFakeNotificationAdapter(),
     openSystemSettings: jest.fn(async () => undefined),
     secureStore: createMemorySecureStore(),
     ...overrides,

@@ -6,8 +6,11 @@ import { unavailableBilling } from '@/features/billing/billing';
 import type { AppDependencies } from '@/shell/dependencies';
 
 import { createSentryCrashReporter } from './crash-reporter/sentry-crash-reporter';
+import { PhoneDatePicker } from './date-picker/PhoneDatePicker';
+import { phoneDisplayAdapter } from './display/phone-display-adapter';
 import { phoneFileStore } from './files/phone-file-store';
 import { createGoogleMapAdapter } from './map/google-map-adapter';
+import { createPhoneNotificationAdapter } from './notifications/phone-notification-adapter';
 import { phoneSecureStore } from './secure-store/phone-secure-store';
 
 export function createPhoneDependencies(apiUrl = process.env.EXPO_PUBLIC_API_URL): AppDependencies {
@@ -17,8 +20,11 @@ export function createPhoneDependencies(apiUrl = process.env.EXPO_PUBLIC_API_URL
     billing: unavailableBilling,
     createId: randomUUID,
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+    DatePicker: PhoneDatePicker,
+    display: phoneDisplayAdapter,
     files: phoneFileStore,
     map: createGoogleMapAdapter(Constants.expoConfig?.extra?.hasMapsApiKey?.[Platform.OS] === true),
+    notifications: createPhoneNotificationAdapter(),
     openSystemSettings: () => Linking.openSettings(),
     secureStore: phoneSecureStore,
   };

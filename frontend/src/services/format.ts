@@ -3,7 +3,7 @@ import type { UnitSystem } from './preferences';
 
 const METRES_PER_FOOT = 0.3048;
 const METRES_PER_MILE = 1609.344;
-const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR', de: 'de-DE' };
+export const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR', de: 'de-DE' };
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
