@@ -1,9 +1,9 @@
+import { getBoundsAround } from '@/features/map/geometry';
 import type { CountryRule, Zone } from '@/services/api-schema.gen';
 
 import type { CheckedPoint } from './checked-point';
 import { isValidPoint, listContainingZones } from './containment';
 import { getCountryCode, listNeighbourCountryCodes } from './country';
-import { getBoundsAround } from './geodesy';
 import { getCellAt, getCellKey, listCellsInBounds, type GridCell } from './grid';
 import { computeVerdict, isCoverageCurrent, isZoneActive, type Verdict, type VerdictInput } from './verdict';
 import { listZonesWithin, type NearbyZone } from './zone-distance';
@@ -12,6 +12,8 @@ import { searchZones, type IndexedCell } from './zone-index';
 export const NEARBY_RADIUS_M = 2_000;
 /** A position with a larger accuracy radius is never allowed. */
 const MAX_ACCURACY_M = 10_000;
+/** Near a pole, a short distance spans every column of the grid. */
+const MAX_CELL_COUNT = 32;
 
 export type PointWithAccuracy = Pick<CheckedPoint, 'lat' | 'lng' | 'accuracyM'>;
 
@@ -38,9 +40,11 @@ function getSearchRadiusM({ accuracyM }: PointWithAccuracy): number {
   return Math.max(NEARBY_RADIUS_M, Math.min(accuracyM ?? 0, MAX_ACCURACY_M));
 }
 
-/** Lists the cells that `checkPoint` reads. */
-export function listCellsForCheck(point: PointWithAccuracy): GridCell[] {
-  return isValidPoint(point) ? listCellsInBounds(getBoundsAround(point, getSearchRadiusM(point))) : [];
+/** Lists the cells within `radiusM` of `point`. By default these are the cells that `checkPoint` needs. */
+export function listCellsForCheck(point: PointWithAccuracy, radiusM = getSearchRadiusM(point)): GridCell[] {
+  if (!isValidPoint(point)) return [];
+  const cells = listCellsInBounds(getBoundsAround(point, radiusM));
+  return cells.length <= MAX_CELL_COUNT ? cells : [getCellAt(point)];
 }
 
 function areCellsCurrent({ point, cells, nowMs }: PointCheckInput, radiusM: number, countryCode: string | null) {

@@ -7,6 +7,7 @@ import type { MapLine } from '@/adapters/map/map-adapter';
 import { IconButton } from '@/components/IconButton';
 import { Skeleton } from '@/components/Skeleton';
 import { LightCard } from '@/features/planning/components/LightCard';
+import { NearestAllowedSpots } from '@/features/planning/components/NearestAllowedSpots';
 import { RoomToFly } from '@/features/planning/components/RoomToFly';
 import { ZoneAnnouncements } from '@/features/planning/components/ZoneAnnouncements';
 import { useNearestZoneLine } from '@/features/planning/hooks/use-nearest-zone-line';
@@ -16,9 +17,12 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { CheckedPoint } from '../checked-point';
 import { usePointCheck } from '../hooks/use-point-check';
+import { CheckActions } from './CheckActions';
 import { CheckNotices } from './CheckNotices';
 import { CheckStats } from './CheckStats';
+import { CountryRuleSection } from './CountryRuleSection';
 import { DataSources } from './DataSources';
+import { PointLabel } from './PointLabel';
 import { UnknownExplanation } from './UnknownExplanation';
 import { VerdictHeader, VerdictHeaderSkeleton } from './VerdictHeader';
 import { ZoneList } from './ZoneList';
@@ -45,6 +49,7 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
           {check ? <VerdictHeader verdict={check.verdict} /> : <VerdictHeaderSkeleton />}
           <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
         </View>
+        <PointLabel point={point} />
       </View>
       {check ? (
         <>
@@ -54,8 +59,13 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
           <UnknownExplanation check={check} error={error} />
           <ZoneList verdict={check.verdict} title={t('legality.why')} timeZone={timeZone} showsNotes={false} />
           <RoomToFly check={check} accuracyM={point.accuracyM} timeZone={timeZone} />
+          {check.verdict.status !== 'allowed' && (
+            <NearestAllowedSpots point={point} atMs={check.verdictInput.evaluatedAtMs} />
+          )}
+          {check.rule && <CountryRuleSection rule={check.rule} />}
           <LightCard point={point} atMs={check.verdictInput.evaluatedAtMs} title={t('planning.light.title')} />
           <DataSources check={check} />
+          <CheckActions point={point} />
         </>
       ) : (
         <>

@@ -4,9 +4,7 @@ import { useCountryRules } from '@/features/rules/hooks/use-country-rules';
 import { invalidateCountryRules } from '@/features/rules/services/rule-queries';
 import { runInBackground } from '@/services/logger';
 
-import { isValidPoint } from '../containment';
-import { getBoundsAround } from '../geodesy';
-import { getCellAt, getCellKey, listCellsInBounds } from '../grid';
+import { getCellAt, getCellKey } from '../grid';
 import { checkPoint, listCellsForCheck, type PointCheck, type PointWithAccuracy } from '../point-check';
 import { useCurrentTimeMs } from './use-current-time';
 import { useZoneCells, type ZoneCells } from './use-zone-cells';
@@ -39,10 +37,10 @@ function useCellsForCheck(point: PointWithAccuracy): ZoneCells & { hasOwnCell: b
   const required = useZoneCells(useMemo(() => listCellsForCheck(point), [point]));
   const hasOwnCell = required.cells.has(ownKey);
   const error = required.errors.get(ownKey) ?? null;
-  const needsFallback = error !== null && !hasOwnCell && isValidPoint(point);
+  const needsFallback = error !== null && !hasOwnCell;
   const fallback = useZoneCells(
     useMemo(() => {
-      const cells = needsFallback ? listCellsInBounds(getBoundsAround(point, FALLBACK_RADIUS_M)) : [];
+      const cells = needsFallback ? listCellsForCheck(point, FALLBACK_RADIUS_M) : [];
       // A second observer of the failed cell would fetch it again.
       const requiredKeys = listCellsForCheck(point).map(getCellKey);
       return cells.filter((cell) => !requiredKeys.includes(getCellKey(cell)));

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import LandmarkIcon from 'lucide-react-native/icons/landmark';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { ListSection } from '@/components/ListSection';
+import { AltitudeRow } from '@/features/rules/components/AltitudeRow';
+import { RuleSummary } from '@/features/rules/components/RuleSummary';
+import type { CountryRule } from '@/services/api-schema.gen';
+
+import { useCountryName } from '../hooks/use-country-name';
+
+export function CountryRuleSection({ rule }: { rule: CountryRule }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getCountryName = useCountryName();
+  const { countryCode, defaultMaxAltitudeM } = rule;
+  return (
+    <ListSection title={t('rules.rulesIn', { country: getCountryName(countryCode) })}>
+      {defaultMaxAltitudeM !== null && <AltitudeRow altitudeM={defaultMaxAltitudeM} />}
+      <RuleSummary rule={rule} />
+      <ListRow
+        icon={LandmarkIcon}
+        title={t('rules.details')}
+        subtitle={rule.authority}
+        onPress={() => navigation.navigate('CountryRule', { countryCode })}
+      />
+    </ListSection>
+  );
+}

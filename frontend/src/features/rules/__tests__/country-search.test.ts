@@ -1,0 +1,17 @@
+import { buildCountryRule } from '@test/airspace-fixtures';
+
+import { searchCountryRules } from '../country-search';
+
+const RULES = ['CH', 'GB', 'AT', 'US', 'PL'].map((countryCode) => buildCountryRule({ countryCode }));
+
+it.each([
+  ['', 'de', ['AT', 'PL', 'CH', 'US', 'GB']],
+  [' OSTER ', 'de', ['AT']],
+  ['etats unis', 'fr', ['US']],
+  ['switz', 'de', ['CH']],
+  ['uk', 'en', ['GB']],
+  ['gb', 'en', ['GB']],
+  ['atlantis', 'en', []],
+] as const)('searches "%s" in %s', (query, language, expectedCodes) => {
+  expect(searchCountryRules(RULES, query, language).map(({ countryCode }) => countryCode)).toEqual(expectedCodes);
+});
