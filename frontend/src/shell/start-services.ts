@@ -1,6 +1,6 @@
+import { restoreSession } from '@/features/auth/session';
 import { useSavedCellStore } from '@/features/legality/services/cell-storage';
 import { useDroneChoiceStore } from '@/features/planning/store';
-import { restoreSession } from '@/features/auth/session';
 import { apiClient } from '@/services/api-client';
 import { watchConnectivity } from '@/services/connectivity';
 import { setCrashReporter } from '@/services/logger';
@@ -20,6 +20,5 @@ export async function startServices(dependencies: AppDependencies): Promise<void
     useSavedCellStore.persist.rehydrate(),
     useDroneChoiceStore.persist.rehydrate(),
   ]);
-  await Promise.all([usePreferencesStore.persist.rehydrate(), useServerClockStore.persist.rehydrate()]);
   await restoreSession(dependencies);
 }
