@@ -1,6 +1,7 @@
 import type { MapPoint } from '@/adapters/map/map-adapter';
-import { splitBounds } from '@/features/map/geometry';
 import type { Bounds } from '@/services/api-schema.gen';
+
+import { splitAtAntimeridian } from './geodesy';
 
 export const CELL_SIZE_DEGREES = 0.25;
 const LAST_COLUMN = 180 / CELL_SIZE_DEGREES - 1;
@@ -31,7 +32,7 @@ export function getCellBounds({ column, row }: GridCell): Bounds {
 
 export function listCellsInBounds(bounds: Bounds): GridCell[] {
   const cells: GridCell[] = [];
-  for (const { west, south, east, north } of splitBounds(bounds)) {
+  for (const { west, south, east, north } of splitAtAntimeridian(bounds)) {
     const first = getCellAt({ lat: south, lng: west });
     const last = getCellAt({ lat: north, lng: east });
     for (let column = first.column; column <= last.column; column++) {

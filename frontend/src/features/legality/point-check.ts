@@ -1,9 +1,9 @@
-import { getBoundsAround } from '@/features/map/geometry';
 import type { CountryRule, Zone } from '@/services/api-schema.gen';
 
 import type { CheckedPoint } from './checked-point';
 import { isValidPoint, listContainingZones } from './containment';
 import { getCountryCode, listNeighbourCountryCodes } from './country';
+import { getBoundsAround } from './geodesy';
 import { getCellAt, getCellKey, listCellsInBounds, type GridCell } from './grid';
 import { computeVerdict, isCoverageCurrent, isZoneActive, type Verdict, type VerdictInput } from './verdict';
 import { listZonesWithin, type NearbyZone } from './zone-distance';

@@ -1,9 +1,8 @@
 import Flatbush from 'flatbush';
 
-import { splitBounds } from '@/features/map/geometry';
 import type { Bounds, Zone } from '@/services/api-schema.gen';
 
-import { getRingBounds } from './geodesy';
+import { getRingBounds, splitAtAntimeridian } from './geodesy';
 import type { CellData } from './zone-schema';
 
 export interface IndexedCell extends CellData {
@@ -26,7 +25,7 @@ export function indexCell(cell: CellData): IndexedCell {
 export function searchZones(cells: readonly IndexedCell[], bounds: Bounds): Zone[] {
   const zonesById = new Map<string, Zone>();
   for (const { zones, index } of [...cells].sort((first, second) => first.fetchedAtMs - second.fetchedAtMs)) {
-    for (const { west, south, east, north } of splitBounds(bounds)) {
+    for (const { west, south, east, north } of splitAtAntimeridian(bounds)) {
       for (const zoneIndex of index?.search(west, south, east, north) ?? []) {
         const zone = zones[zoneIndex];
         if (zone) zonesById.set(zone.id, zone);

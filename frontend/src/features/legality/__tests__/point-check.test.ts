@@ -1,11 +1,10 @@
 import { buildCountryRule, buildSquare, buildZone, offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
 import fc from 'fast-check';
 
-import { doBoundsIntersect } from '@/features/map/geometry';
 import type { Zone } from '@/services/api-schema.gen';
 
 import { listContainingZones } from '../containment';
-import { getRingBounds } from '../geodesy';
+import { doBoundsIntersect, getRingBounds } from '../geodesy';
 import { getCellAt, getCellBounds, getCellKey } from '../grid';
 import { checkPoint, listCellsForCheck, type PointCheckInput, type PointWithAccuracy } from '../point-check';
 import { computeSpotVerdict } from '../spot-verdict';

@@ -1,10 +1,10 @@
 import { buildSquare, buildZone, offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
 
 import type { MapPoint } from '@/adapters/map/map-adapter';
-import { getBoundsAround } from '@/features/map/geometry';
 import type { Polygon } from '@/services/api-schema.gen';
 
 import { listContainingZones } from '../containment';
+import { getBoundsAround } from '../geodesy';
 import { drawZones, MAX_POLYGON_COUNT, MAX_VERTEX_COUNT } from '../zone-drawing';
 
 const VIEWPORT = { bounds: getBoundsAround(SWISS_POINT, 3000), zoom: 13 };

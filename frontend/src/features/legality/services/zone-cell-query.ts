@@ -1,10 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import type { FileStore } from '@/adapters/files/file-store';
-import { doBoundsIntersect } from '@/features/map/geometry';
 import type { Bounds } from '@/services/api-schema.gen';
 import { queryClient } from '@/services/query-client';
 
+import { doBoundsIntersect } from '../geodesy';
 import { getCellBounds, type GridCell } from '../grid';
 import { indexCell, type IndexedCell } from '../zone-index';
 import { readSavedCell, saveCell } from './cell-storage';

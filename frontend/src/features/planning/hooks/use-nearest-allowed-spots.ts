@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import type { MapPoint } from '@/adapters/map/map-adapter';
+import { getBoundsAround } from '@/features/legality/geodesy';
 import { useSpotVerdicts } from '@/features/legality/hooks/use-spot-verdicts';
-import { getBoundsAround, sortByDistance } from '@/features/map/geometry';
+import { sortByDistance } from '@/features/map/geometry';
 import { useSpotsInBounds } from '@/features/spots/hooks/use-spots-in-bounds';
 
 const SEARCH_RADIUS_M = 100_000;
