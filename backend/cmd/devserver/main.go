@@ -8,5 +8,10 @@ import (
 )
 
 func main() {
-	os.Exit(cli.Execute(cli.Options{AfterSeed: seedDemoCoverage}))
+	os.Exit(cli.Execute(cli.Options{
+		AfterSeed:       seedDemoCoverage,
+		MailSender:      consoleMailSender{output: os.Stdout},
+		RateLimits:      newBrowserTestLimits(),
+		ReceiptVerifier: fakeReceiptVerifier{},
+	}))
 }

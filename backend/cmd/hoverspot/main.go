@@ -8,5 +8,5 @@ import (
 )
 
 func main() {
-	os.Exit(cli.Execute(cli.Options{}))
+	os.Exit(cli.Execute(cli.NewProductionOptions()))
 }

@@ -9,12 +9,25 @@ import (
 	"syscall"
 
 	"github.com/spf13/cobra"
+
+	"hoverspot/internal/mail"
+	"hoverspot/internal/ratelimit"
+	"hoverspot/internal/subscription"
 )
 
 // Options holds what differs between the production and the development binary.
 type Options struct {
 	// AfterSeed runs at the end of the seed command when it is set.
 	AfterSeed RunFunc
+	// MailSender replaces SMTP when it is set.
+	MailSender      mail.Sender
+	RateLimits      ratelimit.Limits
+	ReceiptVerifier subscription.ReceiptVerifier
+}
+
+// NewProductionOptions returns the options of the production binary.
+func NewProductionOptions() Options {
+	return Options{RateLimits: ratelimit.NewDefaultLimits(), ReceiptVerifier: subscription.RefusingVerifier{}}
 }
 
 // NewRootCommand returns the command tree.
@@ -29,6 +42,7 @@ func NewRootCommand(options Options) *cobra.Command {
 		newMigrateCommand(),
 		newSeedCommand(options),
 		newServeCommand(options),
+		newUsersCommand(),
 	)
 	return root
 }

@@ -12,6 +12,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"hoverspot/internal/httpapi"
+	"hoverspot/internal/live"
 )
 
 const (
@@ -22,12 +23,18 @@ const (
 	shutdownTimeout = 15 * time.Second
 )
 
-func newServeCommand(_ Options) *cobra.Command {
+func newServeCommand(options Options) *cobra.Command {
 	return &cobra.Command{
 		Use:   "serve",
-		Short: "Serve the HTTP API",
+		Short: "Serve the HTTP API and run the background tasks",
 		Args:  cobra.NoArgs,
 		RunE: withEnvironment(func(command *cobra.Command, _ []string, environment Environment) error {
+			worker, err := newWorker(environment, options)
+			if err != nil {
+				return err
+			}
+			publisher := live.NewPublisher(environment.Redis, environment.Config.RedisPrefix, environment.Logger)
+			hub := live.NewHub(publisher, environment.DB, environment.Now)
 			router, err := httpapi.NewRouter(httpapi.Dependencies{
 				Config: environment.Config,
 				// Requests in progress outlive the context of the command during shutdown.
@@ -35,12 +42,18 @@ func newServeCommand(_ Options) *cobra.Command {
 				Redis:  environment.Redis,
 				Logger: environment.Logger,
 				Now:    environment.Now,
+
+				Live:            hub,
+				RateLimits:      options.RateLimits,
+				ReceiptVerifier: options.ReceiptVerifier,
 			})
 			if err != nil {
 				return err
 			}
 			group, ctx := errgroup.WithContext(command.Context())
 			group.Go(func() error { return serveHTTP(ctx, environment, router) })
+			group.Go(func() error { return hub.Run(ctx) })
+			group.Go(func() error { return worker.Run(ctx) })
 			return group.Wait()
 		}),
 	}

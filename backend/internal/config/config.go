@@ -7,6 +7,8 @@ import (
 	"net/netip"
 
 	"github.com/caarlos0/env/v11"
+
+	"hoverspot/internal/mail"
 )
 
 // Config holds the settings. The defaults match local services and a working directory of backend/.
@@ -23,8 +25,9 @@ type Config struct {
 	// TrustedProxies are the CIDR ranges whose X-Forwarded-For header is used.
 	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
 	// AllowedOrigins may be a wildcard because the API uses bearer tokens and no cookies.
-	AllowedOrigins []string   `env:"ALLOWED_ORIGINS" envDefault:"*"`
-	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	AllowedOrigins []string        `env:"ALLOWED_ORIGINS" envDefault:"*"`
+	LogLevel       slog.Level      `env:"LOG_LEVEL" envDefault:"info"`
+	SMTP           mail.SMTPConfig `envPrefix:"SMTP_"`
 }
 
 // Load reads Config from the environment.

@@ -11,8 +11,12 @@ import (
 
 	"hoverspot/internal/config"
 	"hoverspot/internal/geocoding"
+	"hoverspot/internal/live"
+	"hoverspot/internal/media"
 	"hoverspot/internal/openapi"
+	"hoverspot/internal/ratelimit"
 	"hoverspot/internal/spot"
+	"hoverspot/internal/subscription"
 )
 
 // Dependencies are the resources that the handlers use.
@@ -22,14 +26,21 @@ type Dependencies struct {
 	Redis  *redis.Client
 	Logger *slog.Logger
 	Now    func() time.Time
+
+	// Live must be running for its clients to receive events.
+	Live            *live.Hub
+	RateLimits      ratelimit.Limits
+	ReceiptVerifier subscription.ReceiptVerifier
 }
 
 // handler implements the operations, in one file per feature.
 type handler struct {
 	openapi.StrictServerInterface
 	Dependencies
-	spotIndex *spot.MapIndex
-	ipLocator *geocoding.IPLocator
+	spotIndex  *spot.MapIndex
+	ipLocator  *geocoding.IPLocator
+	limiter    *ratelimit.Limiter
+	mediaStore *media.Store
 }
 
 func newHandler(dependencies Dependencies) *handler {
@@ -37,6 +48,8 @@ func newHandler(dependencies Dependencies) *handler {
 		Dependencies: dependencies,
 		spotIndex:    spot.NewMapIndex(dependencies.DB, dependencies.Now, encodeSpot),
 		ipLocator:    geocoding.NewIPLocator(dependencies.Config.DataDirectory),
+		limiter:      ratelimit.NewLimiter(dependencies.Redis, dependencies.Config.RedisPrefix, dependencies.RateLimits, dependencies.Logger),
+		mediaStore:   media.NewStore(dependencies.DB, dependencies.Config.MediaDirectory),
 	}
 }
 

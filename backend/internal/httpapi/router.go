@@ -46,7 +46,9 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: 1024, Skipper: matchPath(livePath, downloadPath)}),
 		newETag(matchPath(livePath, downloadPath)),
 		storeClientIP,
-		// Token resolution belongs here: after the body limits and before the validator.
+		storeUpgradeRequest,
+		setRetryAfter,
+		api.resolveToken,
 		validator,
 	)
 	openapi.RegisterHandlers(router, openapi.NewStrictHandler(api, nil))

@@ -2,7 +2,6 @@
 package spot
 
 import (
-	"errors"
 	"fmt"
 	"time"
 
@@ -12,7 +11,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"hoverspot/internal/airspace"
-	"hoverspot/internal/apperror"
 	"hoverspot/internal/database"
 )
 
@@ -89,16 +87,11 @@ func VisibleTo(userID *uuid.UUID) func(*gorm.DB) *gorm.DB {
 
 // GetVisible returns the spot with its zones, or NotFound when it is absent or hidden from userID.
 func GetVisible(db *gorm.DB, id uuid.UUID, userID *uuid.UUID, now time.Time) (Spot, error) {
-	spots := make([]Spot, 1)
-	err := db.Scopes(VisibleTo(userID)).Take(&spots[0], "id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Spot{}, apperror.New(apperror.NotFound, "spot %s does not exist", id)
-	}
+	found, err := Get(db.Scopes(VisibleTo(userID)), id)
 	if err != nil {
-		return Spot{}, fmt.Errorf("get spot %s: %w", id, err)
+		return Spot{}, err
 	}
-	err = AttachZones(db, spots, now)
-	return spots[0], err
+	return WithZones(db, found, now)
 }
 
 // ListApproved returns the approved spots that meet condition, with their zones, ordered by id.

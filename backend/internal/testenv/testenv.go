@@ -18,6 +18,9 @@ import (
 	"hoverspot/internal/config"
 	"hoverspot/internal/database"
 	"hoverspot/internal/httpapi"
+	"hoverspot/internal/live"
+	"hoverspot/internal/ratelimit"
+	"hoverspot/internal/subscription"
 )
 
 const maxConnectionsPerTest = 4
@@ -73,10 +76,15 @@ func (e *Env) StartInstance(replace ...func(*httpapi.Dependencies)) Client {
 		Redis:  e.Redis,
 		Logger: e.Logger,
 		Now:    e.Now,
+
+		RateLimits:      ratelimit.NewDefaultLimits(),
+		ReceiptVerifier: subscription.RefusingVerifier{},
 	}
 	for _, apply := range replace {
 		apply(&dependencies)
 	}
+	dependencies.Live = live.NewHub(live.NewPublisher(dependencies.Redis, e.Config.RedisPrefix, e.Logger), dependencies.DB, e.Now)
+	e.t.Cleanup(e.runInBackground(dependencies.Live.Run))
 	router, err := httpapi.NewRouter(dependencies)
 	require.NoError(e.t, err)
 	server := httptest.NewServer(router)

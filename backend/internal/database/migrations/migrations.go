@@ -5,11 +5,16 @@ import "gorm.io/gorm"
 
 // ByVersion lists every migration under the number of its file.
 var ByVersion = map[int64]func(tx *gorm.DB) error{
-	1: createPostGISExtension,
-	2: createAirspaceTables,
-	3: createSpotTable,
-	4: createMapRevision,
-	5: createDroneModelTable,
-	6: createGeocodingTables,
-	7: createSeedChecksumTable,
+	1:  createPostGISExtension,
+	2:  createAirspaceTables,
+	3:  createSpotTable,
+	4:  createMapRevision,
+	5:  createDroneModelTable,
+	6:  createGeocodingTables,
+	7:  createSeedChecksumTable,
+	10: createAccountTables,
+	11: createJobOutbox,
+	12: createMediaTable,
+	13: createPilotRecordTables,
+	14: createReviewTables,
 }

@@ -1,0 +1,99 @@
+// Package jobs runs background tasks on asynq. A task is first written to an outbox table, in the transaction that
+// causes it, and its row is deleted only after the handler has run. It therefore survives the loss of Redis.
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"gorm.io/gorm"
+)
+
+const (
+	relayInterval  = 500 * time.Millisecond
+	relayBatchSize = 200
+	// An unfinished row is relayed again after this delay, in case Redis has lost its task.
+	redeliveryDelay = 30 * time.Second
+	maxRetryCount   = 12
+)
+
+type outboxRow struct {
+	ID       uuid.UUID
+	TaskType string
+	Argument string
+}
+
+// Enqueue records a task that runs at least once after tx commits. argument holds ids only, never a secret.
+func Enqueue(tx *gorm.DB, taskType, argument string) error {
+	return EnqueueAfter(tx, 0, taskType, argument)
+}
+
+// EnqueueAfter is Enqueue for a task that must not start before delay has passed.
+func EnqueueAfter(tx *gorm.DB, delay time.Duration, taskType, argument string) error {
+	err := tx.Exec(`INSERT INTO job_outbox (task_type, argument, relay_at) VALUES (?, ?, now() + make_interval(secs => ?))`,
+		taskType, argument, delay.Seconds()).Error
+	if err != nil {
+		return fmt.Errorf("enqueue task %s: %w", taskType, err)
+	}
+	return nil
+}
+
+func (w *Worker) runRelay(ctx context.Context) {
+	ticker := time.NewTicker(relayInterval)
+	defer ticker.Stop()
+	for {
+		if err := w.relayDueRows(ctx); err != nil && ctx.Err() == nil {
+			w.logger.Warn("relay job outbox", "error", err)
+		}
+		select {
+		case <-ctx.Done():
+			return
+		case <-ticker.C:
+		}
+	}
+}
+
+// relayDueRows passes the due rows to asynq. The row id is the task id, so a task that Redis still holds is not duplicated.
+func (w *Worker) relayDueRows(ctx context.Context) error {
+	return w.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var rows []outboxRow
+		err := tx.Raw(`
+			UPDATE job_outbox SET relay_at = now() + make_interval(secs => ?)
+			WHERE id IN (SELECT id FROM job_outbox WHERE relay_at <= now() ORDER BY relay_at LIMIT ? FOR UPDATE SKIP LOCKED)
+			RETURNING id, task_type, argument`, redeliveryDelay.Seconds(), relayBatchSize).Scan(&rows).Error
+		if err != nil {
+			return fmt.Errorf("claim outbox rows: %w", err)
+		}
+		for _, row := range rows {
+			task := asynq.NewTask(outboxTaskType, []byte(row.ID.String()))
+			_, err := w.client.EnqueueContext(ctx, task,
+				asynq.Queue(w.queue), asynq.TaskID(row.ID.String()), asynq.MaxRetry(maxRetryCount))
+			if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+				return fmt.Errorf("enqueue outbox row %s: %w", row.ID, err)
+			}
+		}
+		return nil
+	})
+}
+
+// processOutboxTask runs the handler of an outbox row. It deletes the row after a success or after the last retry.
+func (w *Worker) processOutboxTask(ctx context.Context, task *asynq.Task) error {
+	db := w.db.WithContext(ctx)
+	var row outboxRow
+	err := db.Table("job_outbox").Take(&row, "id = ?", string(task.Payload())).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("read outbox row %s: %w", task.Payload(), err)
+	}
+	handlerErr := w.runHandler(ctx, row.TaskType, row.Argument)
+	if retryCount, _ := asynq.GetRetryCount(ctx); handlerErr != nil && retryCount < maxRetryCount {
+		return handlerErr
+	}
+	return errors.Join(handlerErr, db.Exec(`DELETE FROM job_outbox WHERE id = ?`, row.ID).Error)
+}
