@@ -7,3 +7,4 @@ export const getForegroundPermissionsAsync = jest.fn();
 export const requestForegroundPermissionsAsync = jest.fn();
 export const getCurrentPositionAsync = jest.fn();
 export const watchPositionAsync = jest.fn();
+export const getLastKnownPositionAsync = jest.fn(async () => null);

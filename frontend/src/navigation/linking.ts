@@ -1,7 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { MapPoint } from '@/adapters/map/map-adapter';
-import { isValidPoint } from '@/features/map/geometry';
+import { isValidPoint } from '@/features/legality/containment';
 
 import type { RootParamList } from './route-params';
 
@@ -18,6 +18,11 @@ export function createSpotLink(spotId: string): string {
 
 export function createCheckLink({ lat, lng }: MapPoint): string {
   return `${LINK_PREFIX}check?lat=${lat.toFixed(6)}&lng=${lng.toFixed(6)}`;
+}
+
+/** Returns the spot id of a link that `createSpotLink` made, or null. */
+export function parseSpotLink(url: string): string | null {
+  return url.startsWith(LINK_PREFIX) ? (SPOT_PATH_PATTERN.exec(url.slice(LINK_PREFIX.length))?.[1] ?? null) : null;
 }
 
 /** Returns NaN for a missing or partly numeric value, which `Number` or `parseFloat` would accept. */

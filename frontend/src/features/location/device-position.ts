@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 
+import type { MapPoint } from '@/adapters/map/map-adapter';
 import { logError } from '@/services/logger';
 
 import { type DevicePosition, type LocationStatus, useLocationStore } from './store';
@@ -67,6 +68,13 @@ export async function requestFreshPosition(): Promise<DevicePosition | null> {
   const { position } = useLocationStore.getState();
   const isFresh = position !== null && Math.abs(Date.now() - position.receivedAtMs) <= MAX_POSITION_AGE_MS;
   return isFresh ? position : refreshPosition({ shouldPrompt: true });
+}
+
+/** Resolves at once with the system's last fix, of any age. It may position the camera, and never a check. */
+export async function findLastKnownPoint(): Promise<MapPoint | null> {
+  const { status } = await Location.getForegroundPermissionsAsync();
+  const fix = status === Location.PermissionStatus.GRANTED ? await Location.getLastKnownPositionAsync() : null;
+  return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
 }
 
 /** Keeps the location store current until the subscription is removed. Requires a granted permission. */

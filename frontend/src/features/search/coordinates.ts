@@ -1,5 +1,5 @@
 import type { MapPoint } from '@/adapters/map/map-adapter';
-import { isValidPoint } from '@/features/map/geometry';
+import { isValidPoint } from '@/features/legality/containment';
 
 const MAX_TEXT_LENGTH = 2_000;
 /** Five decimals resolve about 1 m. */

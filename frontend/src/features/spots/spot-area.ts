@@ -1,17 +1,16 @@
+import type { ZoneCoverage } from '@/features/legality/verdict';
 import { isPointInBounds } from '@/features/map/geometry';
-import type { Bounds, Spot, SpotDetail } from '@/services/api-schema.gen';
+import type { Bounds, Spot } from '@/services/api-schema.gen';
 
-/** A spot with everything that its verdict needs, as the server reported it at `fetchedAtMs` (server clock). */
-export type SpotSnapshot = SpotDetail & { fetchedAtMs: number };
+/** A spot with everything that its verdict needs. */
+export type SpotSnapshot = Spot & { coverage: ZoneCoverage };
 
 /** The spots of one response. `bounds` never crosses 180 degrees. */
-export interface SpotArea {
+export interface SpotArea extends ZoneCoverage {
   bounds: Bounds;
   spots: Spot[];
   /** True when `spots` holds every approved spot in `bounds`. */
   isComplete: boolean;
-  publishedCountryCodes: string[];
-  fetchedAtMs: number;
 }
 
 /**
@@ -25,7 +24,7 @@ export function mergeSpotAreas(areas: readonly SpotArea[]): SpotSnapshot[] {
   for (const { bounds, spots, isComplete, publishedCountryCodes, fetchedAtMs } of latestFirst) {
     for (const spot of spots) {
       if (snapshots.has(spot.id) || coveredBounds.some((covered) => isPointInBounds(spot, covered))) continue;
-      snapshots.set(spot.id, { ...spot, publishedCountryCodes, fetchedAtMs });
+      snapshots.set(spot.id, { ...spot, coverage: { publishedCountryCodes, fetchedAtMs } });
     }
     if (isComplete) coveredBounds.push(bounds);
   }

@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import type { FileStore } from '@/adapters/files/file-store';
-import { doBoundsIntersect } from '@/features/map/geometry';
+import { doBoundsIntersect } from '@/features/legality/geodesy';
 import type { Bounds } from '@/services/api-schema.gen';
 import { runInBackground } from '@/services/logger';
 import { queryClient } from '@/services/query-client';

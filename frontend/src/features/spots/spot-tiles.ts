@@ -1,4 +1,5 @@
-import { splitBounds, WORLD_BOUNDS } from '@/features/map/geometry';
+import { splitAtAntimeridian } from '@/features/legality/geodesy';
+import { WORLD_BOUNDS } from '@/features/map/geometry';
 import type { Bounds } from '@/services/api-schema.gen';
 
 /** Each size divides the next, so every tile lies inside exactly one tile of each larger size. */
@@ -21,7 +22,7 @@ function listGridTiles({ west, south, east, north }: Bounds, size: number): Boun
 
 /** Returns at most 4 tiles that cover `bounds`. Fixed tiles let the app and the server reuse responses. */
 export function listSpotTiles(bounds: Bounds): Bounds[] {
-  const parts = splitBounds(bounds);
+  const parts = splitAtAntimeridian(bounds);
   const width = parts.reduce((sum, part) => sum + part.east - part.west, 0);
   const size = TILE_SIZES_DEGREES.find((candidate) => candidate > Math.max(width, bounds.north - bounds.south));
   return size ? parts.flatMap((part) => listGridTiles(part, size)) : [WORLD_BOUNDS];

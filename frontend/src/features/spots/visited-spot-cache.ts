@@ -1,5 +1,5 @@
 import type { FileStore } from '@/adapters/files/file-store';
-import { doBoundsIntersect } from '@/features/map/geometry';
+import { doBoundsIntersect } from '@/features/legality/geodesy';
 import type { Bounds } from '@/services/api-schema.gen';
 import { logError } from '@/services/logger';
 

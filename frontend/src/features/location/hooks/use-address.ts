@@ -2,7 +2,8 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import type { FileStore } from '@/adapters/files/file-store';
 import type { MapPoint } from '@/adapters/map/map-adapter';
-import { getBoundsAround, sortByDistance } from '@/features/map/geometry';
+import { getBoundsAround } from '@/features/legality/geodesy';
+import { sortByDistance } from '@/features/map/geometry';
 import { listOfflinePlaces } from '@/features/spots/offline-content';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { ApiError } from '@/services/api-error';

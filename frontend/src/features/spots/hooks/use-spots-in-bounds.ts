@@ -13,6 +13,8 @@ import { useIsRequestSlow } from './use-is-request-slow';
 
 export interface SpotsInBounds {
   spots: SpotSnapshot[];
+  /** `spots` and the loaded spots around them. The array keeps its identity while a pan stays within the same tiles. */
+  tileSpots: SpotSnapshot[];
   isLoading: boolean;
   /** The failure of the last request. `spots` then holds what is stored on the phone. */
   error: Error | null;
@@ -54,21 +56,21 @@ export function useSpotsInBounds(bounds: Bounds | null): SpotsInBounds {
     combine: combineOfflineResults,
   });
 
-  const spots = useMemo(() => {
-    if (!bounds) return [];
+  const pendingBounds = online.isPending ? bounds : null;
+  const tileSpots = useMemo(() => {
     // The tiles of other zoom levels keep the pins on the map until the response arrives.
-    const areas = online.isPending ? listLoadedAreas(bounds) : [];
-    return mergeSpotAreas([...areas, ...online.areas, ...offline.areas]).filter((spot) =>
-      isPointInBounds(spot, bounds),
-    );
-  }, [bounds, online.isPending, online.areas, offline.areas]);
+    const loadedAreas = pendingBounds ? listLoadedAreas(pendingBounds) : [];
+    return mergeSpotAreas([...loadedAreas, ...online.areas, ...offline.areas]);
+  }, [pendingBounds, online.areas, offline.areas]);
+  const spots = useMemo(() => tileSpots.filter((spot) => bounds && isPointInBounds(spot, bounds)), [tileSpots, bounds]);
 
   return {
     spots,
+    tileSpots,
     isLoading: online.isPending || offline.isPending,
     error: online.error,
     isTruncated: online.areas.some((area) => !area.isComplete),
-    offlineDataAtMs: isOffline && spots.length > 0 ? Math.min(...spots.map((spot) => spot.fetchedAtMs)) : null,
+    offlineDataAtMs: isOffline && spots.length > 0 ? Math.min(...spots.map((spot) => spot.coverage.fetchedAtMs)) : null,
     refetch: refetchSpots,
   };
 }

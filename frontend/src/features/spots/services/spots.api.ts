@@ -1,7 +1,7 @@
+import { createCoverage } from '@/features/legality/coverage';
 import { apiClient } from '@/services/api-client';
 import { ApiError } from '@/services/api-error';
 import type { Bounds, Spot, SpotDetail, SpotList } from '@/services/api-schema.gen';
-import { getServerTimeMs } from '@/services/server-clock';
 
 import type { SpotArea, SpotSnapshot } from '../spot-area';
 import { formatBbox } from '../spot-tiles';
@@ -16,11 +16,12 @@ export async function fetchSpotArea(bounds: Bounds): Promise<SpotArea> {
   const response = await apiClient.get<SpotList>('/spots', { params: { bbox: formatBbox(bounds) } });
   const { items, truncated, publishedCountryCodes } = response.data;
   assertVerdictInputs(items, publishedCountryCodes);
-  return { bounds, spots: items, isComplete: !truncated, publishedCountryCodes, fetchedAtMs: getServerTimeMs() };
+  return { bounds, spots: items, isComplete: !truncated, ...createCoverage(publishedCountryCodes) };
 }
 
 export async function fetchSpot(spotId: string): Promise<SpotSnapshot> {
   const { data } = await apiClient.get<SpotDetail>(`/spots/${encodeURIComponent(spotId)}`);
-  assertVerdictInputs([data], data.publishedCountryCodes);
-  return { ...data, fetchedAtMs: getServerTimeMs() };
+  const { publishedCountryCodes, ...spot } = data;
+  assertVerdictInputs([spot], publishedCountryCodes);
+  return { ...spot, coverage: createCoverage(publishedCountryCodes) };
 }

@@ -1,0 +1,33 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { runInBackground } from '@/services/logger';
+
+import { refreshPosition, watchPosition } from '../device-position';
+import { useLocationStore } from '../store';
+
+/**
+ * Asks for the position once, reads it again when the app returns to the foreground (the user may have changed the
+ * settings), and follows it while `shouldWatch` is true.
+ */
+export function usePositionUpdates(shouldWatch: boolean): void {
+  const hasPosition = useLocationStore((state) => state.position !== null);
+
+  useEffect(() => {
+    void refreshPosition({ shouldPrompt: true });
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) void refreshPosition({ shouldPrompt: false });
+    });
+  }, []);
+
+  useEffect(() => {
+    if (!shouldWatch || !hasPosition) return;
+    const subscription = watchPosition();
+    runInBackground('watch position', subscription);
+    return () =>
+      runInBackground(
+        'stop watching position',
+        subscription.then((started) => started.remove()),
+      );
+  }, [shouldWatch, hasPosition]);
+}

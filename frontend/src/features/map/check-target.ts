@@ -1,0 +1,31 @@
+import type { MapCamera, MapPoint, MapUserPosition } from '@/adapters/map/map-adapter';
+import type { CheckedPoint } from '@/features/legality/checked-point';
+import { measureDistanceM } from '@/features/legality/geodesy';
+
+const EQUATOR_METRES_PER_POINT_AT_ZOOM_0 = 156_543;
+/** About the radius of a marker, in points. */
+const SNAP_RADIUS = 14;
+
+export function isAtCameraCenter(point: MapPoint, { center, zoom }: MapCamera): boolean {
+  const metresPerPoint = (EQUATOR_METRES_PER_POINT_AT_ZOOM_0 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** zoom;
+  return measureDistanceM(center, point) <= SNAP_RADIUS * metresPerPoint;
+}
+
+export function convertPositionToCheckedPoint({ point, accuracyM }: MapUserPosition): CheckedPoint {
+  return { ...point, origin: 'position', accuracyM };
+}
+
+export function convertSpotToCheckedPoint({ lat, lng, name }: MapPoint & { name: string }): CheckedPoint {
+  return { lat, lng, origin: 'spot', name };
+}
+
+/** Returns what "here" means: the selected spot or the device when the map is centred on it, else the map centre. */
+export function findCheckTarget(
+  camera: MapCamera,
+  position: MapUserPosition | null,
+  selectedSpot: (MapPoint & { name: string }) | undefined,
+): CheckedPoint {
+  if (selectedSpot && isAtCameraCenter(selectedSpot, camera)) return convertSpotToCheckedPoint(selectedSpot);
+  if (position && isAtCameraCenter(position.point, camera)) return convertPositionToCheckedPoint(position);
+  return { ...camera.center, origin: 'mapCentre' };
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import LayersIcon from 'lucide-react-native/icons/layers';
+import LoaderIcon from 'lucide-react-native/icons/loader';
+import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
+import MapPinPlusIcon from 'lucide-react-native/icons/map-pin-plus';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { FLOATING_SHADOW } from '@/constants/theme';
+import type { CheckedPoint } from '@/features/legality/checked-point';
+import { measureDistanceM } from '@/features/legality/geodesy';
+import { useDevicePosition } from '@/features/location/store';
+import { SpotVerdictRow } from '@/features/spots/components/SpotVerdictRow';
+import type { DisplayedSpot } from '@/features/spots/hooks/use-viewport-spots';
+import { useTheme } from '@/hooks/use-theme';
+
+import { openCheck } from '../check-actions';
+import { usePositionCheck } from '../hooks/use-position-check';
+
+interface MapControlsProps {
+  checkTarget: CheckedPoint;
+  selectedSpot: DisplayedSpot | undefined;
+  onOpenLayers: () => void;
+  /** Reports the height that the main button and the card cover at the bottom of the map. */
+  onHeightChange: (height: number) => void;
+}
+
+export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightChange }: MapControlsProps) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const position = useDevicePosition();
+  const { isLocating, checkPosition } = usePositionCheck();
+  const { lat, lng } = checkTarget;
+
+  return (
+    <View pointerEvents="box-none" style={tw`absolute inset-x-4 bottom-0`}>
+      <View pointerEvents="box-none" style={tw`gap-3 self-end pb-2`}>
+        <IconButton icon={LayersIcon} variant="floating" label={t('map.layers.title')} onPress={onOpenLayers} />
+        <IconButton
+          icon={MapPinPlusIcon}
+          variant="floating"
+          label={t('spots.add')}
+          onPress={() => navigation.navigate('SpotForm', { point: { lat, lng } })}
+        />
+      </View>
+      <View
+        pointerEvents="box-none"
+        style={tw`gap-3 pb-3`}
+        // The controls report a height of 0 while search results hide them.
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeightChange(Math.round(layout.height))}
+      >
+        <View pointerEvents="box-none" style={tw`flex-row items-center justify-between gap-3`}>
+          <Button
+            label={t('map.checkHere')}
+            icon={ShieldCheckIcon}
+            isLoading={isLocating && checkTarget.origin === 'position'}
+            style={[tw`shrink`, FLOATING_SHADOW]}
+            onPress={() => (checkTarget.origin === 'position' ? checkPosition() : openCheck(checkTarget))}
+          />
+          <IconButton
+            icon={isLocating ? LoaderIcon : LocateFixedIcon}
+            variant="floating"
+            color={position ? 'accent' : 'textMuted'}
+            label={t('map.checkMyPosition')}
+            aria-busy={isLocating}
+            onPress={checkPosition}
+          />
+        </View>
+        {selectedSpot && (
+          <Animated.View entering={FadeInDown.duration(200)} style={[tw`rounded-card`, FLOATING_SHADOW]}>
+            <SpotVerdictRow
+              spot={selectedSpot}
+              distanceM={position ? measureDistanceM(position.point, selectedSpot) : undefined}
+            />
+          </Animated.View>
+        )}
+      </View>
+    </View>
+  );
+}

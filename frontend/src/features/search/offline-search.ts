@@ -1,0 +1,66 @@
+import type { FileStore } from '@/adapters/files/file-store';
+import type { MapPoint } from '@/adapters/map/map-adapter';
+import { sortByDistance, WORLD_BOUNDS } from '@/features/map/geometry';
+import { listOfflinePlaces, listOfflineSpotAreas } from '@/features/spots/offline-content';
+import { mergeSpotAreas } from '@/features/spots/spot-area';
+import type { SearchResult } from '@/services/api-schema.gen';
+
+const MAX_RESULT_COUNT = 20;
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ð: 'd',
+  đ: 'd',
+  þ: 'th',
+  ł: 'l',
+  ı: 'i',
+};
+
+export interface SearchEntry extends MapPoint {
+  result: SearchResult;
+  foldedName: string;
+}
+
+/** Removes case, accents and punctuation. The leading space lets `includes` match the start of any word. */
+function foldName(name: string): string {
+  const letters = name
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøðđþłı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+  return ` ${letters.replace(/[\s.,'’()/-]+/g, ' ').trim()}`;
+}
+
+export function createSearchEntry(result: SearchResult): SearchEntry {
+  return { result, lat: result.lat, lng: result.lng, foldedName: foldName(result.name) };
+}
+
+/** Indexes every spot and town that is stored on the phone. */
+export async function loadSearchEntries(files: FileStore): Promise<SearchEntry[]> {
+  const [areas, places] = await Promise.all([
+    listOfflineSpotAreas(files, WORLD_BOUNDS),
+    listOfflinePlaces(files, WORLD_BOUNDS),
+  ]);
+  const spotEntries = mergeSpotAreas(areas).map(({ id, name, countryCode, lat, lng }) =>
+    createSearchEntry({ type: 'spot', id, name, region: null, countryCode, lat, lng }),
+  );
+  // Overlapping sources can hold the same town.
+  const placesById = new Map(places.map((place) => [`${place.name}@${place.lat},${place.lng}`, place]));
+  const placeEntries = [...placesById].map(([id, place]) => createSearchEntry({ ...place, type: 'place', id }));
+  return [...spotEntries, ...placeEntries];
+}
+
+/** Returns the entries with a word that starts with `query`: exact names first, then the nearest to `origin`. */
+export function searchEntries(entries: readonly SearchEntry[], query: string, origin: MapPoint): SearchResult[] {
+  const foldedQuery = foldName(query);
+  if (foldedQuery.trim() === '') return [];
+  const matches = entries.filter(({ foldedName }) => foldedName.includes(foldedQuery));
+  const nearestFirst = sortByDistance(matches, origin).map(({ item }) => item);
+  const isExact = ({ foldedName }: SearchEntry) => foldedName === foldedQuery;
+  return [...nearestFirst.filter(isExact), ...nearestFirst.filter((entry) => !isExact(entry))]
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ result }) => result);
+}
