@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useTheme } from '@/hooks/use-theme';
 
 import { linking } from './linking';
+import { discoveryRoutes } from './routes/discovery-routes';
 import { legalityRoutes } from './routes/legality-routes';
 import { navigationRef, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +24,7 @@ export function RootNavigator() {
     <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        {discoveryRoutes}
         {legalityRoutes}
       </Stack.Navigator>
     </NavigationContainer>

@@ -14,7 +14,7 @@ export type TabParamList = {
 
 type DiscoveryParamList = {
   SpotDetail: { spotId: string };
-  SpotPhotos: { name: string; photoIds: string[]; initialIndex: number };
+  SpotPhotos: { name: string; photoIds: string[]; initialIndex: number; isPublic?: boolean };
   InvalidLink: undefined;
 };
 

@@ -38,10 +38,10 @@ export function copyCoordinates(point: MapPoint): void {
   runInBackground('copy coordinates', copyText(formatCoordinates(point), i18n.t('spots.coordinatesCopied')));
 }
 
-/** Opens Apple Maps on iOS. Elsewhere the geo: URI opens the user's own maps app. */
+/** Opens the user's maps app on Android, and Apple Maps on iOS. */
 export function openDirections({ lat, lng }: MapPoint): void {
   const destination = `${lat.toFixed(6)},${lng.toFixed(6)}`;
   const url =
-    Platform.OS === 'ios' ? `https://maps.apple.com/?daddr=${destination}` : `geo:${destination}?q=${destination}`;
+    Platform.OS === 'android' ? `geo:${destination}?q=${destination}` : `https://maps.apple.com/?daddr=${destination}`;
   Linking.openURL(url).catch(() => showToast({ message: i18n.t('spots.noMapsApp'), isError: true }));
 }

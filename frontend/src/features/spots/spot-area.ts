@@ -30,3 +30,13 @@ export function mergeSpotAreas(areas: readonly SpotArea[]): SpotSnapshot[] {
   }
   return [...snapshots.values()];
 }
+
+export function findSpotInAreas(areas: readonly SpotArea[], spotId: string): SpotSnapshot | undefined {
+  return mergeSpotAreas(areas.map((area) => ({ ...area, spots: area.spots.filter(({ id }) => id === spotId) })))[0];
+}
+
+/** Wraps a spot that was fetched alone, so that it is cached like a tile. */
+export function createSingleSpotArea({ coverage, ...spot }: SpotSnapshot): SpotArea {
+  const bounds = { west: spot.lng, south: spot.lat, east: spot.lng, north: spot.lat };
+  return { bounds, spots: [spot], isComplete: false, ...coverage };
+}

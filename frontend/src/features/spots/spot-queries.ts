@@ -7,8 +7,8 @@ import { runInBackground } from '@/services/logger';
 import { queryClient } from '@/services/query-client';
 
 import { listOfflineSpotAreas } from './offline-content';
-import { fetchSpotArea } from './services/spots.api';
-import type { SpotArea } from './spot-area';
+import { fetchSpot, fetchSpotArea } from './services/spots.api';
+import { createSingleSpotArea, type SpotArea, type SpotSnapshot } from './spot-area';
 import { formatBbox, listParentTiles } from './spot-tiles';
 import { saveVisitedArea } from './visited-spot-cache';
 
@@ -31,6 +31,23 @@ export function createTileQuery(files: FileStore, tile: Bounds) {
     staleTime: TILE_STALE_TIME_MS,
     refetchInterval: TILE_STALE_TIME_MS,
     structuralSharing: false,
+  });
+}
+
+async function loadSpot(files: FileStore, spotId: string): Promise<SpotSnapshot> {
+  const spot = await fetchSpot(spotId);
+  // The cache outlives the session, so it never holds an unpublished spot.
+  if (spot.status === 'approved') runInBackground('cache visited spot', saveVisitedArea(files, createSingleSpotArea(spot)));
+  return spot;
+}
+
+export function createSpotQuery(files: FileStore, spotId: string) {
+  return queryOptions({
+    queryKey: ['spots', 'detail', spotId],
+    queryFn: () => loadSpot(files, spotId),
+    staleTime: 0,
+    refetchInterval: TILE_STALE_TIME_MS,
+    meta: { suppressErrorToast: true },
   });
 }
 

@@ -6,7 +6,7 @@ import { logError } from '@/services/logger';
 import type { SpotArea } from './spot-area';
 
 const DIRECTORY = 'visited-spots';
-export const MAX_CACHED_AREA_COUNT = 80;
+export const MAX_CACHED_AREA_COUNT = 120;
 
 /** The name holds the time and the bounds, so the directory listing is the index and no write can corrupt it. */
 const FILE_NAME_PATTERN = /^(\d+)_(.+)\.json$/;

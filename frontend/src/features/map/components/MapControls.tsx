@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import LayersIcon from 'lucide-react-native/icons/layers';
 import LoaderIcon from 'lucide-react-native/icons/loader';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
@@ -16,6 +15,7 @@ import { measureDistanceM } from '@/features/legality/geodesy';
 import { useDevicePosition } from '@/features/location/store';
 import { SpotVerdictRow } from '@/features/spots/components/SpotVerdictRow';
 import type { DisplayedSpot } from '@/features/spots/hooks/use-viewport-spots';
+import { openAddSpot } from '@/features/submissions/open-spot-form';
 import { useTheme } from '@/hooks/use-theme';
 
 import { openCheck } from '../check-actions';
@@ -32,10 +32,8 @@ interface MapControlsProps {
 export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightChange }: MapControlsProps) {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const position = useDevicePosition();
   const { isLocating, checkPosition } = usePositionCheck();
-  const { lat, lng } = checkTarget;
 
   return (
     <View pointerEvents="box-none" style={tw`absolute inset-x-4 bottom-0`}>
@@ -45,7 +43,7 @@ export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightC
           icon={MapPinPlusIcon}
           variant="floating"
           label={t('spots.add')}
-          onPress={() => navigation.navigate('SpotForm', { point: { lat, lng } })}
+          onPress={() => openAddSpot(checkTarget)}
         />
       </View>
       <View

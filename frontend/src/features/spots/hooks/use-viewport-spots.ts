@@ -4,6 +4,7 @@ import type { MapViewport } from '@/adapters/map/map-adapter';
 import { useSpotVerdicts } from '@/features/legality/hooks/use-spot-verdicts';
 import type { Verdict, ZoneCoverage } from '@/features/legality/verdict';
 import { isPointInBounds } from '@/features/map/geometry';
+import { useUnpublishedSpots } from '@/features/submissions/hooks/use-unpublished-spots';
 import type { Spot } from '@/services/api-schema.gen';
 
 import { matchesFilters, useSpotFilterStore } from '../store';
@@ -18,7 +19,13 @@ export function useViewportSpots(viewport: MapViewport | null) {
   const bounds = viewport?.bounds ?? null;
   const { tileSpots, isLoading, error, isTruncated, offlineDataAtMs, refetch } = useSpotsInBounds(bounds);
   const filters = useSpotFilterStore();
-  const loadedSpots: DisplayedSpot[] = useSpotVerdicts(tileSpots);
+  const ownSpots = useUnpublishedSpots();
+  const allSpots = useMemo(() => {
+    // A tile can still hold the approved version of a spot that its owner has just edited.
+    const ownIds = new Set(ownSpots.map(({ id }) => id));
+    return [...ownSpots, ...tileSpots.filter(({ id }) => !ownIds.has(id))];
+  }, [ownSpots, tileSpots]);
+  const loadedSpots: DisplayedSpot[] = useSpotVerdicts(allSpots);
   const matchingSpots = useMemo(
     () => loadedSpots.filter((spot) => matchesFilters(spot, filters)),
     [loadedSpots, filters],

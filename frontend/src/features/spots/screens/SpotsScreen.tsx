@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { TabScreen } from '@/components/TabScreen';
 import { selectSettledViewport, useMapStore } from '@/features/map/store';
 import { SearchPanel } from '@/features/search/components/SearchPanel';
+import { openAddSpot } from '@/features/submissions/open-spot-form';
 
 import { SpotFilterChips } from '../components/SpotFilterChips';
 import { SpotList } from '../components/SpotList';
@@ -17,7 +18,7 @@ export function SpotsScreen() {
   const isMapTabOpen = useNavigationState((state) => state.routes[state.index]?.name === 'Map');
   const viewport = useMapStore((state) => (isMapTabOpen ? null : selectSettledViewport(state)));
   const addButton = (
-    <IconButton icon={PlusIcon} variant="primary" label={t('spots.add')} onPress={() => navigation.navigate('SpotForm')} />
+    <IconButton icon={PlusIcon} variant="primary" label={t('spots.add')} onPress={() => openAddSpot()} />
   );
   return (
     <TabScreen title={t('common.tabs.spots')} action={addButton}>

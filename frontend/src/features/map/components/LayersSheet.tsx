@@ -1,0 +1,50 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import SatelliteIcon from 'lucide-react-native/icons/satellite';
+import XIcon from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MapLayer } from '@/adapters/map/map-adapter';
+import { Chip } from '@/components/Chip';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/hooks/use-theme';
+
+import { useMapStore } from '../store';
+import { MapLegend } from './MapLegend';
+
+const HEIGHT_FRACTION = 0.86;
+const LAYERS: MapLayer[] = ['standard', 'satellite'];
+const LAYER_ICONS = { standard: MapIcon, satellite: SatelliteIcon };
+
+export function LayersSheet({ onClose }: { onClose: () => void }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const selectedLayer = useMapStore((state) => state.layer);
+  return (
+    <Sheet label={t('map.layers.title')} heightFraction={HEIGHT_FRACTION} onClose={onClose}>
+      <View>
+        <View style={tw`flex-row items-center`}>
+          <Text role="heading" variant="title" style={tw`flex-1`}>
+            {t('map.layers.title')}
+          </Text>
+          <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
+        </View>
+        <View role="radiogroup" style={tw`flex-row gap-2`}>
+          {LAYERS.map((layer) => (
+            <Chip
+              key={layer}
+              role="radio"
+              label={t(`map.layers.${layer}`)}
+              icon={LAYER_ICONS[layer]}
+              isSelected={layer === selectedLayer}
+              onPress={() => useMapStore.setState({ layer })}
+            />
+          ))}
+        </View>
+      </View>
+      <MapLegend />
+    </Sheet>
+  );
+}

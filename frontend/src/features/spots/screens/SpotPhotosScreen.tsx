@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { StackScreen } from '@/components/StackScreen';
+import { Text } from '@/components/Text';
+import { MediaImage } from '@/features/media/components/MediaImage';
+import { useTheme } from '@/hooks/use-theme';
+import type { RootScreenProps } from '@/navigation/route-params';
+
+import { PhotoPager } from '../components/PhotoPager';
+
+/** Only iOS zooms a ScrollView. */
+const MAX_ZOOM_SCALE = 4;
+
+export function SpotPhotosScreen({ route }: RootScreenProps<'SpotPhotos'>) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { name, photoIds, initialIndex, isPublic } = route.params;
+  const [index, setIndex] = useState(initialIndex);
+  const getLabel = (photoIndex: number) => t('spots.photo', { number: photoIndex + 1, total: photoIds.length });
+  const counter = (
+    <Text variant="control" color="textMuted" style={tw`text-center`}>
+      {getLabel(index)}
+    </Text>
+  );
+  return (
+    <StackScreen title={name} dismissal="close" footer={counter}>
+      <PhotoPager
+        photoIds={photoIds}
+        index={index}
+        onIndexChange={setIndex}
+        renderPhoto={(mediaId, photoIndex) => (
+          <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={tw`flex-1`}>
+            <MediaImage
+              mediaId={mediaId}
+              isPublic={isPublic}
+              contentFit="contain"
+              label={getLabel(photoIndex)}
+              style={tw`flex-1`}
+            />
+          </ScrollView>
+        )}
+      />
+    </StackScreen>
+  );
+}
