@@ -17,4 +17,3 @@ export function checkChosenPoint({ lat, lng }: MapPoint): void {
 export function closeCheck(): void {
   useMapStore.setState({ checkedPoint: null });
 }
-

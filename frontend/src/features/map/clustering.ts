@@ -13,8 +13,7 @@ const OVERSCAN_FRACTION = 0.25;
 export type ClusterIndex<Item> = Supercluster<{ item: Item }>;
 
 export type MarkerGroup<Item> =
-  | { type: 'item'; item: Item }
-  | { type: 'cluster'; clusterId: number; point: MapPoint; count: number };
+  { type: 'item'; item: Item } | { type: 'cluster'; clusterId: number; point: MapPoint; count: number };
 
 export function createClusterIndex<Item extends MapPoint>(items: readonly Item[]): ClusterIndex<Item> {
   return new Supercluster<{ item: Item }>(CLUSTER_OPTIONS).load(

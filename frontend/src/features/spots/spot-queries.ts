@@ -37,7 +37,8 @@ export function createTileQuery(files: FileStore, tile: Bounds) {
 async function loadSpot(files: FileStore, spotId: string): Promise<SpotSnapshot> {
   const spot = await fetchSpot(spotId);
   // The cache outlives the session, so it never holds an unpublished spot.
-  if (spot.status === 'approved') runInBackground('cache visited spot', saveVisitedArea(files, createSingleSpotArea(spot)));
+  if (spot.status === 'approved')
+    runInBackground('cache visited spot', saveVisitedArea(files, createSingleSpotArea(spot)));
   return spot;
 }
 

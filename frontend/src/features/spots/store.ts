@@ -28,7 +28,10 @@ export function clearFilters(): void {
   useSpotFilterStore.setState(NO_FILTERS);
 }
 
-export function matchesFilters(spot: { styles: SpotStyle[]; verdict: { status: VerdictStatus } }, filters: SpotFilters) {
+export function matchesFilters(
+  spot: { styles: SpotStyle[]; verdict: { status: VerdictStatus } },
+  filters: SpotFilters,
+) {
   if (filters.isAllowedOnly && spot.verdict.status !== 'allowed') return false;
   return filters.styles.length === 0 || spot.styles.some((style) => filters.styles.includes(style));
 }

@@ -16,4 +16,3 @@ export function useLinkedCheck(): void {
     navigation.setParams({ lat: undefined, lng: undefined });
   }, [navigation, lat, lng]);
 }
-

@@ -41,11 +41,18 @@ export function useSpotMarkers({ viewport, spots, selectedSpot, checkedPoint }: 
     const list = groups.flatMap((group): MapMarker[] => {
       if (group.type === 'item') return group.item.id === selectedSpot?.id ? [] : [createPin(group.item, t)];
       const { clusterId, point, count } = group;
-      return [{ type: 'cluster', id: String(clusterId), point, count, accessibilityLabel: t('map.cluster', { count }) }];
+      return [
+        { type: 'cluster', id: String(clusterId), point, count, accessibilityLabel: t('map.cluster', { count }) },
+      ];
     });
     if (selectedSpot) list.push({ ...createPin(selectedSpot, t), isSelected: true });
     if (checkedPoint) {
-      list.push({ type: 'checkedPoint', id: 'checked', point: checkedPoint, accessibilityLabel: t('map.checkedPoint') });
+      list.push({
+        type: 'checkedPoint',
+        id: 'checked',
+        point: checkedPoint,
+        accessibilityLabel: t('map.checkedPoint'),
+      });
     }
     return list;
   }, [index, viewport, selectedSpot, checkedPoint, t]);

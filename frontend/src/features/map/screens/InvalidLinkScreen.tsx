@@ -12,7 +12,12 @@ export function InvalidLinkScreen({ navigation }: RootScreenProps<'InvalidLink'>
   return (
     <StackScreen title={t('map.invalidLink.screenTitle')} dismissal="close">
       <ScreenScrollView>
-        <EmptyState icon={LinkIcon} tone="unknown" title={t('map.invalidLink.title')} message={t('map.invalidLink.message')}>
+        <EmptyState
+          icon={LinkIcon}
+          tone="unknown"
+          title={t('map.invalidLink.title')}
+          message={t('map.invalidLink.message')}
+        >
           <Button label={t('map.openMap')} onPress={() => navigation.popTo('Tabs', { screen: 'Map' })} />
         </EmptyState>
       </ScreenScrollView>

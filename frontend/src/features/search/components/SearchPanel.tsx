@@ -68,7 +68,10 @@ export function SearchPanel({ isFloating = false, onSelectSpot, onSelectPoint, c
     <View
       accessibilityViewIsModal={isFloating && isActive}
       pointerEvents={isActive ? 'auto' : 'box-none'}
-      style={[isFloating ? [StyleSheet.absoluteFill, { paddingTop: insets.top + 8 }] : tw`flex-1`, isActive && tw`bg-background`]}
+      style={[
+        isFloating ? [StyleSheet.absoluteFill, { paddingTop: insets.top + 8 }] : tw`flex-1`,
+        isActive && tw`bg-background`,
+      ]}
     >
       <View style={tw`flex-row items-center py-1 pr-4 ${isActive ? 'pl-1' : 'pl-4'}`}>
         {isActive && <IconButton icon={ChevronLeftIcon} label={t('map.search.close')} onPress={closeSearch} />}

@@ -83,14 +83,20 @@ export function SearchResults({ state, onSelectResult, onSubmit }: SearchResults
       );
     case 'results':
       if (state.results.length === 0) {
-        return <EmptyState icon={SearchXIcon} title={t('map.search.emptyTitle')} message={t('map.search.emptyMessage')} />;
+        return (
+          <EmptyState icon={SearchXIcon} title={t('map.search.emptyTitle')} message={t('map.search.emptyMessage')} />
+        );
       }
       return (
         <>
           {state.isOffline && <Banner icon={CloudOffIcon} message={t('map.search.offline')} />}
           <ListSection>
             {state.results.map((result) => (
-              <SearchResultRow key={`${result.type}-${result.id}`} result={result} onPress={() => onSelectResult(result)} />
+              <SearchResultRow
+                key={`${result.type}-${result.id}`}
+                result={result}
+                onPress={() => onSelectResult(result)}
+              />
             ))}
           </ListSection>
         </>

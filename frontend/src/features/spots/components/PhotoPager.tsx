@@ -18,7 +18,9 @@ export function PhotoPager({ photoIds, index, onIndexChange, renderPhoto }: Phot
   return (
     <View
       style={tw`flex-1`}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize({ width: layout.width, height: layout.height })}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+      }
     >
       <ScrollView
         ref={scrollRef}

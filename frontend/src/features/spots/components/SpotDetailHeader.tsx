@@ -29,7 +29,12 @@ export function SpotDetailHeader({ spot, isOpaque }: { spot: Spot; isOpaque: boo
         { paddingTop: insets.top + 12 },
       ]}
     >
-      <IconButton icon={ChevronLeftIcon} variant={variant} label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon={ChevronLeftIcon}
+        variant={variant}
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
       {isOpaque && (
         <Text variant="heading" numberOfLines={1} style={tw`flex-1`}>
           {spot.name}

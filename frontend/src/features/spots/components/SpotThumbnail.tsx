@@ -18,7 +18,13 @@ export function SpotThumbnail({ spot, style }: SpotThumbnailProps) {
   return (
     <View aria-hidden style={[tw`h-19 w-22 overflow-hidden rounded-field bg-surfaceRaised`, style]}>
       {photoId ? (
-        <MediaImage mediaId={photoId} size="thumbnail" isPublic={spot.status === 'approved'} fallback={illustration} style={tw`flex-1`} />
+        <MediaImage
+          mediaId={photoId}
+          size="thumbnail"
+          isPublic={spot.status === 'approved'}
+          fallback={illustration}
+          style={tw`flex-1`}
+        />
       ) : (
         illustration
       )}

@@ -38,7 +38,12 @@ export function SpotDetailScreen({ route, navigation }: RootScreenProps<'SpotDet
         {state.type === 'loading' && <SpotDetailSkeleton />}
         {state.type === 'error' && <ErrorState error={state.error} onRetry={refetch} />}
         {state.type === 'notFound' && (
-          <EmptyState icon={MapPinXIcon} tone="unknown" title={t('spots.notFoundTitle')} message={t('spots.notFoundMessage')}>
+          <EmptyState
+            icon={MapPinXIcon}
+            tone="unknown"
+            title={t('spots.notFoundTitle')}
+            message={t('spots.notFoundMessage')}
+          >
             <Button label={t('map.openMap')} onPress={() => navigation.popTo('Tabs', { screen: 'Map' })} />
           </EmptyState>
         )}
