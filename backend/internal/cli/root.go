@@ -43,6 +43,7 @@ func NewRootCommand(options Options) *cobra.Command {
 		newSeedCommand(options),
 		newServeCommand(options),
 		newUsersCommand(),
+		newZonesCommand(),
 	)
 	return root
 }

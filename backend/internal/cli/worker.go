@@ -19,7 +19,7 @@ func newWorker(environment Environment, options Options) (*jobs.Worker, error) {
 	if err != nil {
 		return nil, err
 	}
-	return worker, nil
+	return worker, newZoneRefresher(environment).RegisterTasks(worker)
 }
 
 func selectMailSender(environment Environment, options Options) (mail.Sender, error) {

@@ -17,4 +17,5 @@ var ByVersion = map[int64]func(tx *gorm.DB) error{
 	12: createMediaTable,
 	13: createPilotRecordTables,
 	14: createReviewTables,
+	30: createZoneFeedTable,
 }

@@ -1,0 +1,147 @@
+package zoneimport
+
+import (
+	"cmp"
+	"fmt"
+	"regexp"
+	"slices"
+	"strings"
+	"time"
+
+	"gorm.io/gorm"
+
+	"hoverspot/internal/airspace"
+	"hoverspot/internal/geocoding"
+	"hoverspot/internal/zoneimport/zonefile"
+)
+
+var sourceIDPattern = regexp.MustCompile(`^[a-z0-9][a-z0-9._-]{0,63}$`)
+
+// SourceSettings is what an operator declares about a source.
+type SourceSettings struct {
+	SourceID string `gorm:"primaryKey"`
+	// CountryCode is an upper-case ISO 3166-1 alpha-2 code.
+	CountryCode string
+	// Mapping is nil for ED-269 and ED-318.
+	Mapping *zonefile.Mapping `gorm:"serializer:json"`
+	// An empty Name or Attribution and a nil Partial keep the stored value.
+	Name        string
+	Attribution string
+	Partial     *bool
+}
+
+// resolveSource validates the settings and returns the stored source, or a new one, with the settings applied.
+func (settings SourceSettings) resolveSource(db *gorm.DB) (airspace.Source, error) {
+	if !sourceIDPattern.MatchString(settings.SourceID) {
+		return airspace.Source{}, fmt.Errorf("%w: source id %q must be 1 to 64 lower-case letters, digits, dots, hyphens or underscores",
+			ErrRefused, settings.SourceID)
+	}
+	if err := checkCountryExists(db, settings.CountryCode); err != nil {
+		return airspace.Source{}, err
+	}
+	source := airspace.Source{ID: settings.SourceID, Kind: airspace.SourceOfficial, CountryCodes: []string{settings.CountryCode}}
+	if err := db.Limit(1).Find(&source).Error; err != nil {
+		return airspace.Source{}, fmt.Errorf("read source %q: %w", settings.SourceID, err)
+	}
+	if source.Kind != airspace.SourceOfficial {
+		return airspace.Source{}, fmt.Errorf("%w: source %q holds %s zones: choose another id", ErrRefused, source.ID, source.Kind)
+	}
+	if !slices.Contains(source.CountryCodes, settings.CountryCode) {
+		return airspace.Source{}, fmt.Errorf("%w: source %q belongs to %s, not %s",
+			ErrRefused, source.ID, strings.Join(source.CountryCodes, ", "), settings.CountryCode)
+	}
+	source.Name = cmp.Or(settings.Name, source.Name, "Official UAS zones ("+settings.CountryCode+")")
+	source.Attribution = cmp.Or(settings.Attribution, source.Attribution)
+	if settings.Partial != nil {
+		source.Partial = *settings.Partial
+	}
+	if settings.Mapping != nil {
+		source.Attribution = cmp.Or(source.Attribution, settings.Mapping.Authority)
+		source.Partial = source.Partial || settings.Mapping.Partial
+	}
+	return source, nil
+}
+
+func checkCountryExists(db *gorm.DB, countryCode string) error {
+	var matchCount int64
+	if err := db.Model(&geocoding.Country{}).Where("code = ?", countryCode).Count(&matchCount).Error; err != nil {
+		return fmt.Errorf("read country %q: %w", countryCode, err)
+	}
+	if matchCount == 0 {
+		return fmt.Errorf("%w: country %q has no boundaries: give an ISO 3166-1 alpha-2 code such as FR, and run `hoverspot seed` first",
+			ErrRefused, countryCode)
+	}
+	return nil
+}
+
+// SourceStatus is an official source, a registered URL, or both.
+type SourceStatus struct {
+	ID string
+	// Source is nil until the first import.
+	Source       *airspace.Source
+	PolygonCount int
+	// Feed is nil for a source that is imported from files only.
+	Feed *Feed
+}
+
+// ListSources returns the official sources and the registered URLs, ordered by id.
+func ListSources(db *gorm.DB) ([]SourceStatus, error) {
+	var rows []struct {
+		ID           string
+		PolygonCount int
+	}
+	err := db.Raw(`
+		SELECT id, (SELECT count(*) FROM zones WHERE source_id = ids.id AND deleted_at IS NULL) AS polygon_count
+		FROM (SELECT id FROM zone_sources WHERE kind = ? UNION SELECT source_id FROM zone_feeds) AS ids
+		ORDER BY id`, airspace.SourceOfficial).Scan(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("list source ids: %w", err)
+	}
+	statuses := make([]SourceStatus, len(rows))
+	for index, row := range rows {
+		statuses[index] = SourceStatus{ID: row.ID, PolygonCount: row.PolygonCount}
+		if statuses[index].Source, err = findOfficialSource(db, row.ID); err != nil {
+			return nil, err
+		}
+		if statuses[index].Feed, err = findFeed(db, row.ID); err != nil {
+			return nil, err
+		}
+	}
+	return statuses, nil
+}
+
+// findOfficialSource returns nil when there is none with sourceID.
+func findOfficialSource(db *gorm.DB, sourceID string) (*airspace.Source, error) {
+	var sources []airspace.Source
+	if err := db.Where("id = ? AND kind = ?", sourceID, airspace.SourceOfficial).Find(&sources).Error; err != nil {
+		return nil, fmt.Errorf("read source %q: %w", sourceID, err)
+	}
+	if len(sources) == 0 {
+		return nil, nil
+	}
+	return &sources[0], nil
+}
+
+// DeleteSource unregisters the URL of an official source and deletes its zones, which ends the publication of its
+// country. Zones that a reviewer edited stay, under a source that is then partial.
+func DeleteSource(db *gorm.DB, sourceID string, now time.Time) (changes airspace.ZoneChanges, err error) {
+	err = db.Transaction(func(tx *gorm.DB) error {
+		wasRegistered, err := deleteFeed(tx, sourceID)
+		if err != nil {
+			return err
+		}
+		source, err := findOfficialSource(tx, sourceID)
+		if err != nil || (source == nil && wasRegistered) {
+			return err
+		}
+		if source == nil {
+			return fmt.Errorf("%w: there is no official source %q", ErrRefused, sourceID)
+		}
+		source.Partial, source.PublishesRules = true, false
+		if changes, err = airspace.ReplaceSourceZones(tx, *source, nil, now); err != nil || changes.Kept > 0 {
+			return err
+		}
+		return tx.Delete(source).Error
+	})
+	return changes, err
+}
