@@ -19,6 +19,8 @@ import (
 type Options struct {
 	// AfterSeed runs at the end of the seed command when it is set.
 	AfterSeed RunFunc
+	// AddSeedFlags declares the flags of AfterSeed when it is set.
+	AddSeedFlags func(seedCommand *cobra.Command)
 	// MailSender replaces SMTP when it is set.
 	MailSender      mail.Sender
 	RateLimits      ratelimit.Limits

@@ -9,7 +9,7 @@ import (
 )
 
 func newSeedCommand(options Options) *cobra.Command {
-	return &cobra.Command{
+	seedCommand := &cobra.Command{
 		Use:   "seed",
 		Short: "Load the files in DATA_DIRECTORY that changed since the last run",
 		Args:  cobra.NoArgs,
@@ -24,4 +24,8 @@ func newSeedCommand(options Options) *cobra.Command {
 			return options.AfterSeed(command, arguments, environment)
 		}),
 	}
+	if options.AddSeedFlags != nil {
+		options.AddSeedFlags(seedCommand)
+	}
+	return seedCommand
 }
