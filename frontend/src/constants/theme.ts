@@ -48,6 +48,16 @@ export const VERDICT_FILLS = { allowed: '#22C07E', restricted: '#FFB020', prohib
 /** The colour of a glyph drawn on a verdict fill. */
 export const ON_VERDICT_FILL = '#0A1120';
 
+/** Backgrounds of the licence cards, the same in both schemes. */
+export const LICENCE_GRADIENTS = {
+  registration: ['#2C3650', '#4A5875'],
+  competency: ['#123A8C', '#0A6CBA'],
+  insurance: ['#0B4F49', '#13786A'],
+  other: ['#43287F', '#7346B5'],
+} as const;
+
+export const ON_LICENCE_GRADIENT = '#FFFFFF';
+
 export const FONT_FAMILIES = {
   heading: 'Sora_600SemiBold',
   regular: 'Inter_400Regular',
@@ -59,6 +69,7 @@ export const TEXT_STYLES = {
   display: { fontFamily: FONT_FAMILIES.heading, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: FONT_FAMILIES.heading, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: FONT_FAMILIES.heading, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
+  bodyLarge: { fontFamily: FONT_FAMILIES.medium, fontSize: 18, lineHeight: 25 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 21 },
   control: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 20 },

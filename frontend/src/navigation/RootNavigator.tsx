@@ -5,6 +5,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { linking } from './linking';
 import { discoveryRoutes } from './routes/discovery-routes';
 import { legalityRoutes } from './routes/legality-routes';
+import { walletRoutes } from './routes/wallet-routes';
 import { navigationRef, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,6 +27,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {discoveryRoutes}
         {legalityRoutes}
+        {walletRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Report, ZoneSummary } from '@/services/api-schema.gen';
+import type { MediaFile } from '@/features/media/media-file';
+import type { DroneModel, Report, ZoneSummary } from '@/services/api-schema.gen';
 
 export type TabParamList = {
   /** With a point, the map moves there and opens the legality check. */
@@ -33,6 +34,13 @@ type AccountParamList = {
 
 type WalletParamList = {
   Favourites: undefined;
+  /** The choice returns to the open drone form, or starts a new one. */
+  DroneModels: { isFormOpen: boolean };
+  /** Adds a drone unless `droneId` is given. A null `model` is a custom build. */
+  DroneForm: { droneId?: string; modelChoice?: { model: DroneModel | null } };
+  LicenceForm: { licenceId?: string };
+  Papers: undefined;
+  Attachment: { file: MediaFile };
 };
 
 type SubmissionParamList = {

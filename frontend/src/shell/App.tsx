@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { ColorScheme } from '@/constants/theme';
 import { AccountSync } from '@/features/auth/components/AccountSync';
+import { ReminderSync } from '@/features/licences/components/ReminderSync';
 import { DependenciesContext } from '@/hooks/use-dependencies';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { getDeviceLanguage, i18n } from '@/services/i18n';
@@ -46,6 +47,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
               <AppFrame>
                 <RootNavigator />
                 <AccountSync />
+                <ReminderSync />
               </AppFrame>
             </ThemeProvider>
           </QueryClientProvider>
