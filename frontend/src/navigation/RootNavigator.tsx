@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useTheme } from '@/hooks/use-theme';
 
 import { linking } from './linking';
+import { accountRoutes } from './routes/account-routes';
 import { discoveryRoutes } from './routes/discovery-routes';
 import { legalityRoutes } from './routes/legality-routes';
 import { walletRoutes } from './routes/wallet-routes';
@@ -28,6 +29,7 @@ export function RootNavigator() {
         {discoveryRoutes}
         {legalityRoutes}
         {walletRoutes}
+        {accountRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MediaFile } from '@/features/media/media-file';
 import type { DroneModel, Report, ZoneSummary } from '@/services/api-schema.gen';
+import type { Report, ZoneSummary } from '@/services/api-schema.gen';
+import type { Preferences } from '@/services/preferences';
 
 export type TabParamList = {
   /** With a point, the map moves there and opens the legality check. */
@@ -28,8 +30,13 @@ type LegalityParamList = {
 };
 
 type AccountParamList = {
-  SignIn: undefined;
+  SignIn: { step: 'signUp' } | undefined;
   Paywall: undefined;
+  DisplayName: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Preference: { name: keyof Preferences };
+  About: undefined;
 };
 
 type WalletParamList = {

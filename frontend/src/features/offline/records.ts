@@ -1,3 +1,6 @@
+import { getCurrentUser, useSessionStore } from '@/features/auth/session-store';
+import { openUntilClosed } from '@/navigation/open-until-closed';
+import { ApiError } from '@/services/api-error';
 import { runInBackground } from '@/services/logger';
 
 import { applyPendingEdits, type RecordEntry } from './apply-pending-edits';
@@ -5,13 +8,25 @@ import type { Collection, RecordInputs } from './collections';
 import { listKeptMedia } from './snapshot';
 import { getAccountRecords, useRecordStore, type AccountRecords } from './store';
 
+/** A session can expire while a form is open. Its owner signs in again, and the edit then continues. */
+async function getEditor() {
+  const { user, expiredAccount } = useSessionStore.getState();
+  if (!user && expiredAccount) {
+    await openUntilClosed('SignIn');
+    if (getCurrentUser()?.id !== expiredAccount.id) throw new ApiError('unauthenticated');
+  }
+  return getAccountRecords().editor;
+}
+
 /** Creates or replaces a record, online or not. Resolves when the edit is on disk; the queue then sends it. */
 export async function saveRecord<Name extends Collection>(collection: Name, id: string, input: RecordInputs[Name]) {
-  await getAccountRecords().editor.write(collection, id, input);
+  const editor = await getEditor();
+  await editor.write(collection, id, input);
 }
 
 export async function removeRecord(collection: Collection, id: string): Promise<void> {
-  await getAccountRecords().editor.write(collection, id, null);
+  const editor = await getEditor();
+  await editor.write(collection, id, null);
 }
 
 export function getEntries<Name extends Collection>(collection: Name): RecordEntry<Name>[] {

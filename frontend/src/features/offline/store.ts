@@ -33,7 +33,7 @@ export const useRecordStore = create<RecordStoreState>()(() => ({
   hasSendFailed: false,
 }));
 
-/** Throws for a guest. A session can expire while a form is open. */
+/** Throws for a guest. */
 export function getAccountRecords(): AccountRecords {
   const { account } = useRecordStore.getState();
   if (!account) throw new ApiError('unauthenticated');

@@ -10,8 +10,6 @@ import { fetchUser, updateUser } from '../services/account.api';
 import { updateSessionUser } from '../session';
 import { useCurrentUser } from '../session-store';
 
-export const PROFILE_QUERY_KEY = ['profile'];
-
 /** `signal` aborts when the session ends. Each write checks it, so it is never sent for the next user. */
 async function syncProfile(billing: Billing, signal: AbortSignal): Promise<null> {
   const user = await fetchUser(signal);
@@ -34,7 +32,7 @@ export function useProfileSync(): void {
   const userId = useCurrentUser()?.id;
   const { language } = useTranslation().i18n;
   useQuery({
-    queryKey: [...PROFILE_QUERY_KEY, userId, language],
+    queryKey: ['profile', userId, language],
     queryFn: ({ signal }) => syncProfile(billing, signal),
     enabled: userId !== undefined,
     staleTime: 0,

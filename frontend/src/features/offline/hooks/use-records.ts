@@ -8,21 +8,27 @@ import { buildRecordsQuery } from '../records';
 import type { Snapshot } from '../snapshot';
 import { useRecordStore } from '../store';
 
+/** Returns the records that are on the phone, without a request. */
+export function useLocalEntries<Name extends Collection>(collection: Name): RecordEntry<Name>[] {
+  const snapshot: Snapshot<Name> = useRecordStore((state) => state.snapshots[collection]);
+  const queue = useRecordStore((state) => state.queue);
+  return useMemo(() => applyPendingEdits(collection, snapshot, queue), [collection, snapshot, queue]);
+}
+
 /** Returns the signed-in user's records with pending edits applied. A guest has none. */
 export function useRecords<Name extends Collection>(collection: Name) {
   const isSignedIn = useRecordStore((state) => state.account !== null);
-  const snapshot: Snapshot<Name> = useRecordStore((state) => state.snapshots[collection]);
-  const queue = useRecordStore((state) => state.queue);
+  const fetchedAtMs = useRecordStore((state) => state.snapshots[collection].fetchedAtMs);
   const query = useQuery({ ...buildRecordsQuery(collection), enabled: isSignedIn });
-  const entries = useMemo(() => applyPendingEdits(collection, snapshot, queue), [collection, snapshot, queue]);
-  const isUnknown = isSignedIn && snapshot.fetchedAtMs === null && entries.length === 0;
+  const entries = useLocalEntries(collection);
+  const isUnknown = isSignedIn && fetchedAtMs === null && entries.length === 0;
 
   return {
     entries,
     isLoading: isUnknown && !query.isError,
     /** Null whenever there is something to show. */
     error: isUnknown ? query.error : null,
-    fetchedAtMs: snapshot.fetchedAtMs,
+    fetchedAtMs,
     async refetch(): Promise<void> {
       retryPendingEdits();
       await query.refetch();

@@ -1,0 +1,65 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { updateSessionUser } from '@/features/auth/session';
+import { requireSignIn } from '@/features/auth/sign-in-gate';
+import { useDependencies } from '@/hooks/use-dependencies';
+import { ApiError } from '@/services/api-error';
+import { getErrorMessage } from '@/services/error-message';
+import { playOutcomeHaptic } from '@/services/haptics';
+import { logError } from '@/services/logger';
+import { showToast } from '@/services/toast';
+
+import { submitReceipt } from '../services/subscription.api';
+
+type StoreAction = 'purchase' | 'restore';
+
+export function usePaywall(onPlusGranted: () => void) {
+  const { billing } = useDependencies();
+  const { t } = useTranslation();
+  // After a payment whose receipt did not reach the server, the next attempt must not charge again.
+  const [unconfirmedReceipt, setUnconfirmedReceipt] = useState<string | null>(null);
+
+  const offerQuery = useQuery({ queryKey: ['offer'], queryFn: () => billing.getOffer() });
+
+  async function obtainPlus(action: StoreAction): Promise<boolean> {
+    const receipt = unconfirmedReceipt ?? (await billing[action]());
+    if (receipt === null) {
+      if (action === 'restore') showToast({ message: t('billing.nothingToRestore') });
+      return false;
+    }
+    setUnconfirmedReceipt(receipt);
+    await updateSessionUser(await submitReceipt(receipt));
+    setUnconfirmedReceipt(null);
+    return true;
+  }
+
+  const mutation = useMutation({
+    mutationFn: obtainPlus,
+    onSuccess(isGranted) {
+      if (!isGranted) return;
+      playOutcomeHaptic('success');
+      showToast({ message: t('billing.welcome') });
+      onPlusGranted();
+    },
+    onError(error) {
+      logError('obtain Plus', error);
+      if (error instanceof ApiError && error.code === 'receipt_refused') setUnconfirmedReceipt(null);
+    },
+  });
+
+  function getFailureMessage(): string | null {
+    if (!mutation.error) return null;
+    if (unconfirmedReceipt) return t('billing.unconfirmed');
+    return mutation.error instanceof ApiError ? getErrorMessage(mutation.error) : t('billing.storeFailed');
+  }
+
+  return {
+    offerQuery,
+    runningAction: mutation.isPending ? mutation.variables : null,
+    needsConfirmation: unconfirmedReceipt !== null && mutation.isError,
+    failureMessage: getFailureMessage(),
+    startAction: (action: StoreAction) => requireSignIn(() => mutation.mutate(action)),
+  };
+}
