@@ -23,9 +23,10 @@ export class FakeRecordServer {
   publishedCountryCodes: string[] = [];
   droneLimit = Infinity;
   getTimeMs = Date.now;
+  onWrite?: () => void;
+  readonly refusals: Reply[] = [];
   private readonly records = new Map<string, StoredRecord>();
   private readonly tombstones = new Set<string>();
-  private readonly refusals: Reply[] = [];
 
   constructor(initialRecords: InitialRecords = {}) {
     for (const name of COLLECTION_NAMES) initialRecords[name]?.forEach((record) => this.store(name, record));
@@ -86,6 +87,7 @@ export class FakeRecordServer {
     }
     const record = { ...buildStoredRecord(name, id, input, time), version: (previous?.version ?? 0) + 1 };
     this.records.set(path, record);
+    this.onWrite?.();
     return [200, record];
   }
 }
