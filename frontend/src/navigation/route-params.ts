@@ -3,7 +3,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MediaFile } from '@/features/media/media-file';
 import type { DroneModel, Report, ZoneSummary } from '@/services/api-schema.gen';
-import type { Report, ZoneSummary } from '@/services/api-schema.gen';
 import type { Preferences } from '@/services/preferences';
 
 export type TabParamList = {
