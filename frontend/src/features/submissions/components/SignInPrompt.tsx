@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPinPlusIcon from 'lucide-react-native/icons/map-pin-plus';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StackScreen } from '@/components/StackScreen';
+
+/** Replaces a submission screen for a guest, and when the session expires while it is open. */
+export function SignInPrompt({ title }: { title: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StackScreen title={title}>
+      <ScreenScrollView>
+        <EmptyState
+          icon={MapPinPlusIcon}
+          title={t('submissions.signedOut.title')}
+          message={t('submissions.signedOut.message')}
+        >
+          <Button label={t('submissions.signedOut.action')} onPress={() => navigation.navigate('SignIn')} />
+        </EmptyState>
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import FilePenIcon from 'lucide-react-native/icons/file-pen';
+import MapPinPlusIcon from 'lucide-react-native/icons/map-pin-plus';
+import PlusIcon from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { CardList } from '@/components/CardList';
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { StackScreen } from '@/components/StackScreen';
+import { useCurrentUser } from '@/features/auth/session-store';
+import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
+import { useRecords } from '@/features/offline/hooks/use-records';
+import { OwnReportList } from '@/features/reports/components/OwnReportList';
+import { useTheme } from '@/hooks/use-theme';
+
+import { SignInPrompt } from '../components/SignInPrompt';
+import { SubmissionCard } from '../components/SubmissionCard';
+import { useSpotDraft } from '../hooks/use-spot-draft';
+import { openAddSpot } from '../open-spot-form';
+
+const SECTIONS = ['spots', 'reports'] as const;
+
+function DraftCard({ userId }: { userId: string }) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft } = useSpotDraft(userId);
+  if (!draft) return null;
+  return (
+    <Card style={tw`mb-3 border-dashed border-accent/50`}>
+      <ListRow
+        icon={FilePenIcon}
+        title={draft.values.name.trim() || t('submissions.draft.unnamed')}
+        subtitle={t('submissions.draft.notSubmitted')}
+        onPress={() => navigation.navigate('SpotForm', { resumesDraft: true })}
+      />
+    </Card>
+  );
+}
+
+function OwnSpotList({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const { entries, isLoading, error, refetch } = useRecords('spots');
+  return (
+    <CardList
+      items={isLoading || error ? undefined : entries}
+      error={error}
+      onRefresh={refetch}
+      getKey={({ id }) => id}
+      renderCard={(entry) => <SubmissionCard entry={entry} />}
+      header={<DraftCard userId={userId} />}
+      emptyState={
+        <EmptyState icon={MapPinPlusIcon} title={t('submissions.empty.title')} message={t('submissions.empty.message')}>
+          <Button icon={PlusIcon} label={t('submissions.empty.action')} onPress={() => openAddSpot()} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+export function MySubmissionsScreen() {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>('spots');
+  if (!user) return <SignInPrompt title={t('submissions.title')} />;
+  return (
+    <StackScreen
+      title={t('submissions.title')}
+      action={<IconButton icon={PlusIcon} color="accent" label={t('submissions.addSpot')} onPress={() => openAddSpot()} />}
+    >
+      <View style={tw`gap-1 px-4`}>
+        <View role="radiogroup" style={tw`flex-row gap-2`}>
+          {SECTIONS.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`submissions.sections.${name}`)}
+              isSelected={name === section}
+              onPress={() => setSection(name)}
+            />
+          ))}
+        </View>
+        <OfflineBanner />
+      </View>
+      {section === 'spots' ? <OwnSpotList userId={user.id} /> : <OwnReportList />}
+    </StackScreen>
+  );
+}
