@@ -18,6 +18,7 @@ registerApp({
   apiUrl: getDevApiUrl(location.host),
   billing: createFakeBilling(),
   createId: randomUUID,
+  createSocket: (url) => new WebSocket(url),
   crashReporter: { reportError: (error, operation) => console.error(operation, error), setUserId: () => undefined },
   DatePicker: BrowserDatePicker,
   // A browser cannot change the brightness.

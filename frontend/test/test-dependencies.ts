@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/shell/dependencies';
 import { FakeDatePicker } from './fake-date-picker';
 import { fakeMapAdapter } from './fake-map-adapter';
 import { createFakeNotificationAdapter } from './fake-notification-adapter';
+import { FakeSocket } from './fake-socket';
 import { createMemoryFileStore } from './memory-file-store';
 import { createMemorySecureStore } from './memory-secure-store';
 
@@ -14,6 +15,7 @@ export function createTestDependencies(overrides: Partial<AppDependencies> = {})
     apiUrl: 'http://127.0.0.1',
     billing: unavailableBilling,
     createId: randomUUID,
+    createSocket: (url) => new FakeSocket(url),
     crashReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     DatePicker: FakeDatePicker,
     display: { startPresentation: jest.fn(() => jest.fn()) },

@@ -19,6 +19,7 @@ export function createPhoneDependencies(apiUrl = process.env.EXPO_PUBLIC_API_URL
     apiUrl,
     billing: unavailableBilling,
     createId: randomUUID,
+    createSocket: (url) => new WebSocket(url),
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     DatePicker: PhoneDatePicker,
     display: phoneDisplayAdapter,

@@ -7,6 +7,7 @@ import { accountRoutes } from './routes/account-routes';
 import { discoveryRoutes } from './routes/discovery-routes';
 import { legalityRoutes } from './routes/legality-routes';
 import { walletRoutes } from './routes/wallet-routes';
+import { submissionRoutes } from './routes/submission-routes';
 import { navigationRef, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +31,7 @@ export function RootNavigator() {
         {legalityRoutes}
         {walletRoutes}
         {accountRoutes}
+        {submissionRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -51,7 +51,7 @@ type WalletParamList = {
 
 type SubmissionParamList = {
   /** Edits the spot `spotId`, or adds a spot, starting at `point` when it is given. */
-  SpotForm: { spotId?: string; point?: { lat: number; lng: number } } | undefined;
+  SpotForm: { spotId?: string; point?: { lat: number; lng: number }; resumesDraft?: boolean } | undefined;
   MySubmissions: undefined;
   /** Reports a problem with the spot `spotId`, or a wrong or missing zone at the point. */
   Report: { lat: number; lng: number; spotId?: string; spotName?: string };

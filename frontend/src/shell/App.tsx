@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ColorScheme } from '@/constants/theme';
 import { AccountSync } from '@/features/auth/components/AccountSync';
 import { ReminderSync } from '@/features/licences/components/ReminderSync';
+import { LiveUpdates } from '@/features/live/components/LiveUpdates';
 import { DependenciesContext } from '@/hooks/use-dependencies';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { getDeviceLanguage, i18n } from '@/services/i18n';
@@ -48,6 +49,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
                 <RootNavigator />
                 <AccountSync />
                 <ReminderSync />
+                <LiveUpdates />
               </AppFrame>
             </ThemeProvider>
           </QueryClientProvider>

@@ -6,12 +6,14 @@ import type { MapAdapter } from '@/adapters/map/map-adapter';
 import type { NotificationAdapter } from '@/adapters/notifications/notification-adapter';
 import type { SecureStore } from '@/adapters/secure-store/secure-store';
 import type { Billing } from '@/features/billing/billing';
+import type { LiveSocket } from '@/features/live/live-connection';
 
 /** Everything that an entry point passes to the app. */
 export interface AppDependencies {
   apiUrl: string;
   billing: Billing;
   createId: () => string;
+  createSocket: (url: string) => LiveSocket;
   crashReporter: CrashReporter;
   DatePicker: DatePicker;
   display: DisplayAdapter;

@@ -13,7 +13,11 @@ const QUERY_KEYS_BY_EVENT: Record<LiveEvent['type'], QueryKey[]> = {
   zones: SPOT_QUERY_KEYS,
   country_rules: SPOT_QUERY_KEYS,
   spots: [['spots'], ['records', 'favourites']],
-  submissions: [['spots', 'detail'], ['records', 'spots'], ['records', 'reports']],
+  submissions: [
+    ['spots', 'detail'],
+    ['records', 'spots'],
+    ['records', 'reports'],
+  ],
   review: [['review']],
 };
 

@@ -21,7 +21,12 @@ export function ReportScreen({ route: { params } }: RootScreenProps<'Report'>) {
       title={t(`reports.${subject}.title`)}
       dismissal="close"
       footer={
-        <Button icon={SendIcon} label={t('reports.send')} isLoading={form.formState.isSubmitting} onPress={submitReport} />
+        <Button
+          icon={SendIcon}
+          label={t('reports.send')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitReport}
+        />
       }
     >
       <ScreenScrollView>

@@ -22,8 +22,7 @@ export type ReviewSpot = Spot & { coverage: ZoneCoverage };
 
 /** `version` is the version of the spot that the reviewer saw. */
 export type SpotDecision = { spotId: string; version: number } & (
-  | { action: 'approve' }
-  | { action: 'reject' | 'unpublish'; reason: string }
+  { action: 'approve' } | { action: 'reject' | 'unpublish'; reason: string }
 );
 
 async function fetchResource<Body>(path: string, cursor?: string): Promise<Body> {

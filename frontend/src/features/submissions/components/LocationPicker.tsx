@@ -17,8 +17,10 @@ import { useTheme } from '@/hooks/use-theme';
 import { PICKER_ZOOM } from '../start-camera';
 import { CoordinateField } from './CoordinateField';
 
-interface LocationPickerProps
-  extends Pick<MapViewProps, 'initialCamera' | 'markers' | 'polygons' | 'lines' | 'onPress' | 'onMarkerPress'> {
+interface LocationPickerProps extends Pick<
+  MapViewProps,
+  'initialCamera' | 'markers' | 'polygons' | 'lines' | 'onPress' | 'onMarkerPress'
+> {
   /** Receives the end of a drag, and the exact point of typed coordinates or of the device. */
   onCameraChange: (camera: MapCamera) => void;
   /** A stored zone that is not drawn, because `polygons` holds its edited outline. */

@@ -24,7 +24,12 @@ export function PhotoTile({ photoId, index, isLast, onMove, onRemove }: PhotoTil
   const number = index + 1;
   return (
     <Card testID={`photo-${photoId}`}>
-      <MediaImage mediaId={photoId} size="thumbnail" label={t('submissions.photos.label', { number })} style={tw`h-30`} />
+      <MediaImage
+        mediaId={photoId}
+        size="thumbnail"
+        label={t('submissions.photos.label', { number })}
+        style={tw`h-30`}
+      />
       {index === 0 && (
         <View style={tw`absolute left-2 top-2 rounded-full bg-accent px-2.5 py-1`}>
           <Text variant="badge" color="onAccent">

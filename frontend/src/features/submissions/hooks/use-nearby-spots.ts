@@ -21,15 +21,13 @@ export function useNearbySpots({ lat, lng }: MapPoint, excludedSpotId: string) {
   const neighbours = sortByDistance(useSpotVerdicts(spots), { lat, lng })
     .filter(({ item, distanceM }) => item.id !== excludedSpotId && distanceM <= NEARBY_RADIUS_M)
     .slice(0, MAX_NEARBY_COUNT);
-  const markers = neighbours.map(
-    ({ item }): PinMarker => ({
-      type: 'pin',
-      id: item.id,
-      point: { lat: item.lat, lng: item.lng },
-      verdict: item.verdict.status,
-      accessibilityLabel: `${item.name}, ${t(`legality.status.${item.verdict.status}`)}`,
-    }),
-  );
+  const markers = neighbours.map(({ item }): PinMarker => ({
+    type: 'pin',
+    id: item.id,
+    point: { lat: item.lat, lng: item.lng },
+    verdict: item.verdict.status,
+    accessibilityLabel: `${item.name}, ${t(`legality.status.${item.verdict.status}`)}`,
+  }));
   const duplicate = neighbours.find(({ distanceM }) => distanceM <= DUPLICATE_RADIUS_M);
   return { neighbours, markers, duplicate, isLoading, error, refetch };
 }

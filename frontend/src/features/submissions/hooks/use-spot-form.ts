@@ -36,7 +36,11 @@ function requestDraftChoice() {
 export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }: SpotDraftHandle) {
   const navigation = useNavigation<RootScreenProps<'SpotForm'>['navigation']>();
   const { recordId, baseValues } = initialDraft;
-  const form: SpotForm = useForm({ resolver: zodResolver(submissionSchema), defaultValues: initialDraft.values, mode: 'onTouched' });
+  const form: SpotForm = useForm({
+    resolver: zodResolver(submissionSchema),
+    defaultValues: initialDraft.values,
+    mode: 'onTouched',
+  });
   const values = useWatch({ control: form.control }) as SpotValues;
   const [step, setStep] = useState(initialDraft.step);
   const isClosing = useRef(false);
@@ -83,6 +87,8 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
   }
 
   async function confirmDetails() {
+    // Only a touched field is validated again while the user corrects it.
+    form.setValue('name', values.name, { shouldTouch: true });
     if (await form.trigger(['name', 'description', 'styles'], { shouldFocus: true })) setStep('photos');
   }
 

@@ -74,7 +74,9 @@ export function MySubmissionsScreen() {
   return (
     <StackScreen
       title={t('submissions.title')}
-      action={<IconButton icon={PlusIcon} color="accent" label={t('submissions.addSpot')} onPress={() => openAddSpot()} />}
+      action={
+        <IconButton icon={PlusIcon} color="accent" label={t('submissions.addSpot')} onPress={() => openAddSpot()} />
+      }
     >
       <View style={tw`gap-1 px-4`}>
         <View role="radiogroup" style={tw`flex-row gap-2`}>
