@@ -43,6 +43,7 @@ func NewRootCommand(options Options) *cobra.Command {
 	root.AddCommand(
 		newMigrateCommand(),
 		newSeedCommand(options),
+		newSpotsCommand(),
 		newServeCommand(options),
 		newUsersCommand(),
 		newZonesCommand(),

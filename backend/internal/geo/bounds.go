@@ -83,10 +83,11 @@ func (b Bounds) Split() []Bounds {
 // BuildIntersectsCondition returns the SQL condition that the geometry in column intersects b.
 func (b Bounds) BuildIntersectsCondition(column string) clause.Expr {
 	// ST_MakeEnvelope accepts west > east and then selects the opposite side of the Earth.
+	// A box without area is an invalid polygon that can intersect nothing, so ST_Envelope makes it a point or a line.
 	var conditions []string
 	var arguments []any
 	for _, part := range b.Split() {
-		conditions = append(conditions, "ST_Intersects(?, ST_MakeEnvelope(?, ?, ?, ?, 4326))")
+		conditions = append(conditions, "ST_Intersects(?, ST_Envelope(ST_MakeEnvelope(?, ?, ?, ?, 4326)))")
 		arguments = append(arguments, clause.Column{Name: column}, part.West, part.South, part.East, part.North)
 	}
 	return gorm.Expr("("+strings.Join(conditions, " OR ")+")", arguments...)

@@ -13,7 +13,6 @@ import (
 	"hoverspot/internal/geocoding"
 	"hoverspot/internal/live"
 	"hoverspot/internal/media"
-	"hoverspot/internal/openapi"
 	"hoverspot/internal/ratelimit"
 	"hoverspot/internal/spot"
 	"hoverspot/internal/subscription"
@@ -35,7 +34,6 @@ type Dependencies struct {
 
 // handler implements the operations, in one file per feature.
 type handler struct {
-	openapi.StrictServerInterface
 	Dependencies
 	spotIndex  *spot.MapIndex
 	ipLocator  *geocoding.IPLocator

@@ -83,3 +83,12 @@ func TestListZonesRejectsInvalidBbox(t *testing.T) {
 		assert.Contains(t, body.Fields, "bbox", "bbox=%s", bbox)
 	}
 }
+
+func TestListZonesAcceptsBboxWithoutArea(t *testing.T) {
+	env := testenv.New(t)
+	env.ReplaceZones(frenchSource, testenv.NewZoneDraft("zone", testenv.NewRectangle(2, 48, 3, 49)))
+
+	for _, bbox := range []string{"2.5,48.5,2.5,48.5", "2.5,48.2,2.5,48.8", "2.2,48.5,2.8,48.5"} {
+		assert.Equal(t, []string{"zone"}, listZoneNames(env.Client, bbox), bbox)
+	}
+}

@@ -66,6 +66,10 @@ func (l loader) loadCountryRules() (string, error) {
 	if written.Error != nil {
 		return "", written.Error
 	}
+	// A reviewer cannot edit the regime, so a new ban also reaches an edited rule.
+	if err := l.tx.Clauses(database.BuildVersionedUpsert("country_rules", "country_code", []string{"regime"})).Create(rules).Error; err != nil {
+		return "", err
+	}
 	countryCodes := make([]string, len(rules))
 	for index, rule := range rules {
 		countryCodes[index] = rule.CountryCode

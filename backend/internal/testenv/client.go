@@ -46,6 +46,12 @@ func (c Client) WithHeader(name, value string) Client {
 	return c
 }
 
+// ForSubtest returns a client that reports failures to t.
+func (c Client) ForSubtest(t testing.TB) Client {
+	c.t = t
+	return c
+}
+
 // WithToken returns a client that sends the session token.
 func (c Client) WithToken(token string) Client {
 	return c.WithHeader("Authorization", "Bearer "+token)

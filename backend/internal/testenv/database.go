@@ -36,7 +36,7 @@ func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) er
 }
 
 // cloneDatabase creates a database from the template on the server of serverURL, and returns its URL.
-func cloneDatabase(t testing.TB, serverURL string, template pgtestdb.Migrator) string {
+func cloneDatabase(t testing.TB, serverURL string) string {
 	t.Helper()
 	server, err := pgx.ParseConfig(serverURL)
 	require.NoError(t, err)
@@ -50,5 +50,5 @@ func cloneDatabase(t testing.TB, serverURL string, template pgtestdb.Migrator) s
 		// The connecting user owns the clones, because the default role of pgtestdb cannot create PostGIS.
 		TestRole:                  &pgtestdb.Role{Username: server.User, Password: server.Password},
 		ForceTerminateConnections: true,
-	}, template).URL()
+	}, migrator{}).URL()
 }

@@ -10,7 +10,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/peterldowns/pgtestdb"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -41,14 +40,9 @@ type Env struct {
 // New starts a server on an empty, migrated database. Each configure function can change the settings first.
 func New(t testing.TB, configure ...func(*config.Config)) *Env {
 	t.Helper()
-	return newFromTemplate(t, migrator{}, configure)
-}
-
-func newFromTemplate(t testing.TB, template pgtestdb.Migrator, configure []func(*config.Config)) *Env {
-	t.Helper()
 	settings, err := config.Load()
 	require.NoError(t, err)
-	settings.DatabaseURL = cloneDatabase(t, settings.DatabaseURL, template)
+	settings.DatabaseURL = cloneDatabase(t, settings.DatabaseURL)
 	settings.RedisPrefix = "hoverspot-test-" + rand.Text()
 	settings.DataDirectory = GetRepositoryPath("data/dist")
 	settings.MediaDirectory = t.TempDir()
