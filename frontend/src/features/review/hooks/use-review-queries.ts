@@ -10,6 +10,8 @@ import {
   type Page,
 } from '../services/review.api';
 
+export type ReviewSpot = Awaited<ReturnType<typeof fetchReviewSpot>>;
+
 /** Other reviewers change this data, so each screen fetches it on mount, also while the socket is down. */
 const SHARED_OPTIONS = { staleTime: 0, meta: { suppressErrorToast: true } };
 

@@ -18,7 +18,7 @@ export interface Page<Item> {
   nextCursor?: string;
 }
 
-export type ReviewSpot = Spot & { coverage: ZoneCoverage };
+type SpotWithCoverage = Spot & { coverage: ZoneCoverage };
 
 /** `version` is the version of the spot that the reviewer saw. */
 export type SpotDecision = { spotId: string; version: number } & (
@@ -34,13 +34,13 @@ export const fetchOpenReports = (cursor?: string) => fetchResource<Page<Report>>
 export const fetchReviewedZones = (cursor?: string) => fetchResource<Page<ZoneSummary>>('zones', cursor);
 export const fetchZoneDetail = (zoneId: string) => fetchResource<ZoneDetail>(`zones/${zoneId}`);
 
-export async function fetchPendingSpots(cursor?: string): Promise<Page<ReviewSpot>> {
+export async function fetchPendingSpots(cursor?: string): Promise<Page<SpotWithCoverage>> {
   const { items, nextCursor, publishedCountryCodes } = await fetchResource<SpotList>('spots', cursor);
   const coverage = createCoverage(publishedCountryCodes);
   return { items: items.map((spot) => ({ ...spot, coverage })), nextCursor };
 }
 
-export async function fetchReviewSpot(spotId: string): Promise<ReviewSpot> {
+export async function fetchReviewSpot(spotId: string): Promise<SpotWithCoverage> {
   const { publishedCountryCodes, ...spot } = await fetchResource<SpotDetail>(`spots/${spotId}`);
   return { ...spot, coverage: createCoverage(publishedCountryCodes) };
 }

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardList } from '@/components/CardList';
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -79,18 +79,8 @@ export function MySubmissionsScreen() {
       }
     >
       <View style={tw`gap-1 px-4`}>
-        <View role="radiogroup" style={tw`flex-row gap-2`}>
-          {SECTIONS.map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`submissions.sections.${name}`)}
-              isSelected={name === section}
-              onPress={() => setSection(name)}
-            />
-          ))}
-        </View>
-        <OfflineBanner />
+        <ChoiceChips values={SECTIONS} selected={section} getLabel={(name) => t(`submissions.sections.${name}`)} onSelect={setSection} />
+<OfflineBanner />
       </View>
       {section === 'spots' ? <OwnSpotList userId={user.id} /> : <OwnReportList />}
     </StackScreen>

@@ -1,0 +1,110 @@
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { MapCamera, MapMarker, MapPoint } from '@/adapters/map/map-adapter';
+import { computeFitCamera } from '@/adapters/map/map-camera';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ChoiceChips } from '@/components/ChoiceChips';
+import { Text } from '@/components/Text';
+import { getRingBounds } from '@/features/legality/geodesy';
+import { Crosshair } from '@/features/map/components/Crosshair';
+import { LocationPicker } from '@/features/submissions/components/LocationPicker';
+import { getStartCamera } from '@/features/submissions/start-camera';
+import { useTheme } from '@/hooks/use-theme';
+import { playSelectionHaptic } from '@/services/haptics';
+
+import { getVertexIndex, useOutlineOverlays } from '../hooks/use-outline-overlays';
+import { SHAPE_KINDS, type ZoneShape } from '../hooks/use-zone-shape';
+import { roundPosition } from '../zone-geometry';
+import { OutlineTools } from './OutlineTools';
+
+const SNAP_DISTANCE_POINTS = 14;
+const METRES_PER_POINT_AT_ZOOM_0 = 156_543;
+const FIT_MARGIN = 40;
+/** The part of the window height that the map has below its coordinate field. */
+const MAP_HEIGHT_FRACTION = 0.42;
+
+function getSnapDistanceM({ center, zoom }: MapCamera): number {
+  return (SNAP_DISTANCE_POINTS * METRES_PER_POINT_AT_ZOOM_0 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** zoom;
+}
+
+function useInitialCamera({ rings: [ring = []] }: ZoneShape, startPoint?: MapPoint): MapCamera {
+  const { width, height } = useWindowDimensions();
+  const frame = { width, height: height * MAP_HEIGHT_FRACTION, padding: { top: 0, right: 0, bottom: 0, left: 0 } };
+  const [camera] = useState(() =>
+    ring.length > 0 ? computeFitCamera(getRingBounds(ring), frame, FIT_MARGIN) : getStartCamera(startPoint),
+  );
+  return camera;
+}
+
+function getHintKey({ kind, outline, problem }: ZoneShape) {
+  if (kind === 'circle') return 'circle';
+  if (problem?.cause === 'tooFewVertices') return 'draw';
+  return outline.selectedIndex === null ? 'select' : 'selected';
+}
+
+interface OutlineStepProps {
+  shape: ZoneShape;
+  zoneId: string;
+  startPoint?: MapPoint;
+  onNext: () => void;
+}
+
+export function OutlineStep({ shape, zoneId, startPoint, onNext }: OutlineStepProps) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const initialCamera = useInitialCamera(shape, startPoint);
+  const [camera, setCamera] = useState(initialCamera);
+  const overlays = useOutlineOverlays(shape, camera.center);
+  const { dispatch, problem } = shape;
+
+  function addPoint({ lat, lng }: MapPoint) {
+    const position = roundPosition([lng, lat]);
+    playSelectionHaptic();
+    if (shape.kind === 'circle') dispatch({ type: 'setCircleCenter', position });
+    else dispatch({ type: 'addVertex', position, snapDistanceM: getSnapDistanceM(camera) });
+  }
+
+  function selectVertex(marker: MapMarker) {
+    const index = getVertexIndex(marker);
+    if (index !== null) dispatch({ type: 'selectVertex', index });
+  }
+
+  const moveVertex = () => dispatch({ type: 'moveVertex', position: roundPosition([camera.center.lng, camera.center.lat]) });
+  const problemBanner = problem && problem.cause !== 'tooFewVertices' && (
+    <Banner icon={TriangleAlertIcon} tone="prohibited" message={t(`review.outline.problem.${problem.cause}`)} />
+  );
+  return (
+    <>
+      <LocationPicker
+        {...overlays}
+        initialCamera={initialCamera}
+        excludedZoneId={zoneId}
+        centerMark={<Crosshair />}
+        notice={problemBanner}
+        onCameraChange={setCamera}
+        onPress={addPoint}
+        onMarkerPress={selectVertex}
+      />
+      <View style={tw`gap-2 px-4 py-3`}>
+        {/* A constant height keeps the map from resizing under the finger when the hint changes. */}
+        <Text variant="secondary" color="textMuted" style={tw`min-h-9 text-center`}>
+          {t(`review.outline.hint.${getHintKey(shape)}`)}
+        </Text>
+        <OutlineTools shape={shape} onAdd={() => addPoint(camera.center)} onMove={moveVertex} />
+        <View style={tw`flex-row flex-wrap items-center gap-2`}>
+          <ChoiceChips
+            values={SHAPE_KINDS}
+            selected={shape.kind}
+            getLabel={(kind) => t(`review.outline.${kind}`)}
+            onSelect={shape.setKind}
+          />
+          <Button label={t('review.outline.next')} disabled={problem !== null} onPress={onNext} style={tw`grow`} />
+        </View>
+      </View>
+    </>
+  );
+}

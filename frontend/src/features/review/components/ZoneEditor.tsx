@@ -1,0 +1,80 @@
+import TrashIcon from 'lucide-react-native/icons/trash';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MapPoint } from '@/adapters/map/map-adapter';
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/IconButton';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StackScreen } from '@/components/StackScreen';
+import { getRingBounds } from '@/features/legality/geodesy';
+import { getTimeZone } from '@/features/planning/time-zone';
+import { StepButtons } from '@/features/submissions/components/StepButtons';
+import { useTheme } from '@/hooks/use-theme';
+import type { ZoneDetail } from '@/services/api-schema.gen';
+
+import { useZoneForm } from '../hooks/use-zone-form';
+import type { ZoneShape } from '../hooks/use-zone-shape';
+import { OutlineStep } from './OutlineStep';
+import { ZoneFields } from './ZoneFields';
+import { ZoneHistory } from './ZoneHistory';
+
+function getShapeTimeZone({ rings: [ring = []] }: ZoneShape): string {
+  const { west, south, east, north } = getRingBounds(ring);
+  return getTimeZone({ lat: (south + north) / 2, lng: (west + east) / 2 });
+}
+
+interface ZoneEditorProps extends Partial<ZoneDetail> {
+  startPoint?: MapPoint;
+  /** Says why `zone` can no longer be saved. */
+  conflictBanner?: ReactNode;
+}
+
+/** The outline on a map, then the fields. Without `zone` it creates one. */
+export function ZoneEditor({ zone, changes, startPoint, conflictBanner }: ZoneEditorProps) {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'outline' | 'details'>('outline');
+  const { zoneId, shape, form, submitZone, confirmDeletion, isSending, geometryRefusal } = useZoneForm(zone);
+  // The reviewer's own write also changes the zone, while the screen is closing.
+  const hasConflict = Boolean(conflictBanner) && !isSending;
+
+  const deleteButton = zone && (
+    <IconButton
+      icon={TrashIcon}
+      color="prohibited"
+      label={t('review.zone.delete')}
+      disabled={hasConflict || isSending}
+      onPress={() => confirmDeletion(zone)}
+    />
+  );
+  const footer = step === 'details' && (
+    <>
+      {geometryRefusal && (
+        <Banner icon={TriangleAlertIcon} tone="prohibited" title={t('errors.invalid_geometry')} message={geometryRefusal} />
+      )}
+      <StepButtons
+        label={t('review.zone.save')}
+        disabled={hasConflict}
+        isLoading={isSending}
+        onPress={() => submitZone()}
+        onBack={() => setStep('outline')}
+      />
+    </>
+  );
+  return (
+    <StackScreen title={zone?.name ?? t('review.zone.new')} dismissal="close" action={deleteButton} footer={footer}>
+      {hasConflict && <View style={tw`px-4 pb-2`}>{conflictBanner}</View>}
+      {step === 'outline' ? (
+        <OutlineStep shape={shape} zoneId={zoneId} startPoint={startPoint} onNext={() => setStep('details')} />
+      ) : (
+        <ScreenScrollView>
+          <ZoneFields form={form} timeZone={getShapeTimeZone(shape)} />
+          {changes && <ZoneHistory changes={changes} />}
+        </ScreenScrollView>
+      )}
+    </StackScreen>
+  );
+}
