@@ -16,7 +16,13 @@ export function ChoiceChips<Value extends string>({ values, selected, getLabel, 
   return (
     <View role="radiogroup" style={tw`flex-row flex-wrap gap-x-2`}>
       {values.map((value) => (
-        <Chip key={value} role="radio" label={getLabel(value)} isSelected={value === selected} onPress={() => onSelect(value)} />
+        <Chip
+          key={value}
+          role="radio"
+          label={getLabel(value)}
+          isSelected={value === selected}
+          onPress={() => onSelect(value)}
+        />
       ))}
     </View>
   );

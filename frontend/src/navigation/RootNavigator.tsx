@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 
+import { useIsReviewer } from '@/features/review/hooks/use-is-reviewer';
 import { useTheme } from '@/hooks/use-theme';
 
 import { linking } from './linking';
@@ -7,6 +8,7 @@ import { accountRoutes } from './routes/account-routes';
 import { discoveryRoutes } from './routes/discovery-routes';
 import { legalityRoutes } from './routes/legality-routes';
 import { walletRoutes } from './routes/wallet-routes';
+import { reviewRoutes } from './routes/review-routes';
 import { submissionRoutes } from './routes/submission-routes';
 import { navigationRef, Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +25,7 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator() {
   const navigationTheme = useNavigationTheme();
+  const isReviewer = useIsReviewer();
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -32,6 +35,7 @@ export function RootNavigator() {
         {walletRoutes}
         {accountRoutes}
         {submissionRoutes}
+        {isReviewer && reviewRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -64,7 +64,10 @@ function editOutline(outline: Outline, action: OutlineAction): Outline {
   if (action.type === 'addVertex') return addVertex(outline, action.position, action.snapDistanceM);
   if (selectedIndex === null) return outline;
   if (action.type === 'moveVertex') {
-    return { ...outline, vertices: vertices.map((vertex, index) => (index === selectedIndex ? action.position : vertex)) };
+    return {
+      ...outline,
+      vertices: vertices.map((vertex, index) => (index === selectedIndex ? action.position : vertex)),
+    };
   }
   return removeVertex(outline, selectedIndex);
 }

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 
-export function OutdatedBanner({ subject, onShowLatest }: { subject: 'spot' | 'zone' | 'rule'; onShowLatest: () => void }) {
+export function OutdatedBanner({
+  subject,
+  onShowLatest,
+}: {
+  subject: 'spot' | 'zone' | 'rule';
+  onShowLatest: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <Banner

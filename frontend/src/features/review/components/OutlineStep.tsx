@@ -73,7 +73,8 @@ export function OutlineStep({ shape, zoneId, startPoint, onNext }: OutlineStepPr
     if (index !== null) dispatch({ type: 'selectVertex', index });
   }
 
-  const moveVertex = () => dispatch({ type: 'moveVertex', position: roundPosition([camera.center.lng, camera.center.lat]) });
+  const moveVertex = () =>
+    dispatch({ type: 'moveVertex', position: roundPosition([camera.center.lng, camera.center.lat]) });
   const problemBanner = problem && problem.cause !== 'tooFewVertices' && (
     <Banner icon={TriangleAlertIcon} tone="prohibited" message={t(`review.outline.problem.${problem.cause}`)} />
   );

@@ -48,7 +48,12 @@ export function OutlineTools({ shape, onAdd, onMove }: OutlineToolsProps) {
   const { dispatch } = shape;
   const hasNoSelection = shape.outline.selectedIndex === null;
   const undoButton = (
-    <ToolButton icon={UndoIcon} label={t('review.outline.undo')} disabled={!shape.canUndo} onPress={() => dispatch({ type: 'undo' })} />
+    <ToolButton
+      icon={UndoIcon}
+      label={t('review.outline.undo')}
+      disabled={!shape.canUndo}
+      onPress={() => dispatch({ type: 'undo' })}
+    />
   );
 
   if (shape.kind === 'circle') {

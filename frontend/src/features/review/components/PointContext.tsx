@@ -32,7 +32,12 @@ export function PointContext({ point, markers = [] }: { point: MapPoint; markers
   const { check } = usePointCheck(point);
   const townName = useAddress(point).data?.place?.name;
   const placeNames = [townName, check?.countryCode && getCountryName(check.countryCode)];
-  const pointMarker: MapMarker = { type: 'checkedPoint', id: 'point', point, accessibilityLabel: t('map.checkedPoint') };
+  const pointMarker: MapMarker = {
+    type: 'checkedPoint',
+    id: 'point',
+    point,
+    accessibilityLabel: t('map.checkedPoint'),
+  };
   return (
     <>
       <PointVerdictCard check={check} />

@@ -14,7 +14,9 @@ import { MAX_SUMMARY_LENGTH, REGISTRATION_REQUIREMENTS } from '../rule-values';
 function FlagChip({ form, name }: { form: RuleForm; name: 'registrationIncludesThreshold' | 'registrationIfCamera' }) {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name });
-  return <Chip label={t(`review.rule.${name}`)} isSelected={field.value} onPress={() => field.onChange(!field.value)} />;
+  return (
+    <Chip label={t(`review.rule.${name}`)} isSelected={field.value} onPress={() => field.onChange(!field.value)} />
+  );
 }
 
 function RegistrationFields({ form }: { form: RuleForm }) {

@@ -66,7 +66,11 @@ export function SubmissionContent({ spot }: { spot: Spot }) {
           </Text>
         </View>
         {duplicateDistance && (
-          <Badge tone="restricted" icon={CopyIcon} label={t('review.spot.duplicate', { distance: duplicateDistance })} />
+          <Badge
+            tone="restricted"
+            icon={CopyIcon}
+            label={t('review.spot.duplicate', { distance: duplicateDistance })}
+          />
         )}
         <Text selectable color={spot.description ? 'text' : 'textMuted'}>
           {spot.description || t('review.spot.noDescription')}

@@ -53,7 +53,12 @@ export function ZoneEditor({ zone, changes, startPoint, conflictBanner }: ZoneEd
   const footer = step === 'details' && (
     <>
       {geometryRefusal && (
-        <Banner icon={TriangleAlertIcon} tone="prohibited" title={t('errors.invalid_geometry')} message={geometryRefusal} />
+        <Banner
+          icon={TriangleAlertIcon}
+          tone="prohibited"
+          title={t('errors.invalid_geometry')}
+          message={geometryRefusal}
+        />
       )}
       <StepButtons
         label={t('review.zone.save')}

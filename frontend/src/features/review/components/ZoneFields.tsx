@@ -43,7 +43,11 @@ function InstantField({ form, name, timeZone }: { form: ZoneForm; name: 'validFr
       </View>
       {local && (
         <View style={tw`w-1/3`}>
-          <TimeField label={t(`review.zone.${name}.time`)} value={local.time} onChange={(time) => setLocal({ ...local, time })} />
+          <TimeField
+            label={t(`review.zone.${name}.time`)}
+            value={local.time}
+            onChange={(time) => setLocal({ ...local, time })}
+          />
         </View>
       )}
     </View>

@@ -21,7 +21,9 @@ export function getVertexIndex(marker: MapMarker): number | null {
 /** Returns the edge that the next vertex splits. */
 function getNextEdge({ vertices, selectedIndex }: Outline): MapPoint[] {
   if (selectedIndex === null || vertices.length < 2) return [];
-  return [selectedIndex, (selectedIndex + 1) % vertices.length].map((index) => convertToPoint(vertices[index] as Position));
+  return [selectedIndex, (selectedIndex + 1) % vertices.length].map((index) =>
+    convertToPoint(vertices[index] as Position),
+  );
 }
 
 /** Converts the edited shape to map overlays. */
@@ -31,7 +33,9 @@ export function useOutlineOverlays({ kind, outline, rings, problem }: ZoneShape,
 
   function createPointMarkers(id: 'crossing' | 'center', position?: Position | null): MapMarker[] {
     if (!position) return [];
-    return [{ type: 'checkedPoint', id, point: convertToPoint(position), accessibilityLabel: t(`review.outline.${id}`) }];
+    return [
+      { type: 'checkedPoint', id, point: convertToPoint(position), accessibilityLabel: t(`review.outline.${id}`) },
+    ];
   }
 
   function createVertexMarkers(): MapMarker[] {
@@ -49,9 +53,21 @@ export function useOutlineOverlays({ kind, outline, rings, problem }: ZoneShape,
   }
 
   const color = problem ? colors.prohibited : colors.accent;
-  const polygon: MapPolygon = { id: 'edited-zone', rings, strokeColor: color, strokeWidth: STROKE_WIDTH, fillColor: `${color}2E` };
+  const polygon: MapPolygon = {
+    id: 'edited-zone',
+    rings,
+    strokeColor: color,
+    strokeWidth: STROKE_WIDTH,
+    fillColor: `${color}2E`,
+  };
   const edge = kind === 'polygon' ? getNextEdge(outline) : [];
-  const edgeLine: MapLine = { id: 'next-edge', points: edge, strokeColor: colors.text, strokeWidth: HIGHLIGHT_WIDTH, isDashed: true };
+  const edgeLine: MapLine = {
+    id: 'next-edge',
+    points: edge,
+    strokeColor: colors.text,
+    strokeWidth: HIGHLIGHT_WIDTH,
+    isDashed: true,
+  };
   const shapeMarkers = kind === 'polygon' ? createVertexMarkers() : createPointMarkers('center', outline.circleCenter);
   return {
     polygons: [polygon],

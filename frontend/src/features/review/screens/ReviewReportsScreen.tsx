@@ -30,7 +30,11 @@ export function ReviewReportsScreen({ navigation }: RootScreenProps<'ReviewRepor
           </Card>
         )}
         emptyState={
-          <EmptyState icon={FlagIcon} title={t('review.reports.emptyTitle')} message={t('review.reports.emptyMessage')} />
+          <EmptyState
+            icon={FlagIcon}
+            title={t('review.reports.emptyTitle')}
+            message={t('review.reports.emptyMessage')}
+          />
         }
       />
     </StackScreen>

@@ -37,7 +37,12 @@ export function ReviewRulesScreen({ navigation }: RootScreenProps<'ReviewRules'>
     <StackScreen title={t('review.rules.title')}>
       <View style={tw`gap-1 px-4 pt-1`}>
         <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('rules.search')} />
-        <ChoiceChips values={FILTERS} selected={filter} getLabel={(name) => t(`review.rule.${name}`)} onSelect={setFilter} />
+        <ChoiceChips
+          values={FILTERS}
+          selected={filter}
+          getLabel={(name) => t(`review.rule.${name}`)}
+          onSelect={setFilter}
+        />
       </View>
       <CardList
         items={matchingRules}

@@ -67,7 +67,14 @@ function SpotReview({ latest, isGone, onClose }: { latest: ReviewSpot; isGone: b
     const isUndecided = decision.sentAction === null;
     if (isUndecided && (isGone || latest.status !== 'pending')) {
       const action = { label: t('review.spot.backToQueue'), onPress: onClose };
-      return <Banner icon={CheckIcon} title={t('review.spot.goneTitle')} message={t('review.spot.goneMessage')} action={action} />;
+      return (
+        <Banner
+          icon={CheckIcon}
+          title={t('review.spot.goneTitle')}
+          message={t('review.spot.goneMessage')}
+          action={action}
+        />
+      );
     }
     if (isUndecided && isOutdated) return <OutdatedBanner subject="spot" onShowLatest={showLatest} />;
     return <DecisionForm decision={decision} isOwnSpot={isOwnSpot} />;

@@ -44,7 +44,9 @@ export function ReviewZonesScreen({ navigation }: RootScreenProps<'ReviewZones'>
   return (
     <StackScreen
       title={t('review.zones.title')}
-      footer={<Button icon={PenToolIcon} label={t('review.zones.draw')} onPress={() => navigation.navigate('ZoneEditor')} />}
+      footer={
+        <Button icon={PenToolIcon} label={t('review.zones.draw')} onPress={() => navigation.navigate('ZoneEditor')} />
+      }
     >
       <PagedList
         query={useReviewedZones()}
@@ -52,7 +54,11 @@ export function ReviewZonesScreen({ navigation }: RootScreenProps<'ReviewZones'>
           <ReviewedZoneCard zone={zone} onPress={() => navigation.navigate('ZoneEditor', { zoneId: zone.id })} />
         )}
         emptyState={
-          <EmptyState icon={HexagonIcon} title={t('review.zones.emptyTitle')} message={t('review.zones.emptyMessage')} />
+          <EmptyState
+            icon={HexagonIcon}
+            title={t('review.zones.emptyTitle')}
+            message={t('review.zones.emptyMessage')}
+          />
         }
       />
     </StackScreen>

@@ -79,8 +79,13 @@ export function MySubmissionsScreen() {
       }
     >
       <View style={tw`gap-1 px-4`}>
-        <ChoiceChips values={SECTIONS} selected={section} getLabel={(name) => t(`submissions.sections.${name}`)} onSelect={setSection} />
-<OfflineBanner />
+        <ChoiceChips
+          values={SECTIONS}
+          selected={section}
+          getLabel={(name) => t(`submissions.sections.${name}`)}
+          onSelect={setSection}
+        />
+        <OfflineBanner />
       </View>
       {section === 'spots' ? <OwnSpotList userId={user.id} /> : <OwnReportList />}
     </StackScreen>
