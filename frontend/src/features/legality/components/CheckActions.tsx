@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
@@ -8,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 import type { MapPoint } from '@/adapters/map/map-adapter';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
+import { openZoneReport } from '@/features/reports/open-report';
 import { formatCoordinates } from '@/features/search/coordinates';
 import { copyCoordinates, shareCheck } from '@/features/spots/sharing';
 
-export function CheckActions({ point: { lat, lng } }: { point: MapPoint }) {
+export function CheckActions({ point }: { point: MapPoint }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const point = { lat, lng };
   const coordinates = formatCoordinates(point);
   return (
     <ListSection>
@@ -30,7 +28,7 @@ export function CheckActions({ point: { lat, lng } }: { point: MapPoint }) {
         icon={FlagIcon}
         tone="unknown"
         title={t('legality.report')}
-        onPress={() => navigation.navigate('Report', point)}
+        onPress={() => openZoneReport(point)}
       />
     </ListSection>
   );

@@ -8,7 +8,9 @@ import { IconButton } from '@/components/IconButton';
 import { Skeleton } from '@/components/Skeleton';
 import { LightCard } from '@/features/planning/components/LightCard';
 import { NearestAllowedSpots } from '@/features/planning/components/NearestAllowedSpots';
+import { PlanningControls } from '@/features/planning/components/PlanningControls';
 import { RoomToFly } from '@/features/planning/components/RoomToFly';
+import { WalletSection } from '@/features/planning/components/WalletSection';
 import { ZoneAnnouncements } from '@/features/planning/components/ZoneAnnouncements';
 import { useNearestZoneLine } from '@/features/planning/hooks/use-nearest-zone-line';
 import { usePlannedTimeStore } from '@/features/planning/store';
@@ -50,6 +52,7 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
           <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
         </View>
         <PointLabel point={point} />
+        <PlanningControls timeZone={timeZone} />
       </View>
       {check ? (
         <>
@@ -63,6 +66,7 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
             <NearestAllowedSpots point={point} atMs={check.verdictInput.evaluatedAtMs} />
           )}
           {check.rule && <CountryRuleSection rule={check.rule} />}
+          <WalletSection atMs={check.verdictInput.evaluatedAtMs} timeZone={timeZone} />
           <LightCard point={point} atMs={check.verdictInput.evaluatedAtMs} title={t('planning.light.title')} />
           <DataSources check={check} />
           <CheckActions point={point} />

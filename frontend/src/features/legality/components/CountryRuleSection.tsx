@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
+import { RegistrationRow } from '@/features/planning/components/RegistrationRow';
 import { AltitudeRow } from '@/features/rules/components/AltitudeRow';
 import { RuleSummary } from '@/features/rules/components/RuleSummary';
 import type { CountryRule } from '@/services/api-schema.gen';
@@ -18,6 +19,7 @@ export function CountryRuleSection({ rule }: { rule: CountryRule }) {
   return (
     <ListSection title={t('rules.rulesIn', { country: getCountryName(countryCode) })}>
       {defaultMaxAltitudeM !== null && <AltitudeRow altitudeM={defaultMaxAltitudeM} />}
+      <RegistrationRow rule={rule} />
       <RuleSummary rule={rule} />
       <ListRow
         icon={LandmarkIcon}

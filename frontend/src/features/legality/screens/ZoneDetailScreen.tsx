@@ -14,6 +14,7 @@ import { ListSection } from '@/components/ListSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
+import { EditZoneButton } from '@/features/review/components/EditZoneButton';
 import { useZoneSources } from '@/features/rules/hooks/use-zone-sources';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
@@ -77,7 +78,7 @@ export function ZoneDetailScreen({ route }: RootScreenProps<'ZoneDetail'>) {
   const { t } = useTranslation();
   const source = useZoneSources().find(({ id }) => id === zone.sourceId);
   return (
-    <StackScreen title={t('legality.zone.title')}>
+    <StackScreen title={t('legality.zone.title')} action={<EditZoneButton zoneId={zone.id} />}>
       <ScreenScrollView>
         <View style={tw`gap-2`}>
           <Badge label={t(`legality.zoneType.${zone.type}`)} tone={getZoneStatus(zone.type)} icon={getZoneIcon(zone)} />
