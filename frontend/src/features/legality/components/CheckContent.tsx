@@ -32,7 +32,7 @@ import { ZoneList } from './ZoneList';
 interface CheckContentProps {
   point: CheckedPoint;
   onClose: () => void;
-  onLinesChange: (lines: MapLine[]) => void;
+  onLinesChange?: (lines: MapLine[]) => void;
 }
 
 /** The check, ordered by urgency: the verdict, its reasons, and then what helps to plan the flight. */

@@ -13,10 +13,7 @@ const MAX_SPOT_COUNT = 3;
 export function useNearestAllowedSpots({ lat, lng }: MapPoint, atMs: number) {
   const bounds = useMemo(() => getBoundsAround({ lat, lng }, SEARCH_RADIUS_M), [lat, lng]);
   const { spots } = useSpotsInBounds(bounds);
-  const allowedSpots = useSpotVerdicts(
-    useMemo(() => spots.map((spot) => ({ ...spot, coverage: spot })), [spots]),
-    atMs,
-  ).filter(({ verdict }) => verdict.status === 'allowed');
+  const allowedSpots = useSpotVerdicts(spots, atMs).filter(({ verdict }) => verdict.status === 'allowed');
   return sortByDistance(allowedSpots, { lat, lng })
     .filter(({ distanceM }) => distanceM <= SEARCH_RADIUS_M)
     .slice(0, MAX_SPOT_COUNT);

@@ -12,12 +12,12 @@ const LINE_WIDTH = 2.5;
 export function useNearestZoneLine(
   { lat, lng }: MapPoint,
   check: PointCheck | null,
-  onLinesChange: (lines: MapLine[]) => void,
+  onLinesChange?: (lines: MapLine[]) => void,
 ): void {
   const strokeColor = useTheme().colors.text;
   const { lat: endLat, lng: endLng } = (check && findNearestZone(check)?.boundaryPoint) ?? {};
   useEffect(() => {
-    if (endLat === undefined || endLng === undefined) return;
+    if (!onLinesChange || endLat === undefined || endLng === undefined) return;
     const points = [
       { lat, lng },
       { lat: endLat, lng: endLng },
