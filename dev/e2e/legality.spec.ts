@@ -8,7 +8,10 @@ import { checkDevicePosition, expectVerdict, getSheet, openLinkedCheck, test } f
 const OPEN_POINT = { lat: 64.875, lng: 18.125 };
 const ZONES_URL = `${API_URL}/zones?*`;
 
-test('acceptance 3: a point in a prohibited and a restricted zone is Prohibited and lists both', async ({ page, createZone }) => {
+test('acceptance 3: a point in a prohibited and a restricted zone is Prohibited and lists both', async ({
+  page,
+  createZone,
+}) => {
   const point = { lat: 65.375, lng: 19.625 };
   await createZone(point, { name: 'Firing range', type: 'prohibited' });
   await createZone(point, { name: 'Range buffer', type: 'restricted', halfWidthM: 1500 });
@@ -18,7 +21,9 @@ test('acceptance 3: a point in a prohibited and a restricted zone is Prohibited 
   await expect(sheet.getByRole('button', { name: /^Range buffer/ })).toBeVisible();
 });
 
-test('acceptance 4: a point outside all zones is Allowed with the default altitude of its country', async ({ page }) => {
+test('acceptance 4: a point outside all zones is Allowed with the default altitude of its country', async ({
+  page,
+}) => {
   const sheet = await checkDevicePosition(page, OPEN_POINT);
   await expectVerdict(page, 'Allowed');
   await expect(sheet).toContainText(/Max altitude\s*120 m/);
@@ -56,7 +61,10 @@ test('is Unknown on the open sea', async ({ page }) => {
 test('says that the boundary of an estimated airport zone is approximate', async ({ page }) => {
   const sheet = await openLinkedCheck(page, { lat: 47.4582, lng: 8.5481 });
   await expectVerdict(page, 'Prohibited');
-  await sheet.getByRole('button', { name: /approximate boundary/ }).first().click();
+  await sheet
+    .getByRole('button', { name: /approximate boundary/ })
+    .first()
+    .click();
   await expect(page.getByText(/^This boundary is approximate/)).toBeVisible();
 });
 
@@ -68,7 +76,9 @@ test('names the neighbouring country within 2 km', async ({ page }) => {
 test('copies the coordinates', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openLinkedCheck(page, OPEN_POINT);
-  await getSheet(page).getByRole('button', { name: /^Copy coordinates/ }).click();
+  await getSheet(page)
+    .getByRole('button', { name: /^Copy coordinates/ })
+    .click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('64.87500, 18.12500');
 });
 

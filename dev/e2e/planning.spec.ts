@@ -63,7 +63,13 @@ test('checks the drone of the fleet, and the wallet on the planned date', async 
   const updatedAt = new Date().toISOString();
   await account.api.put(`/drones/${randomUUID()}`, { nickname: 'Mini', weightG: 249, updatedAt });
   const period = { issuedOn: '2024-01-01', expiresOn: `${NEXT_YEAR}-05-31` };
-  await account.api.put(`/licences/${randomUUID()}`, { type: 'insurance', authority: 'Insurer', number: '1', ...period, updatedAt });
+  await account.api.put(`/licences/${randomUUID()}`, {
+    type: 'insurance',
+    authority: 'Insurer',
+    number: '1',
+    ...period,
+    updatedAt,
+  });
   await signIn(page, account);
   const sheet = await openLinkedCheck(page, HOKKAIDO_POINT);
   await expect(sheet.getByText('Registration needed for Mini')).toBeVisible();

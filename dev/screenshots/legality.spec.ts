@@ -21,7 +21,9 @@ async function scrollSheetTo(page: Page, title: string | RegExp) {
   await page.mouse.move(box.width / 2, 0, { steps: 10 });
   await page.mouse.up();
   await expect.poll(async () => (await getSheet(page).boundingBox())?.y).toBeLessThan(30);
-  await getSheet(page).getByRole('heading', { name: title }).evaluate((heading) => heading.scrollIntoView());
+  await getSheet(page)
+    .getByRole('heading', { name: title })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 test('restricted check and zone detail', async ({ page }) => {
@@ -33,7 +35,10 @@ test('restricted check and zone detail', async ({ page }) => {
   await captureScreen(page, 'check-room-to-fly');
   await scrollSheetTo(page, /^Your papers/);
   await captureScreen(page, 'check-papers', { isInManual: true });
-  await sheet.getByRole('button', { name: /Controlled/ }).first().click();
+  await sheet
+    .getByRole('button', { name: /Controlled/ })
+    .first()
+    .click();
   await captureScreen(page, 'zone-detail');
 });
 
@@ -57,7 +62,11 @@ test('prohibited check', async ({ page }) => {
 
 test('announcement', async ({ page, createZone }) => {
   const point = { lat: 46.6, lng: 9.6 };
-  await createZone(point, { name: 'Rescue exercise', type: 'prohibited', validFrom: new Date(Date.now() + 2_400_000).toISOString() });
+  await createZone(point, {
+    name: 'Rescue exercise',
+    type: 'prohibited',
+    validFrom: new Date(Date.now() + 2_400_000).toISOString(),
+  });
   await openLinkedCheck(page, point);
   await expectVerdict(page, 'Allowed');
   await captureScreen(page, 'check-announcement');

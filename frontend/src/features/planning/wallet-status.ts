@@ -8,5 +8,7 @@ export function getWalletStatus(licences: readonly Licence[], type: LicenceType,
   const licencesOfType = licences.filter((licence) => licence.type === type);
   if (licencesOfType.length === 0) return 'missing';
   if (licencesOfType.some((licence) => isLicenceValidOn(licence, date))) return 'valid';
-  return licencesOfType.some((licence) => getLicenceStatus(licence, date) === 'notYetValid') ? 'notYetValid' : 'expired';
+  return licencesOfType.some((licence) => getLicenceStatus(licence, date) === 'notYetValid')
+    ? 'notYetValid'
+    : 'expired';
 }

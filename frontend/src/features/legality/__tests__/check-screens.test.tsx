@@ -60,7 +60,13 @@ describe('check', () => {
   it('shows Allowed with the altitude, the rules, the source and what was not checked', async () => {
     await openCheckWithZones([]);
     await findVerdict('Allowed');
-    for (const text of ['120 m', 'Rules in Switzerland', 'Keep the drone in sight.', 'Swiss drone zones', 'Not checked']) {
+    for (const text of [
+      '120 m',
+      'Rules in Switzerland',
+      'Keep the drone in sight.',
+      'Swiss drone zones',
+      'Not checked',
+    ]) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
   });
@@ -172,7 +178,11 @@ describe('zone detail', () => {
   }
 
   it('shows the floor, the schedule, the conditions and the source', async () => {
-    await openZone({ floor: { altitudeM: 900, reference: 'sea_level' }, schedule: 'Mon–Fri', conditions: 'Ask first.' });
+    await openZone({
+      floor: { altitudeM: 900, reference: 'sea_level' },
+      schedule: 'Mon–Fri',
+      conditions: 'Ask first.',
+    });
     for (const text of ['900 m above sea level', 'Mon–Fri', 'Ask first.', 'Swiss drone zones']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }

@@ -24,12 +24,7 @@ export function CheckActions({ point }: { point: MapPoint }) {
         onPress={() => copyCoordinates(point)}
       />
       <ListRow icon={ShareIcon} title={t('legality.share')} trailingIcon={null} onPress={() => shareCheck(point)} />
-      <ListRow
-        icon={FlagIcon}
-        tone="unknown"
-        title={t('legality.report')}
-        onPress={() => openZoneReport(point)}
-      />
+      <ListRow icon={FlagIcon} tone="unknown" title={t('legality.report')} onPress={() => openZoneReport(point)} />
     </ListSection>
   );
 }

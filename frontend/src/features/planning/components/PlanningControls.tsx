@@ -53,7 +53,9 @@ function PlannedTimeEditor({ timeZone, onReset }: { timeZone: string; onReset: (
       <Text variant="secondary" color="textMuted">
         {notes.filter(Boolean).join(' ')}
       </Text>
-      {plannedAtMs !== null && <Button variant="secondary" isCompact label={t('planning.time.reset')} onPress={onReset} />}
+      {plannedAtMs !== null && (
+        <Button variant="secondary" isCompact label={t('planning.time.reset')} onPress={onReset} />
+      )}
     </Card>
   );
 }

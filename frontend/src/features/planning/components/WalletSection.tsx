@@ -37,7 +37,10 @@ export function WalletSection({ atMs, timeZone }: { atMs: number; timeZone: stri
 
   const { date } = convertToLocal(atMs, timeZone);
   return (
-    <ListSection title={t('planning.papers.title', { date: formatCalendarDate(date) })} footer={t('planning.papers.note')}>
+    <ListSection
+      title={t('planning.papers.title', { date: formatCalendarDate(date) })}
+      footer={t('planning.papers.note')}
+    >
       {DOCUMENTS.map(({ type, icon }) => {
         const status = getWalletStatus(licences, type, date);
         const badge = <Badge label={t(`planning.papers.status.${status}`)} tone={STATUS_TONES[status]} />;
