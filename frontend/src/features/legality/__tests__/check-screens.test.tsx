@@ -85,6 +85,14 @@ describe('check', () => {
     expect(openUrl).toHaveBeenLastCalledWith('https://map.example.com');
   });
 
+  it('shows Unknown with Retry when neither zones nor rules load', async () => {
+    apiMock.onGet().networkError();
+    await openCheck();
+    await findVerdict('Unknown');
+    expect(screen.getByText('No zone data for this place')).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'Retry' }).length).toBeGreaterThan(0);
+  });
+
   it('follows a live update of its cell', async () => {
     await openCheckWithZones([]);
     await findVerdict('Allowed');
@@ -128,7 +136,6 @@ describe('check', () => {
 describe('check with saved data', () => {
   it('labels a saved verdict while offline', async () => {
     apiMock.onGet().networkError();
-    await setOnline(false);
     await openCheckWithSavedCell(2 * DAY_MS);
     await setOnline(false);
     await findVerdict('Allowed');

@@ -32,6 +32,16 @@ function useHasTimedOut(key: object, timeoutMs: number): boolean {
   return timedOutKey === key;
 }
 
+/**
+ * Returns true once `isSet` has been true for `key`. The components of an answer refetch failed queries when they
+ * mount, so an answer that returned to loading would unmount and mount them without end.
+ */
+function useLatch(key: object, isSet: boolean): boolean {
+  const [latchedKey, setLatchedKey] = useState<object | null>(null);
+  if (isSet && latchedKey !== key) setLatchedKey(key);
+  return isSet || latchedKey === key;
+}
+
 function useCellsForCheck(point: PointWithAccuracy): ZoneCells & { hasOwnCell: boolean; error: Error | null } {
   const ownKey = getCellKey(getCellAt(point));
   const required = useZoneCells(useMemo(() => listCellsForCheck(point), [point]));
@@ -47,7 +57,7 @@ function useCellsForCheck(point: PointWithAccuracy): ZoneCells & { hasOwnCell: b
     }, [needsFallback, point]),
   );
   const cells = useMemo(() => new Map([...fallback.cells, ...required.cells]), [fallback.cells, required.cells]);
-  return { ...required, cells, hasOwnCell, error };
+  return { ...required, cells, hasOwnCell, error, isFetching: required.isFetching || fallback.isFetching };
 }
 
 /** Checks `point` for now, or for `plannedAtMs` while that is in the future. */
@@ -70,12 +80,12 @@ export function usePointCheck(
   );
 
   const isFetching = zoneCells.isFetching || rules.isFetching;
-  const lacksData = (zoneCells.isFetching && !zoneCells.hasOwnCell) || (rules.isFetching && !rules.data);
+  const lacksData = (!zoneCells.hasOwnCell && !zoneCells.error && zoneCells.isFetching) || (rules.isFetching && !rules.data);
   // A saved restriction shows at once, but a saved "allowed" waits for the download that may overturn it.
   const isProvisional = check.verdict.status === 'allowed' || check.verdict.status === 'unknown';
-  const isLoading = isProvisional && (lacksData || (isFetching && !hasTimedOut));
+  const hasAnswered = useLatch(point, !isProvisional || !(lacksData || (isFetching && !hasTimedOut)));
   return {
-    check: isLoading ? null : check,
+    check: hasAnswered ? check : null,
     error: zoneCells.error ?? (rules.data ? null : rules.error),
     isFetching,
   };
