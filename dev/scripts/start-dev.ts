@@ -1,4 +1,6 @@
-import { buildServer, prepareDatabase, startServer } from './dev-server';
+import { readFileSync } from 'node:fs';
+
+import { buildServer, DEMO_ACCOUNTS_PATH, prepareDatabase, startServer } from './dev-server';
 import { DATABASE_URL, DEV_API_PORT } from './environment';
 import { buildBaseMap, startExpo } from './preview';
 import { runScript, waitForSuccess } from './processes';
@@ -6,8 +8,15 @@ import { checkServices } from './services';
 
 const appPort = DEV_API_PORT + 1;
 
-function printAddresses(): void {
+interface DemoAccounts {
+  password: string;
+  accounts: { email: string }[];
+}
+
+function printAddressesAndLogins(): void {
+  const { password, accounts } = JSON.parse(readFileSync(DEMO_ACCOUNTS_PATH, 'utf8')) as DemoAccounts;
   console.log(`\nAPI      http://localhost:${DEV_API_PORT}\nPreview  http://localhost:${appPort}`);
+  console.log(`Logins   ${accounts.map(({ email }) => email).join(', ')}\nPassword ${password}\n`);
 }
 
 void runScript(async () => {
@@ -16,7 +25,7 @@ void runScript(async () => {
   await buildServer();
   await Promise.all([prepareDatabase(DATABASE_URL), buildBaseMap()]);
   const server = await startServer(DATABASE_URL, DEV_API_PORT);
-  printAddresses();
+  printAddressesAndLogins();
   const expo = startExpo(['start', '--port', String(appPort)]);
   await Promise.race([waitForSuccess(server), waitForSuccess(expo)]);
 });
