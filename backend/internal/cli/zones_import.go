@@ -15,9 +15,7 @@ import (
 const allowRemovalUsage = "accept a file that lacks most of the source's zones"
 
 func newZonesCommand() *cobra.Command {
-	command := &cobra.Command{Use: "zones", Short: "Import official zones and keep them current"}
-	command.AddCommand(newZonesImportCommand(), newZoneSourcesCommand())
-	return command
+	return newCommandGroup("zones", "Import official zones and keep them current", newZonesImportCommand(), newZoneSourcesCommand())
 }
 
 func newZonesImportCommand() *cobra.Command {

@@ -9,9 +9,8 @@ import (
 )
 
 func newZoneSourcesCommand() *cobra.Command {
-	command := &cobra.Command{Use: "sources", Short: "Manage the official sources and the URLs that are refreshed daily"}
-	command.AddCommand(newZoneSourcesAddCommand(), newZoneSourcesListCommand(), newZoneSourcesRefreshCommand(), newZoneSourcesRemoveCommand())
-	return command
+	return newCommandGroup("sources", "Manage the official sources and the URLs that are refreshed daily",
+		newZoneSourcesAddCommand(), newZoneSourcesListCommand(), newZoneSourcesRefreshCommand(), newZoneSourcesRemoveCommand())
 }
 
 func newZoneRefresher(environment Environment) zoneimport.Refresher {

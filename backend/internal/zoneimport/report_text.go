@@ -62,7 +62,7 @@ func (report Report) describePublication() string {
 	switch rule := report.Rule; {
 	case rule == nil:
 		return subject + " is not published: the country has no rule."
-	case rule.Published && (report.Source.Partial || report.UnreadCount > 0):
+	case rule.Published && report.Source.Partial:
 		return subject + " is published by a reviewer or by another source, not by this one."
 	case rule.Published && rule.PublishedUntil != nil:
 		return subject + " is published until " + rule.PublishedUntil.UTC().Format(time.DateOnly) + ", when most zones expire."

@@ -39,6 +39,8 @@ type authority struct {
 
 type extension struct {
 	LocalizedMessages text `json:"localizedMessages"`
+	// ExceptionPermit holds the conditions of a Finnish zone.
+	ExceptionPermit text `json:"exceptionPermit"`
 }
 
 // eurocaeFeature is an ED-269 zone, or a GeoJSON feature with the zone in its properties.
@@ -92,10 +94,11 @@ func (zone eurocaeZone) toFeature(format Format) Feature {
 	if format == FormatED318 {
 		restriction = zone.Type
 	}
-	message := zone.Message
+	message, conditions := zone.Message, zone.Conditions
 	for _, properties := range zone.ExtendedProperties {
 		// ED-269 cuts "message" at 200 characters.
 		message = cmp.Or(properties.LocalizedMessages, message)
+		conditions = cmp.Or(conditions, properties.ExceptionPermit)
 	}
 	feature := Feature{
 		Identifier:  cleanLine(zone.Identifier),
@@ -108,10 +111,10 @@ func (zone eurocaeZone) toFeature(format Format) Feature {
 	for _, reason := range slices.Concat(zone.Reason, zone.Reasons) {
 		feature.Reasons = append(feature.Reasons, reason.toToken())
 	}
-	feature.TextRestricts = restrictingTextPattern.MatchString(stripMarkup(message + " " + zone.Conditions))
+	feature.TextRestricts = restrictingTextPattern.MatchString(stripMarkup(message + " " + conditions))
 	contactNames := feature.addAuthority(zone.Authorities)
 	feature.Message = cleanProse(selectEnglishPart(cmp.Or(message, zone.OtherReasonInfo)), contactNames)
-	feature.Conditions = cleanProse(zone.Conditions, contactNames)
+	feature.Conditions = cleanProse(conditions, contactNames)
 	feature.addPeriods(slices.Concat(zone.Applicability, zone.LimitedApplicability))
 	return feature
 }

@@ -52,6 +52,11 @@ func TestParseJoinsConditions(t *testing.T) {
 	assert.Equal(t, "Under 250 g. By day.", feature.Conditions)
 }
 
+func TestParseReadsFinnishConditions(t *testing.T) {
+	feature := parseFeature(t, fixture.BuildZone(t, `{"extendedProperties":{"exceptionPermit":"Vain luvalla. First Last\nPuh: 000 0000"}}`))
+	assert.Equal(t, "Vain luvalla.", feature.Conditions)
+}
+
 func TestParseReadsLocalizedAuthorityName(t *testing.T) {
 	feature := parseFeature(t, fixture.BuildZone(t, `{"zoneAuthority":[{"name":[{"text":"Tower","lang":"en-GB"}],
 		"email":[{"text":"tower@example.org","lang":"en-GB"}]}]}`))
