@@ -222,7 +222,7 @@ paths:
       tags: [regions]
       summary: List the 1-degree tiles of bbox or of a country, with their sizes.
       description: >-
-        Takes exactly one of the parameters. More than 2,500 tiles is a 400 with code `region_too_large`.
+        Takes exactly one of the parameters. More than 3,500 tiles is a 400 with code `region_too_large`.
       security: [{ bearer: [] }]
       parameters:
         - { name: bbox, in: query, schema: { $ref: '#/components/schemas/BboxText' } }

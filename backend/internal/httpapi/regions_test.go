@@ -62,7 +62,7 @@ func TestRegionPlanEstimatesTileSize(t *testing.T) {
 }
 
 func TestRegionPlanRefusesTooManyTiles(t *testing.T) {
-	testenv.New(t).SignUp().Get("/regions/plan?bbox=0,0,51,50").RequireError(http.StatusBadRequest, apperror.RegionTooLarge)
+	testenv.New(t).SignUp().Get("/regions/plan?bbox=0,0,71,50").RequireError(http.StatusBadRequest, apperror.RegionTooLarge)
 }
 
 func TestRegionPlanRequiresExactlyOneParameter(t *testing.T) {

@@ -17,7 +17,8 @@ import (
 	"hoverspot/internal/spot"
 )
 
-const maxTileCount = 2500
+// maxTileCount admits Canada and the United States.
+const maxTileCount = 3500
 
 // The typical sizes of the JSON and the thumbnails of a tile.
 const (

@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"unicode"
 
 	"github.com/paulmach/orb"
 	"golang.org/x/text/unicode/norm"
@@ -27,6 +28,9 @@ const (
 )
 
 var requiredFields = []field{nameField, latField, lngField}
+
+// summaryRowNames label rows whose sums of coordinates can look like a valid position.
+var summaryRowNames = []string{"total", "totals", "grand total", "subtotal", "sum", "average"}
 
 // labelsByField lists the accepted column and property names, normalized and in order of preference.
 var labelsByField = map[field][]string{
@@ -78,8 +82,11 @@ func (r Record) parseEntry() (spot.CatalogueEntry, error) {
 		Kind:        searchtext.Normalize(r.values[kindField]),
 		Styles:      parseStyles(r.values[stylesField]),
 	}
-	if strings.ContainsRune(entry.Name+entry.Description, 0) {
-		return spot.CatalogueEntry{}, errors.New("the name or the description contains a NUL character")
+	if strings.ContainsFunc(entry.Name+entry.Description, isNonSpaceControl) {
+		return spot.CatalogueEntry{}, errors.New("the name or the description contains a control character")
+	}
+	if slices.Contains(summaryRowNames, searchtext.Normalize(entry.Name)) {
+		return spot.CatalogueEntry{}, fmt.Errorf("%q is the summary row of a spreadsheet", entry.Name)
 	}
 	if !slices.Contains(spot.Kinds, entry.Kind) {
 		entry.Kind = spot.KindOther
@@ -87,6 +94,10 @@ func (r Record) parseEntry() (spot.CatalogueEntry, error) {
 	// An id column is ignored, because two files can number their rows alike. 4 decimals are about 10 m.
 	entry.Key = fmt.Sprintf("import/%.4f/%.4f/%s", point.Lat(), point.Lon(), searchtext.Normalize(entry.Name))
 	return entry, entry.Validate()
+}
+
+func isNonSpaceControl(character rune) bool {
+	return unicode.IsControl(character) && !unicode.IsSpace(character)
 }
 
 func (r Record) parsePoint() (orb.Point, error) {
@@ -105,7 +116,7 @@ func (r Record) parsePoint() (orb.Point, error) {
 }
 
 func (r Record) parseCoordinate(name field, positiveHemisphere, negativeHemisphere string) (float64, error) {
-	text := strings.ToUpper(strings.TrimSpace(r.values[name]))
+	text := strings.ToUpper(strings.TrimSpace(norm.NFKC.String(r.values[name])))
 	match := coordinatePattern.FindStringSubmatch(coordinateReplacer.Replace(text))
 	invalid := func() error { return fmt.Errorf("%s %.40q is not a number in decimal degrees", name, r.values[name]) }
 	if match == nil {

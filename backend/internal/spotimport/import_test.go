@@ -60,6 +60,7 @@ func TestSavedVariantsEqualCleanFile(t *testing.T) {
 		"header case and synonyms":                " Longitude ,LATITUDE,Name\n-0.2,49.7,Étretat\n",
 		"title and empty rows":                    "My spots\n\nname,lat,lon\n,,\n\nÉtretat,49.7,-0.2\n,,\n",
 		"repeated header":                         "name,lat,lng\nname,lat,lng\nÉtretat,49.7,-0.2\n",
+		"full-width digits":                       "name,lat,lng\nÉtretat,４９．７,-0.2\n",
 		"hemispheres":                             "name,lat,lng\nÉtretat,49.7° N,0.2 w\n",
 		"typographic minus and decomposed accent": "name,lat,lng\nE\u0301tretat ,49.7,−0.2\n",
 		"GeoJSON with elevation":                  `{"type":"FeatureCollection","features":[{"properties":{"NAME":"Étretat"},"geometry":{"type":"Point","coordinates":[-0.2,49.7,80]}}]}`,
@@ -72,16 +73,18 @@ func TestSavedVariantsEqualCleanFile(t *testing.T) {
 func TestRejectedRowNamesLineAndCause(t *testing.T) {
 	env := testenv.New(t)
 	for row, expectedCause := range map[string]string{
-		",1,2":            "name is missing",
-		"ab,1,2":          "name has 2 characters",
-		"Lake,1":          "longitude is missing",
-		"Lake,91,2":       "latitude 91 is outside",
-		"Lake,NaN,2":      `latitude "NaN" is not a number`,
-		"Lake,1 E,2":      `latitude "1 E" is not a number`,
-		"Lake,0,0":        "0, 0",
-		"Lake,1,2,racing": `style "racing"`,
-		"Lake,1,5,2,5":    "the row has 5 cells",
-		`La"ke,1,2`:       `bare "`,
+		",1,2":             "name is missing",
+		"ab,1,2":           "name has 2 characters",
+		"Lake,1":           "longitude is missing",
+		"Lake,91,2":        "latitude 91 is outside",
+		"Lake,NaN,2":       `latitude "NaN" is not a number`,
+		"Lake,1 E,2":       `latitude "1 E" is not a number`,
+		"Total,50,20":      "summary row",
+		"\x1b[32mLake,1,2": "control character",
+		"Lake,0,0":         "0, 0",
+		"Lake,1,2,racing":  `style "racing"`,
+		"Lake,1,5,2,5":     "the row has 5 cells",
+		`La"ke,1,2`:        `bare "`,
 	} {
 		report := buildPlan(t, env, "name,lat,lng,styles\n\nValid,1,2\n"+row+"\n").Report
 
