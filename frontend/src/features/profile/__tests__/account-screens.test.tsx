@@ -20,7 +20,8 @@ const typeInto = async (label: string, text: string) => fireEvent.changeText(awa
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  // fireEvent returns the promise of the handler, which stays pending while a dialog is open.
+  await act(async () => void fireEvent.press(button));
 }
 
 async function submitSignIn() {
