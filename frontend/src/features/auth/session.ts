@@ -69,12 +69,18 @@ export function updateSessionUser(user: User): Promise<void> {
   });
 }
 
+/** Stores the profile that a write returned. A read of the profile that is in flight would bring the old one back. */
+export async function storeWrittenUser(user: User): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: ['profile'] });
+  await updateSessionUser(user);
+}
+
 /** Returns to guest mode after a 401 for `token`, and keeps the account's edits. A replaced token is ignored. */
 function expireSession(dependencies: AppDependencies, token: string): void {
   const expiry = runExclusively(async () => {
     const { user, token: currentToken } = useSessionStore.getState();
     if (!user || token !== currentToken) return;
-    showToast({ message: i18n.t('auth.expired.toast') });
+    showToast({ message: i18n.t('auth.expired.toast'), isError: true });
     try {
       await deactivateSession(dependencies, { id: user.id, email: user.email });
     } finally {

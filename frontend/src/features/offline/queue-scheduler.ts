@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
-import { ApiError } from '@/services/api-error';
+import { hasErrorCode } from '@/services/api-error';
 import { logError } from '@/services/logger';
 import { showErrorToast } from '@/services/toast';
 
@@ -31,8 +31,7 @@ export function retryPendingEdits(): void {
 /** Shows one toast for a series of automatic attempts. */
 function reportSendFailure(error: unknown, isUserRequest: boolean): void {
   logError('send queue', error);
-  const isSessionExpiring = error instanceof ApiError && error.code === 'unauthenticated';
-  if (isSessionExpiring || !onlineManager.isOnline()) return;
+  if (hasErrorCode(error, 'unauthenticated') || !onlineManager.isOnline()) return;
   if (isUserRequest || !useRecordStore.getState().hasSendFailed) showErrorToast(error, retryPendingEdits);
   useRecordStore.setState({ hasSendFailed: true });
 }

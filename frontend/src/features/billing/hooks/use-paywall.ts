@@ -2,10 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updateSessionUser } from '@/features/auth/session';
+import { storeWrittenUser } from '@/features/auth/session';
 import { requireSignIn } from '@/features/auth/sign-in-gate';
 import { useDependencies } from '@/hooks/use-dependencies';
-import { ApiError } from '@/services/api-error';
+import { ApiError, hasErrorCode } from '@/services/api-error';
 import { getErrorMessage } from '@/services/error-message';
 import { playOutcomeHaptic } from '@/services/haptics';
 import { logError } from '@/services/logger';
@@ -30,7 +30,7 @@ export function usePaywall(onPlusGranted: () => void) {
       return false;
     }
     setUnconfirmedReceipt(receipt);
-    await updateSessionUser(await submitReceipt(receipt));
+    await storeWrittenUser(await submitReceipt(receipt));
     setUnconfirmedReceipt(null);
     return true;
   }
@@ -45,7 +45,7 @@ export function usePaywall(onPlusGranted: () => void) {
     },
     onError(error) {
       logError('obtain Plus', error);
-      if (error instanceof ApiError && error.code === 'receipt_refused') setUnconfirmedReceipt(null);
+      if (hasErrorCode(error, 'receipt_refused')) setUnconfirmedReceipt(null);
     },
   });
 

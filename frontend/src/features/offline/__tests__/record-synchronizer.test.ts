@@ -75,7 +75,7 @@ describe('a pending edit', () => {
     expect(listServerNicknames()).toEqual(['Second']);
   });
 
-  it('is sent after a later removal that frees its place under the limit', async () => {
+  it('is sent after a later removal that frees capacity under the limit', async () => {
     server.droneLimit = 1;
     await device.editor.write('drones', randomUUID(), buildDroneInput({ nickname: 'New' }));
     await device.editor.write('drones', drone.id, null);

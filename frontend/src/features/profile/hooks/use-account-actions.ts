@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { changePassword, deleteAccount, revokeToken, updateUser } from '@/features/auth/services/account.api';
-import { removeAccountFromPhone, updateSessionUser } from '@/features/auth/session';
+import { removeAccountFromPhone, storeWrittenUser } from '@/features/auth/session';
 import { getCurrentUser, useSessionStore } from '@/features/auth/session-store';
 import { useRecordStore } from '@/features/offline/store';
 import { useDependencies } from '@/hooks/use-dependencies';
@@ -60,6 +60,6 @@ export function useAccountActions() {
     confirmExpiredAccountRemoval,
     deleteCurrentAccount,
     changePassword,
-    changeDisplayName: async (displayName: string) => updateSessionUser(await updateUser({ displayName })),
+    changeDisplayName: async (displayName: string) => storeWrittenUser(await updateUser({ displayName })),
   };
 }
