@@ -2,11 +2,11 @@ package httpapi
 
 import (
 	"bytes"
+	"crypto/sha256"
 	"fmt"
 	"net/http"
 	"strings"
 
-	"github.com/cespare/xxhash/v2"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 )
@@ -21,8 +21,8 @@ func (w *bufferedWriter) WriteHeader(int) {}
 
 func (w *bufferedWriter) Write(data []byte) (int, error) { return w.body.Write(data) }
 
-// newETag tags each successful GET response with a hash of its body, and answers a matching request with 304.
-func newETag(skip middleware.Skipper) echo.MiddlewareFunc {
+// newETagAndGzip compresses each GET response, tags it with a hash of its body, and answers a matching request with 304.
+func newETagAndGzip(compressor *compressor, skip middleware.Skipper) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c echo.Context) error {
 			if c.Request().Method != http.MethodGet || skip(c) {
@@ -35,27 +35,34 @@ func newETag(skip middleware.Skipper) echo.MiddlewareFunc {
 			if err := next(c); err != nil {
 				return err
 			}
-			return writeTaggedResponse(c, buffer.ResponseWriter, buffer.body.Bytes())
+			return writeTaggedResponse(c, compressor, buffer.ResponseWriter, buffer.body.Bytes())
 		}
 	}
 }
 
-func writeTaggedResponse(c echo.Context, writer http.ResponseWriter, body []byte) error {
-	response := c.Response()
+func writeTaggedResponse(c echo.Context, compressor *compressor, writer http.ResponseWriter, body []byte) (err error) {
+	response, digest := c.Response(), sha256.Sum256(body)
 	// A client may store a response but must revalidate it, because stale zones can give a wrong verdict.
 	writer.Header().Set(echo.HeaderCacheControl, "private, no-cache")
 	if response.Status == http.StatusOK {
 		// The tag is weak because it is the same with and without gzip.
-		tag := fmt.Sprintf(`"%016x"`, xxhash.Sum64(body))
+		tag := fmt.Sprintf(`"%x"`, digest[:16])
 		writer.Header().Set("ETag", "W/"+tag)
 		if strings.Contains(c.Request().Header.Get("If-None-Match"), tag) {
 			response.Status, body = http.StatusNotModified, nil
 		}
 	}
+	writer.Header().Add(echo.HeaderVary, echo.HeaderAcceptEncoding)
+	if len(body) >= minCompressedBytes && strings.Contains(c.Request().Header.Get(echo.HeaderAcceptEncoding), "gzip") {
+		if body, err = compressor.compressBody(body, digest); err != nil {
+			return fmt.Errorf("compress response: %w", err)
+		}
+		writer.Header().Set(echo.HeaderContentEncoding, "gzip")
+	}
 	writer.WriteHeader(response.Status)
 	if len(body) == 0 {
 		return nil
 	}
-	_, err := writer.Write(body)
+	_, err = writer.Write(body)
 	return err
 }

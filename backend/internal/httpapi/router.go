@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"compress/gzip"
 	"net/http"
 	"slices"
 	"time"
@@ -30,6 +29,10 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
+	compressor, err := newCompressor()
+	if err != nil {
+		return nil, err
+	}
 	router := echo.New()
 	router.IPExtractor = newIPExtractor(dependencies.Config.TrustedProxies)
 	router.HTTPErrorHandler = api.writeError
@@ -43,8 +46,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: jsonBodyLimit, Skipper: matchPath(uploadPath)}),
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: uploadBodyLimit}),
 		middleware.ContextTimeoutWithConfig(middleware.ContextTimeoutConfig{Timeout: requestTimeout, Skipper: matchPath(livePath, uploadPath)}),
-		middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: 1024, Skipper: matchPath(livePath, downloadPath)}),
-		newETag(matchPath(livePath, downloadPath)),
+		newETagAndGzip(compressor, matchPath(livePath, downloadPath)),
 		storeClientIP,
 		storeUpgradeRequest,
 		setRetryAfter,

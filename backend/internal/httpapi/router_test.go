@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"hoverspot/internal/airspace"
 	"hoverspot/internal/apperror"
 	"hoverspot/internal/httpapi"
 	"hoverspot/internal/openapi"
@@ -108,4 +109,24 @@ func TestRequestLogOmitsCoordinates(t *testing.T) {
 
 	assert.Contains(t, log.String(), `"route":"/zones"`)
 	assert.NotContains(t, log.String(), "2.3456")
+}
+
+func TestLargeResponseIsCompressed(t *testing.T) {
+	env := testenv.New(t)
+	env.CreateCountryRule("FR", func(rule *airspace.CountryRule) { rule.Summary = strings.Repeat("a", 200_000) })
+	expected := env.WithHeader("Accept-Encoding", "identity").Get("/country-rules").Body
+
+	// The second response comes from the cache of compressed bodies.
+	for range 2 {
+		request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, env.URL+"/country-rules", nil)
+		require.NoError(t, err)
+		response, err := http.DefaultClient.Do(request)
+		require.NoError(t, err)
+		body, err := io.ReadAll(response.Body)
+		require.NoError(t, err)
+		require.NoError(t, response.Body.Close())
+
+		assert.True(t, response.Uncompressed)
+		assert.Equal(t, expected, body)
+	}
 }

@@ -44,9 +44,7 @@ func (r mapPageResponse) VisitListSpotsResponse(writer http.ResponseWriter) erro
 		return err
 	}
 	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
-	_, err = writer.Write(slices.Concat(
-		fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes),
-		bytes.Join(r.EncodedSpots, []byte(",")),
-		[]byte("]}")))
+	head := fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes)
+	_, err = writer.Write(slices.Concat(head, bytes.Join(r.EncodedSpots, []byte(",")), []byte("]}")))
 	return err
 }
