@@ -28,11 +28,6 @@ func openSecondSession(env *testenv.Env, pilot testenv.Account) testenv.Client {
 	return env.WithToken(testenv.Decode[openapi.Session](response).Token)
 }
 
-func requireInvalidField(t *testing.T, response testenv.Response, expectedField string) {
-	t.Helper()
-	require.Contains(t, response.RequireError(http.StatusBadRequest, apperror.ValidationFailed).Fields, expectedField)
-}
-
 func TestSignUpCreatesFreePilot(t *testing.T) {
 	pilot := testenv.New(t).SignUp()
 
@@ -62,12 +57,12 @@ func TestSignUpRefusesTakenEmailInAnotherCase(t *testing.T) {
 func TestSignUpRefusesMalformedEmail(t *testing.T) {
 	env := testenv.New(t)
 	for _, email := range []string{"pilot", "pilot@example", "Pilot <pilot@example.com>", "a@example.com\r\nBcc: b@example.com", "a\x00@example.com"} {
-		requireInvalidField(t, signUp(env.Client, email, testenv.Password), "email")
+		signUp(env.Client, email, testenv.Password).RequireInvalidField("email")
 	}
 }
 
 func TestSignUpRefusesPasswordOver72Bytes(t *testing.T) {
-	requireInvalidField(t, signUp(testenv.New(t).Client, "pilot@example.com", strings.Repeat("é", 37)), "password")
+	signUp(testenv.New(t).Client, "pilot@example.com", strings.Repeat("é", 37)).RequireInvalidField("password")
 }
 
 func TestLogInIgnoresEmailCaseAndSpaces(t *testing.T) {
@@ -146,7 +141,7 @@ func TestUpdateMeKeepsAbsentFields(t *testing.T) {
 }
 
 func TestUpdateMeRefusesBlankDisplayName(t *testing.T) {
-	requireInvalidField(t, testenv.New(t).SignUp().Send(http.MethodPatch, "/me", openapi.UserUpdate{DisplayName: new("  ")}), "displayName")
+	testenv.New(t).SignUp().Send(http.MethodPatch, "/me", openapi.UserUpdate{DisplayName: new("  ")}).RequireInvalidField("displayName")
 }
 
 func changePassword(pilot testenv.Account, currentPassword string) testenv.Response {
