@@ -25,7 +25,7 @@ func main() {
 			}
 			return seedDemoAccounts(command.Context(), environment.DB, environment.Config.MediaDirectory, file, environment.Now())
 		},
-		MailSender:      consoleMailSender{output: os.Stdout},
+		MailSender:      consoleMailSender{output: os.Stdout, logPath: "../.local/mail.log"},
 		RateLimits:      newBrowserTestLimits(),
 		ReceiptVerifier: fakeReceiptVerifier{},
 	}))

@@ -2,8 +2,11 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
+	"os"
+	"path/filepath"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
@@ -29,14 +32,22 @@ func (fakeReceiptVerifier) Verify(_ context.Context, _ uuid.UUID, receipt string
 	return time.Now().Add(fakeReceiptPeriod), nil
 }
 
-// consoleMailSender prints each message and sends nothing.
+// consoleMailSender prints each message and appends it to a log file, which the browser tests read.
 type consoleMailSender struct {
-	output io.Writer
+	output  io.Writer
+	logPath string
 }
 
 func (s consoleMailSender) Send(_ context.Context, message mail.Message) error {
-	_, err := fmt.Fprintf(s.output, "--- Mail to %s: %s\n%s--- End of mail\n", message.To, message.Subject, message.Body)
-	return err
+	if err := os.MkdirAll(filepath.Dir(s.logPath), 0o700); err != nil {
+		return fmt.Errorf("create directory of mail log: %w", err)
+	}
+	log, err := os.OpenFile(s.logPath, os.O_WRONLY|os.O_CREATE|os.O_APPEND, 0o600)
+	if err != nil {
+		return fmt.Errorf("open mail log: %w", err)
+	}
+	_, err = fmt.Fprintf(io.MultiWriter(log, s.output), "--- Mail to %s: %s\n%s--- End of mail\n", message.To, message.Subject, message.Body)
+	return errors.Join(err, log.Close())
 }
 
 // newBrowserTestLimits raises every rate limit, because the browser tests create many accounts from one address.
