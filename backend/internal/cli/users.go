@@ -10,9 +10,7 @@ import (
 )
 
 func newUsersCommand() *cobra.Command {
-	users := &cobra.Command{Use: "users", Short: "Manage accounts"}
-	users.AddCommand(newSetRoleCommand(), newSetPlusCommand())
-	return users
+	return newCommandGroup("users", "Manage accounts", newSetRoleCommand(), newSetPlusCommand())
 }
 
 func newSetRoleCommand() *cobra.Command {
