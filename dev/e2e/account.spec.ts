@@ -13,7 +13,8 @@ import { signIn, submitSignInForm } from './support/session';
 const NEW_PASSWORD = 'a new password';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const getDialogButton = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+const getDialogButton = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
 
 async function createDrone({ api }: Account, nickname: string, id = randomUUID()) {
   await api.put(`/drones/${id}`, { nickname, weightG: 249, updatedAt: new Date().toISOString() });
@@ -38,7 +39,9 @@ async function renameDroneOffline(page: Page, nickname: string, newNickname: str
   await expect(page.getByText('Waiting to sync')).toBeVisible();
 }
 
-test('acceptance 12: a new account on the email of a deleted one has no drones, licences or favourites', async ({ page }) => {
+test('acceptance 12: a new account on the email of a deleted one has no drones, licences or favourites', async ({
+  page,
+}) => {
   const account = await createAccount();
   const [spot] = (await account.api.get<SpotList>('/spots?bbox=-25,63,-13,67')).data.items;
   const licence = { type: 'competency', authority: 'FOCA', number: 'CHE-RP-1', issuedOn: '2025-01-01' };

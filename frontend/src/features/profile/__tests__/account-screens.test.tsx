@@ -148,7 +148,9 @@ describe('the Profile tab', () => {
     await pressButton('Sign out');
     await screen.findByText('Keep your flying in one place');
     await waitFor(() =>
-      expect(apiMock.history.post).toMatchObject([{ url: '/auth/logout', headers: { Authorization: 'Bearer test-token' } }]),
+      expect(apiMock.history.post).toMatchObject([
+        { url: '/auth/logout', headers: { Authorization: 'Bearer test-token' } },
+      ]),
     );
   });
 

@@ -24,7 +24,7 @@ export function GuestCard() {
 
   return (
     <Card>
-      <View style={tw`h-28`}>
+      <View style={tw`h-36`}>
         <SpotIllustration kind="lake" seed="sign-in-11" />
       </View>
       <View style={tw`gap-1 p-4`}>
