@@ -1,0 +1,70 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { navigationRef } from '@/navigation/stack';
+import type { Favourite, Spot } from '@/services/api-schema.gen';
+import { apiMock } from '@test/api-mock';
+import { pressButton } from '@test/press-button';
+import { openScreen, renderApp, setOnline } from '@test/render-app';
+import { renderSignedInApp } from '@test/signed-in-app';
+import { buildSpot } from '@test/spot-fixtures';
+
+const SPOT = buildSpot();
+
+function buildFavourite(spot: Spot | null = buildSpot()): Favourite {
+  return { spotId: (spot ?? buildSpot()).id, spot, createdAt: SPOT.createdAt };
+}
+
+async function openSpotDetail() {
+  apiMock.onGet(`/spots/${SPOT.id}`).reply(200, { ...SPOT, publishedCountryCodes: ['CH'] });
+  await openScreen('SpotDetail', { spotId: SPOT.id });
+}
+
+async function openFavourites(favourites: Favourite[]) {
+  const app = await renderSignedInApp({ records: { favourites } });
+  await openScreen('Favourites');
+  return app;
+}
+
+it('shows the empty state', async () => {
+  await openFavourites([]);
+  expect(await screen.findByText('No favourites yet.')).toBeOnTheScreen();
+});
+
+it('removes a favourite whose spot is hidden', async () => {
+  const { server } = await openFavourites([buildFavourite(null)]);
+  expect(await screen.findByText('Spot not available')).toBeOnTheScreen();
+  await pressButton('Remove from favourites');
+  await waitFor(() => expect(server.list('favourites')).toEqual([]));
+});
+
+it('restores a removed favourite with Undo', async () => {
+  await openFavourites([buildFavourite(SPOT)]);
+  await setOnline(false);
+  await pressButton('Remove from favourites');
+  expect(await screen.findByText('No favourites yet.')).toBeOnTheScreen();
+  await pressButton('Undo');
+  expect(await screen.findByText(SPOT.name)).toBeOnTheScreen();
+});
+
+it('lists a favourite that was saved offline, without calling it allowed', async () => {
+  await renderSignedInApp({ publishedCountryCodes: ['CH'] });
+  await openSpotDetail();
+  await setOnline(false);
+  await pressButton('Save to favourites');
+  await openScreen('Favourites');
+  expect(await screen.findByTestId('spot-row')).toHaveTextContent(/Raven Ridge.*Unknown.*Waiting to sync/);
+});
+
+it('asks a guest to sign in', async () => {
+  await renderApp();
+  await openSpotDetail();
+  await pressButton('Save to favourites');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
+});
+
+it('opens the Paywall for the sixth favourite', async () => {
+  await renderSignedInApp({ records: { favourites: Array.from({ length: 5 }, () => buildFavourite()) } });
+  await openSpotDetail();
+  await pressButton('Save to favourites');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Paywall');
+});
