@@ -13,6 +13,13 @@ async function listPaths(directoryPath: string): Promise<string[]> {
   return (await keys<string>()).filter((path) => path.startsWith(`${directoryPath}/`));
 }
 
+async function saveToDownloads(path: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(await getExistingBlob(path));
+  link.download = path.replace(/.*\//, '');
+  link.click();
+}
+
 /** Stores each file as a Blob in IndexedDB, keyed by its path. */
 export const browserFileStore: FileStore = {
   readText: async (path) => (await get<Blob>(path))?.text() ?? null,
@@ -47,10 +54,6 @@ export const browserFileStore: FileStore = {
   async download(path, { url, headers, signal }) {
     await set(path, (await axios.get<Blob>(url, { headers, signal, responseType: 'blob' })).data);
   },
-  async share(path) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(await getExistingBlob(path));
-    link.download = path.replace(/.*\//, '');
-    link.click();
-  },
+  view: saveToDownloads,
+  share: saveToDownloads,
 };

@@ -22,6 +22,7 @@ export function createMemoryFileStore() {
     download: jest.fn<Promise<void>, Parameters<FileStore['download']>>(
       async (path, { url }) => void contents.set(path, url),
     ),
+    view: jest.fn(async () => undefined),
     share: jest.fn(async () => undefined),
   } satisfies FileStore;
   return { ...store, contents };

@@ -33,6 +33,8 @@ export interface FileStore {
   upload(path: string, options: UploadOptions): Promise<{ status: number; body: string }>;
   /** Rejects on a status other than 2xx, and leaves no partial file at `path`. */
   download(path: string, options: TransferOptions): Promise<void>;
-  /** Opens the system sheet to view, save or send the file. */
+  /** Displays the file in a viewer of the system. */
+  view(path: string, contentType: string): Promise<void>;
+  /** Opens the system sheet to save or send the file. */
   share(path: string, contentType: string): Promise<void>;
 }

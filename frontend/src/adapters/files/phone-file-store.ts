@@ -1,8 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileStore } from './file-store';
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 const getFile = (path: string) => new File(Paths.document, path);
 const getDirectory = (path: string) => new Directory(Paths.document, path);
@@ -14,6 +18,14 @@ async function replaceFile(path: string, write: (temporaryFile: File) => unknown
   const destination = getFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   await temporaryFile.move(destination, { overwrite: true });
+}
+
+/** The share sheet previews a file on iOS. On Android it lists only the apps that can send one. */
+async function viewFile(path: string, contentType: string): Promise<void> {
+  const file = getFile(path);
+  if (Platform.OS !== 'android') return shareAsync(file.uri, { mimeType: contentType });
+  const intent = { data: file.contentUri, type: contentType, flags: FLAG_GRANT_READ_URI_PERMISSION };
+  await startActivityAsync('android.intent.action.VIEW', intent);
 }
 
 export const phoneFileStore: FileStore = {
@@ -55,5 +67,6 @@ export const phoneFileStore: FileStore = {
     }),
   download: (path, { url, headers, signal }) =>
     replaceFile(path, (file) => File.downloadFileAsync(url, file, { headers, signal })),
+  view: viewFile,
   share: (path, contentType) => shareAsync(getFile(path).uri, { mimeType: contentType }),
 };

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import type { NotificationPermission } from '@/adapters/notifications/notification-adapter';
 import { THEME_COLORS } from '@/constants/theme';
@@ -86,7 +86,7 @@ describe('the form', () => {
     await fillNewLicence('2026-03-01', '2026-02-28');
     await pressButton('Save');
     pickValue('Issue date', '2025-03-01');
-    await waitFor(() => expect(screen.queryByText(DATE_ERROR)).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText(DATE_ERROR));
   });
 
   it('removes the expiry date and the scan', async () => {
@@ -107,7 +107,7 @@ describe('scans', () => {
       buildLicence({ fileId: 'scan-1', fileContentType: 'application/pdf' }),
     ]);
     await pressButton(/View scan/);
-    expect(dependencies.files.share).toHaveBeenCalledWith(expect.stringMatching(/scan-1\.pdf$/), 'application/pdf');
+    expect(dependencies.files.view).toHaveBeenCalledWith(expect.stringMatching(/scan-1\.pdf$/), 'application/pdf');
   });
 
   it('opens a photo in the app', async () => {

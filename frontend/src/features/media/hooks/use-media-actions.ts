@@ -16,15 +16,15 @@ function discardMedia(file: MediaFile): void {
 export function useMediaActions() {
   const { files } = useDependencies();
 
-  /** Opens the phone's copy of `file` in the system viewer, and downloads it first when there is none. */
-  async function openMedia(file: MediaFile): Promise<void> {
+  /** Opens the phone's copy of `file` in the system's viewer or share sheet, and downloads it first when there is none. */
+  async function openMedia(file: MediaFile, method: 'view' | 'share' = 'view'): Promise<void> {
     try {
       const { media } = getAccountRecords();
       await media.storeFile(file);
-      await files.share(media.getPath(file), file.contentType);
+      await files[method](media.getPath(file), file.contentType);
     } catch (error) {
       logError('open media', error);
-      showErrorToast(error, () => openMedia(file));
+      showErrorToast(error, () => openMedia(file, method));
     }
   }
 

@@ -23,7 +23,7 @@ export function AttachmentScreen({ route }: RootScreenProps<'Attachment'>) {
     <StackScreen
       title={title}
       dismissal="close"
-      action={<IconButton icon={ShareIcon} label={t('licences.scan.share')} onPress={() => openMedia(file)} />}
+      action={<IconButton icon={ShareIcon} label={t('licences.scan.share')} onPress={() => openMedia(file, 'share')} />}
     >
       <ZoomableView>
         <MediaImage

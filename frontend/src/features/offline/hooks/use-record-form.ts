@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCurrentUser } from '@/features/auth/session-store';
-import { requireSignIn } from '@/features/auth/sign-in-gate';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { requestConfirmation } from '@/services/dialog';
@@ -39,16 +37,14 @@ export function useRecordFormActions<Name extends FormCollection>(
   const namespace: (typeof TEXT_NAMESPACES)[FormCollection] = TEXT_NAMESPACES[collection];
 
   async function writeAndClose(write: () => Promise<void>, message: string): Promise<void> {
-    const retry = () => writeAndClose(write, message);
-    // The session can expire while the form is open.
-    if (!getCurrentUser()) return requireSignIn(retry);
     try {
       await write();
     } catch (error) {
       logError('write record', error);
-      return showErrorToast(error, retry);
+      return showErrorToast(error, () => writeAndClose(write, message));
     }
     allowRemoval();
+    // The Retry of a toast can run after the form has closed.
     if (navigation.isFocused()) navigation.goBack();
     showToast({ message });
   }
