@@ -22,7 +22,8 @@ import { openCheck } from '../check-actions';
 import { usePositionCheck } from '../hooks/use-position-check';
 
 interface MapControlsProps {
-  checkTarget: CheckedPoint;
+  /** Null while the app still waits for the first position. */
+  checkTarget: CheckedPoint | null;
   selectedSpot: DisplayedSpot | undefined;
   onOpenLayers: () => void;
   /** Reports the height that the main button and the card cover at the bottom of the map. */
@@ -34,6 +35,8 @@ export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightC
   const { t } = useTranslation();
   const position = useDevicePosition();
   const { isLocating, checkPosition } = usePositionCheck();
+  // The stored position may be stale, so it is read again instead of being checked as it is.
+  const fixedTarget = checkTarget?.origin === 'position' ? null : checkTarget;
 
   return (
     <View pointerEvents="box-none" style={tw`absolute inset-x-4 bottom-0`}>
@@ -43,7 +46,7 @@ export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightC
           icon={MapPinPlusIcon}
           variant="floating"
           label={t('spots.add')}
-          onPress={() => openAddSpot(checkTarget)}
+          onPress={() => openAddSpot(checkTarget ?? undefined)}
         />
       </View>
       <View
@@ -56,9 +59,9 @@ export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightC
           <Button
             label={t('map.checkHere')}
             icon={ShieldCheckIcon}
-            isLoading={isLocating && checkTarget.origin === 'position'}
+            isLoading={isLocating && !fixedTarget}
             style={[tw`shrink`, FLOATING_SHADOW]}
-            onPress={() => (checkTarget.origin === 'position' ? checkPosition() : openCheck(checkTarget))}
+            onPress={() => (fixedTarget ? openCheck(fixedTarget) : checkPosition())}
           />
           <IconButton
             icon={isLocating ? LoaderIcon : LocateFixedIcon}

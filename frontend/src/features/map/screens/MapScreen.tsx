@@ -51,7 +51,7 @@ export function MapScreen() {
   const spots = useViewportSpots(viewport);
   const zones = useViewportZones(viewport);
   const selectedSpot = spots.loadedSpots.find(({ id }) => id === selectedSpotId);
-  const checkTarget = findCheckTarget(viewport ?? WORLD_CAMERA, position, selectedSpot);
+  const checkTarget = viewport && findCheckTarget(viewport, position, selectedSpot);
   const { markers, handleMarkerPress } = useSpotMarkers({
     viewport,
     spots: spots.matchingSpots,
@@ -88,7 +88,7 @@ export function MapScreen() {
         onPress={checkedPoint ? closeCheck : clearSelectedSpot}
         onLongPress={checkChosenPoint}
       />
-      {!checkedPoint && checkTarget.origin === 'mapCentre' && <Crosshair padding={padding} />}
+      {!checkedPoint && checkTarget?.origin === 'mapCentre' && <Crosshair padding={padding} />}
       {!checkedPoint && (
         <SearchPanel isFloating onSelectSpot={(spot) => selectSpot(spot, POINT_ZOOM)} onSelectPoint={checkChosenPoint}>
           <SpotFilterChips />
@@ -101,7 +101,7 @@ export function MapScreen() {
           />
         </SearchPanel>
       )}
-      {areLayersOpen && <LayersSheet onClose={() => setAreLayersOpen(false)} />}
+      {areLayersOpen && !checkedPoint && <LayersSheet onClose={() => setAreLayersOpen(false)} />}
       {checkedPoint && <LegalitySheet point={checkedPoint} onClose={closeCheck} onLinesChange={setLines} />}
     </View>
   );
