@@ -1,0 +1,137 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { API_URL } from './support/api';
+import { openApp, openTab } from './support/app';
+import { getMarkers, getPin, INTERLAKEN, setClientAddress, SWISS_IP_ADDRESS } from './support/discovery';
+
+const getSheet = (page: Page) => page.getByTestId('legality-sheet');
+
+async function openInterlaken(page: Page) {
+  await openApp(page, { position: INTERLAKEN });
+  await expect(getPin(page, 'Lake Thun')).toBeVisible();
+}
+
+async function dragMap(page: Page, deltaX: number) {
+  const startX = deltaX > 0 ? 20 : 370;
+  await page.mouse.move(startX, 250);
+  await page.mouse.down();
+  await page.mouse.move(startX + deltaX, 250, { steps: 4 });
+  await page.mouse.up();
+}
+
+test('acceptance 1: with location granted the map is centred on the device, and Fleet and Licences are empty', async ({
+  page,
+}) => {
+  await openInterlaken(page);
+
+  const marker = await getMarkers(page, 'user-position').boundingBox();
+  expect(marker && marker.x + marker.width / 2).toBeCloseTo(195, -1);
+  expect(marker && marker.y + marker.height / 2).toBeCloseTo(416, -1);
+  await openTab(page, 'Fleet');
+  await expect(page.getByText('No drones yet.')).toBeVisible();
+  await openTab(page, 'Licences');
+  await expect(page.getByText('No licences yet.')).toBeVisible();
+});
+
+test('acceptance 2: with location denied the map is centred on the IP country and the banner is visible', async ({
+  page,
+}) => {
+  await setClientAddress(page, SWISS_IP_ADDRESS);
+  await openApp(page);
+
+  await expect(page.getByText('Location access is off')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await expect(page.getByTestId('crosshair')).toBeVisible();
+  await page.getByRole('button', { name: 'Check here' }).click();
+  await expect(getSheet(page).getByText(/^Map centre/)).toBeVisible();
+  await expect(getSheet(page).getByText('Rules in Switzerland')).toBeAttached();
+});
+
+test('the world view has clusters and at most 150 markers', async ({ page }) => {
+  await openApp(page);
+
+  await expect(getMarkers(page, 'cluster-').first()).toBeVisible();
+  await expect(page.getByText('Zoom in to see zones')).toBeVisible();
+  expect(await getMarkers(page, '').count()).toBeLessThanOrEqual(150);
+});
+
+test('a pin opens its card, and the card opens the spot detail', async ({ page }) => {
+  await openInterlaken(page);
+
+  await getPin(page, 'Lake Thun').click();
+  await page.getByTestId('spot-row').click();
+
+  await expect(page.getByRole('heading', { name: 'Lake Thun' })).toBeVisible();
+  await expect(page.getByText(/^Near .+, Switzerland/)).toBeVisible();
+});
+
+test('a long press checks the pressed point', async ({ page }) => {
+  await openInterlaken(page);
+
+  await page.mouse.click(150, 620, { button: 'right' });
+
+  await expect(getSheet(page).getByText(/^Chosen point/)).toBeVisible();
+});
+
+test('the position button checks the device position after a pan', async ({ page }) => {
+  await openInterlaken(page);
+  await dragMap(page, 300);
+  await expect(page.getByTestId('crosshair')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Check my position' }).click();
+
+  await expect(getSheet(page).getByText(/^Your position/)).toBeVisible();
+});
+
+test('a pan back over a loaded area sends no request', async ({ page }) => {
+  const dataUrls: string[] = [];
+  page.on('request', (request) => /\/(spots|zones)\?/.test(request.url()) && dataUrls.push(request.url()));
+  await openInterlaken(page);
+  await dragMap(page, -340);
+  await expect(getPin(page, 'Susten Pass')).toBeInViewport();
+
+  await dragMap(page, 340);
+
+  await expect(getPin(page, 'Lake Thun')).toBeInViewport();
+  expect(dataUrls).toEqual([...new Set(dataUrls)]);
+});
+
+test('"Allowed only" hides the other spots on the map and in the list', async ({ page }) => {
+  await openInterlaken(page);
+  await expect(getMarkers(page, 'pin-restricted').first()).toBeAttached();
+
+  await page.getByRole('checkbox', { name: 'Allowed only' }).click();
+
+  await expect(getMarkers(page, 'pin-restricted')).toHaveCount(0);
+  await openTab(page, 'Spots');
+  await expect(page.getByTestId('spot-row').first()).toBeVisible();
+  await expect(page.getByTestId('spot-row').filter({ hasNotText: 'Allowed' })).toHaveCount(0);
+});
+
+test('a style chip keeps the spots of that style', async ({ page }) => {
+  await openInterlaken(page);
+
+  await page.getByRole('checkbox', { name: 'FPV' }).click();
+
+  await expect(getPin(page, 'Lake Thun')).toHaveCount(0);
+  await expect(getPin(page, 'Niesen')).toBeVisible();
+});
+
+test('the map shows the spots across the antimeridian', async ({ page }) => {
+  await openApp(page, { position: { lat: -16.85, lng: 179.98 } });
+
+  await expect(getPin(page, 'Lavena Coast')).toBeInViewport();
+});
+
+test('visited spots open after a restart without a connection', async ({ page, context }) => {
+  await openInterlaken(page);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await expect(getPin(page, 'Lake Thun')).toBeVisible();
+  await context.setOffline(true);
+
+  await openTab(page, 'Spots');
+  await page.getByTestId('spot-row').filter({ hasText: 'Harder Kulm' }).click();
+
+  await expect(page.getByRole('button', { name: /^Allowed.*Offline – data from/ })).toBeVisible();
+});

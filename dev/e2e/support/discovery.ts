@@ -1,0 +1,39 @@
+import type { Locator, Page } from '@playwright/test';
+import axios from 'axios';
+
+import type { SearchResultList } from '@/services/api-schema.gen';
+
+import { API_URL } from './api';
+
+/** On the shore of Lake Brienz, with allowed and restricted catalogue spots around it. */
+export const INTERLAKEN = { lat: 46.69, lng: 7.9 };
+/** An address in a Swiss network. It is only sent as a header value, to the test server. */
+export const SWISS_IP_ADDRESS = '130.59.0.1';
+
+export async function findSpotId(name: string): Promise<string> {
+  const { items } = (await axios.get<SearchResultList>(`${API_URL}/search`, { params: { q: name } })).data;
+  const spot = items.find((item) => item.type === 'spot' && item.name === name);
+  if (!spot) throw new Error(`the catalogue has no spot with name=${name}`);
+  return spot.id;
+}
+
+/** The test server trusts X-Forwarded-For from loopback. */
+export async function setClientAddress(page: Page, address: string) {
+  await page.route(`${API_URL}/geo/ip`, async (route) => {
+    const headers = { ...route.request().headers(), 'X-Forwarded-For': address };
+    await route.fulfill({ response: await route.fetch({ headers }) });
+  });
+}
+
+/** Lists the markers whose image name starts with `prefix`, such as `pin-allowed`. */
+export function getMarkers(page: Page, prefix: string): Locator {
+  return page.locator(`[data-image^="${prefix}"]`);
+}
+
+export function getPin(page: Page, spotName: string): Locator {
+  return getMarkers(page, 'pin-').and(page.getByRole('button', { name: `${spotName}, ` }));
+}
+
+export async function typeSearch(page: Page, text: string) {
+  await page.getByRole('searchbox').fill(text);
+}
