@@ -8,7 +8,7 @@ const getSheet = (page: Page) => page.getByTestId('legality-sheet');
 
 async function openInterlaken(page: Page) {
   await openApp(page, { position: INTERLAKEN });
-  await expect(getPin(page, 'Lake Thun')).toBeVisible();
+  await expect(getPin(page, 'Niederhorn')).toBeVisible();
 }
 
 async function dragMap(page: Page, deltaX: number) {
@@ -58,10 +58,10 @@ test('the world view has clusters and at most 150 markers', async ({ page }) => 
 test('a pin opens its card, and the card opens the spot detail', async ({ page }) => {
   await openInterlaken(page);
 
-  await getPin(page, 'Lake Thun').click();
+  await getPin(page, 'Niederhorn').click();
   await page.getByTestId('spot-row').click();
 
-  await expect(page.getByRole('heading', { name: 'Lake Thun' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Niederhorn' })).toBeVisible();
   await expect(page.getByText(/^Near .+, Switzerland/)).toBeVisible();
 });
 
@@ -92,7 +92,7 @@ test('a pan back over a loaded area sends no request', async ({ page }) => {
 
   await dragMap(page, 340);
 
-  await expect(getPin(page, 'Lake Thun')).toBeInViewport();
+  await expect(getPin(page, 'Niederhorn')).toBeInViewport();
   expect(dataUrls).toEqual([...new Set(dataUrls)]);
 });
 
@@ -111,10 +111,10 @@ test('"Allowed only" hides the other spots on the map and in the list', async ({
 test('a style chip keeps the spots of that style', async ({ page }) => {
   await openInterlaken(page);
 
-  await page.getByRole('checkbox', { name: 'FPV' }).click();
+  await page.getByRole('checkbox', { name: 'Fun' }).click();
 
-  await expect(getPin(page, 'Lake Thun')).toHaveCount(0);
-  await expect(getPin(page, 'Niesen')).toBeVisible();
+  await expect(getPin(page, 'Niederhorn')).toHaveCount(0);
+  await expect(getPin(page, 'Lake Thun')).toBeVisible();
 });
 
 test('the map shows the spots across the antimeridian', async ({ page }) => {
@@ -127,7 +127,7 @@ test('visited spots open after a restart without a connection', async ({ page, c
   await openInterlaken(page);
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
-  await expect(getPin(page, 'Lake Thun')).toBeVisible();
+  await expect(getPin(page, 'Niederhorn')).toBeVisible();
   await context.setOffline(true);
 
   await openTab(page, 'Spots');

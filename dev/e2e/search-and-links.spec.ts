@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { openApp, openTab } from './support/app';
-import { findSpotId, getMarkers, INTERLAKEN, typeSearch } from './support/discovery';
+import { findSpotId, getMarkers, getPin, INTERLAKEN, typeSearch } from './support/discovery';
 
 test('a spot that is found by name opens its card', async ({ page }) => {
   await openApp(page, { position: INTERLAKEN });
@@ -24,7 +24,7 @@ test('a place that is chosen in the Spots tab moves the list and the map', async
 
   await expect(page.getByTestId('spot-row').first()).toContainText('Harder Kulm');
   await openTab(page, 'Map');
-  await expect(getMarkers(page, 'pin-').and(page.getByRole('button', { name: /^Lake Thun/ }))).toBeInViewport();
+  await expect(getPin(page, 'Niederhorn')).toBeInViewport();
 });
 
 for (const text of [`46°41'24"N 7°43'12"E`, 'https://www.google.com/maps/@46.69,7.72,14z']) {

@@ -72,7 +72,7 @@ test('empty list', async ({ page }) => {
 
 test('offline map and list', async ({ page }) => {
   await openApp(page, { position: INTERLAKEN });
-  await expect(getPin(page, 'Lake Thun')).toBeVisible();
+  await expect(getPin(page, 'Niederhorn')).toBeVisible();
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await expect(page.getByText(/^Offline – data from/)).toBeVisible();

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While `isEnabled` and the screen is focused, Android's back button calls `onBack` instead of navigating. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const isActive = useIsFocused() && isEnabled;
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isActive) return;

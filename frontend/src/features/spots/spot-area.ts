@@ -3,7 +3,7 @@ import { isPointInBounds } from '@/features/map/geometry';
 import type { Bounds, Spot } from '@/services/api-schema.gen';
 
 /** A spot with everything that its verdict needs. */
-export type SpotSnapshot = Spot & ZoneCoverage & { coverage: ZoneCoverage };
+export type SpotSnapshot = Spot & { coverage: ZoneCoverage };
 
 /** The spots of one response. `bounds` never crosses 180 degrees. */
 export interface SpotArea extends ZoneCoverage {
@@ -24,11 +24,7 @@ export function mergeSpotAreas(areas: readonly SpotArea[]): SpotSnapshot[] {
   for (const { bounds, spots, isComplete, publishedCountryCodes, fetchedAtMs } of latestFirst) {
     for (const spot of spots) {
       if (snapshots.has(spot.id) || coveredBounds.some((covered) => isPointInBounds(spot, covered))) continue;
-      snapshots.set(spot.id, {
-        ...spot,
-        publishedCountryCodes,
-        fetchedAtMs,
-        coverage: { publishedCountryCodes, fetchedAtMs },
+      snapshots.set(spot.id, { ...spot, coverage: { publishedCountryCodes, fetchedAtMs },
       });
     }
     if (isComplete) coveredBounds.push(bounds);

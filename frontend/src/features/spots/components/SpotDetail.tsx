@@ -21,9 +21,6 @@ const GALLERY_HEIGHT_FRACTION = 0.36;
 /** The height of the header, and of the gallery's edge that the body covers. */
 const HEADER_OVERLAP = 88;
 
-/** This screen has no map to draw the line to the nearest zone on. */
-const ignoreLines = () => undefined;
-
 interface SpotDetailProps {
   spot: Spot & SpotWithCoverage;
   isOffline: boolean;
@@ -62,7 +59,7 @@ export function SpotDetail({ spot, isOffline, onRefresh }: SpotDetailProps) {
         <LegalitySheet
           point={convertSpotToCheckedPoint(spot)}
           onClose={() => setIsCheckOpen(false)}
-          onLinesChange={ignoreLines}
+          
         />
       )}
     </View>

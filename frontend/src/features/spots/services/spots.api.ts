@@ -23,5 +23,5 @@ export async function fetchSpot(spotId: string): Promise<SpotSnapshot> {
   const { data } = await apiClient.get<SpotDetail>(`/spots/${encodeURIComponent(spotId)}`);
   const { publishedCountryCodes, ...spot } = data;
   assertVerdictInputs([spot], publishedCountryCodes);
-  return { ...spot, ...createCoverage(publishedCountryCodes), coverage: createCoverage(publishedCountryCodes) };
+  return { ...spot, coverage: createCoverage(publishedCountryCodes) };
 }
