@@ -34,7 +34,9 @@ for (const text of [`46°41'24"N 7°43'12"E`, 'https://www.google.com/maps/@46.6
     await typeSearch(page, text);
     await page.getByRole('button', { name: /^46.69000, 7.72000/ }).click();
 
-    await expect(page.getByTestId('legality-sheet').getByRole('heading', { name: 'Allowed', exact: true })).toBeVisible();
+    await expect(
+      page.getByTestId('legality-sheet').getByRole('heading', { name: 'Allowed', exact: true }),
+    ).toBeVisible();
   });
 }
 

@@ -42,7 +42,10 @@ export function Sheet({ label, heightFraction, onClose, testID, children }: Shee
       handleComponent={SheetHandle}
       style={[tw`rounded-t-sheet border-t border-border bg-background`, FLOATING_SHADOW]}
     >
-      <BottomSheetScrollView testID={testID} contentContainerStyle={tw.style('gap-3 px-4', { paddingBottom: insets.bottom + 24 })}>
+      <BottomSheetScrollView
+        testID={testID}
+        contentContainerStyle={tw.style('gap-3 px-4', { paddingBottom: insets.bottom + 24 })}
+      >
         {children}
       </BottomSheetScrollView>
     </BottomSheet>

@@ -24,8 +24,7 @@ export function mergeSpotAreas(areas: readonly SpotArea[]): SpotSnapshot[] {
   for (const { bounds, spots, isComplete, publishedCountryCodes, fetchedAtMs } of latestFirst) {
     for (const spot of spots) {
       if (snapshots.has(spot.id) || coveredBounds.some((covered) => isPointInBounds(spot, covered))) continue;
-      snapshots.set(spot.id, { ...spot, coverage: { publishedCountryCodes, fetchedAtMs },
-      });
+      snapshots.set(spot.id, { ...spot, coverage: { publishedCountryCodes, fetchedAtMs } });
     }
     if (isComplete) coveredBounds.push(bounds);
   }

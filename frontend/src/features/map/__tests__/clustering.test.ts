@@ -19,17 +19,20 @@ function createGrid(spacingDegrees: number): MapPoint[] {
   }));
 }
 
-it.each([1, 0.1, 0.005, 0.0001])('lists at most 150 markers at any zoom for 2,500 spots %d degrees apart', (spacing) => {
-  const index = createClusterIndex(createGrid(spacing));
+it.each([1, 0.1, 0.005, 0.0001])(
+  'lists at most 150 markers at any zoom for 2,500 spots %d degrees apart',
+  (spacing) => {
+    const index = createClusterIndex(createGrid(spacing));
 
-  fc.assert(
-    fc.property(fc.double({ min: MIN_ZOOM, max: MAX_ZOOM, noNaN: true }), (zoom) => {
-      const viewport = computeViewport({ center: CENTER, zoom }, TABLET_FRAME, false);
-      expect(listMarkerGroups(index, viewport).length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
-    }),
-    { seed: 1, examples: Array.from({ length: MAX_ZOOM }, (_, zoom): [number] => [zoom + 1]) },
-  );
-});
+    fc.assert(
+      fc.property(fc.double({ min: MIN_ZOOM, max: MAX_ZOOM, noNaN: true }), (zoom) => {
+        const viewport = computeViewport({ center: CENTER, zoom }, TABLET_FRAME, false);
+        expect(listMarkerGroups(index, viewport).length).toBeLessThanOrEqual(MAX_MARKER_COUNT);
+      }),
+      { seed: 1, examples: Array.from({ length: MAX_ZOOM }, (_, zoom): [number] => [zoom + 1]) },
+    );
+  },
+);
 
 it('keeps 200 spots at one point in one cluster at the closest zoom', () => {
   const groups = listGroups(Array<MapPoint>(200).fill(CENTER), CENTER, MAX_ZOOM);

@@ -79,7 +79,10 @@ describe('visited spot cache', () => {
     const files = createMemoryFileStore();
 
     for (let index = 0; index <= MAX_CACHED_AREA_COUNT; index++) {
-      await saveVisitedArea(files, buildArea({ bounds: { ...TILE, west: -index - 1, east: -index }, fetchedAtMs: index }));
+      await saveVisitedArea(
+        files,
+        buildArea({ bounds: { ...TILE, west: -index - 1, east: -index }, fetchedAtMs: index }),
+      );
     }
 
     const times = (await listVisitedAreas(files, WORLD_BOUNDS)).map(({ fetchedAtMs }) => fetchedAtMs);

@@ -55,13 +55,7 @@ export function SpotDetail({ spot, isOffline, onRefresh }: SpotDetailProps) {
           <Button label={t('spots.directions')} icon={NavigationIcon} onPress={() => openDirections(spot)} />
         </View>
       </View>
-      {isCheckOpen && (
-        <LegalitySheet
-          point={convertSpotToCheckedPoint(spot)}
-          onClose={() => setIsCheckOpen(false)}
-          
-        />
-      )}
+      {isCheckOpen && <LegalitySheet point={convertSpotToCheckedPoint(spot)} onClose={() => setIsCheckOpen(false)} />}
     </View>
   );
 }
