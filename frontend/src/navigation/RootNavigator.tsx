@@ -8,6 +8,7 @@ import { accountRoutes } from './routes/account-routes';
 import { discoveryRoutes } from './routes/discovery-routes';
 import { legalityRoutes } from './routes/legality-routes';
 import { walletRoutes } from './routes/wallet-routes';
+import { regionRoutes } from './routes/region-routes';
 import { reviewRoutes } from './routes/review-routes';
 import { submissionRoutes } from './routes/submission-routes';
 import { navigationRef, Stack } from './stack';
@@ -35,6 +36,7 @@ export function RootNavigator() {
         {walletRoutes}
         {accountRoutes}
         {submissionRoutes}
+        {regionRoutes}
         {isReviewer && reviewRoutes}
       </Stack.Navigator>
     </NavigationContainer>

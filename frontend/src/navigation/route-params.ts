@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MediaFile } from '@/features/media/media-file';
 import type { DroneModel, Report, ZoneSummary } from '@/services/api-schema.gen';
 import type { Preferences } from '@/services/preferences';
+import type { Region } from '@/features/regions/store';
 
 export type TabParamList = {
   /** With a point, the map moves there and opens the legality check. */
@@ -72,6 +73,8 @@ type ReviewParamList = {
 
 type RegionParamList = {
   OfflineRegions: undefined;
+  RegionPicker: undefined;
+  RegionPreview: Pick<Region, 'area' | 'townName'>;
 };
 
 export type RootParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & DiscoveryParamList &

@@ -1,6 +1,8 @@
 import { restoreSession } from '@/features/auth/session';
-import { useSavedCellStore } from '@/features/legality/services/cell-storage';
+import { setRegionCellReader, useSavedCellStore } from '@/features/legality/services/cell-storage';
 import { useDroneChoiceStore } from '@/features/planning/store';
+import { readRegionCell } from '@/features/regions/region-reader';
+import { useRegionStore } from '@/features/regions/store';
 import { apiClient } from '@/services/api-client';
 import { watchConnectivity } from '@/services/connectivity';
 import { setCrashReporter } from '@/services/logger';
@@ -14,7 +16,9 @@ export async function startServices(dependencies: AppDependencies): Promise<void
   setCrashReporter(dependencies.crashReporter);
   apiClient.defaults.baseURL = dependencies.apiUrl;
   watchConnectivity(dependencies.apiUrl);
+  setRegionCellReader((cell) => readRegionCell(dependencies.files, cell));
   await Promise.all([
+    useRegionStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
     useServerClockStore.persist.rehydrate(),
     useSavedCellStore.persist.rehydrate(),

@@ -1,4 +1,4 @@
-import { getName, registerLocale } from 'i18n-iso-countries';
+import { getAlpha2Codes, getName, registerLocale } from 'i18n-iso-countries';
 import germanNames from 'i18n-iso-countries/langs/de.json';
 import englishNames from 'i18n-iso-countries/langs/en.json';
 import frenchNames from 'i18n-iso-countries/langs/fr.json';
@@ -23,4 +23,8 @@ export function getCountryName(countryCode: string, language: Language): string 
 /** Lists every name of the country in `language` and in English, abbreviations included. */
 export function listCountryNames(countryCode: string, language: Language): string[] {
   return [language, 'en'].flatMap((nameLanguage) => getName(countryCode, nameLanguage, { select: 'all' }) ?? []);
+}
+
+export function listCountryCodes(): string[] {
+  return Object.keys(getAlpha2Codes());
 }

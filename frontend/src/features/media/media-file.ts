@@ -20,9 +20,11 @@ export function getMediaPath(userId: string, { id, purpose, contentType }: Media
   return `${getMediaDirectory(userId, purpose)}/${id}.${contentType === PDF_TYPE ? 'pdf' : 'jpg'}`;
 }
 
+export const SPOT_THUMBNAIL_DIRECTORY = 'thumbnails';
+
 /** Returns the path at which a downloaded region keeps the thumbnail of a public spot photo. */
 export function getSpotThumbnailPath(mediaId: string): string {
-  return `thumbnails/${mediaId}.jpg`;
+  return `${SPOT_THUMBNAIL_DIRECTORY}/${mediaId}.jpg`;
 }
 
 export function getMediaUrl(apiUrl: string, mediaId: string, size: 'full' | 'thumbnail' = 'full'): string {

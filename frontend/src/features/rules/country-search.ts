@@ -1,5 +1,5 @@
 import { getCountryName, listCountryNames } from '@/features/legality/country-names';
-import type { CountryRule, Language } from '@/services/api-schema.gen';
+import type { Language } from '@/services/api-schema.gen';
 
 function normalizeText(text: string): string {
   return text
@@ -10,11 +10,15 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-/** Lists the rules whose country has a name that contains `query`, or that code, ordered by name in `language`. */
-export function searchCountryRules(rules: readonly CountryRule[], query: string, language: Language): CountryRule[] {
+/** Lists the items whose country has a name that contains `query`, or that code, ordered by name in `language`. */
+export function searchCountries<Item extends { countryCode: string }>(
+  items: readonly Item[],
+  query: string,
+  language: Language,
+): Item[] {
   const normalizedQuery = normalizeText(query);
   const collator = new Intl.Collator(language);
-  return rules
+  return items
     .filter(
       ({ countryCode }) =>
         countryCode.toLowerCase() === normalizedQuery ||

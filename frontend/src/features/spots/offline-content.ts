@@ -1,4 +1,5 @@
 import type { FileStore } from '@/adapters/files/file-store';
+import { listRegionPlaces, listRegionSpotAreas } from '@/features/regions/region-reader';
 import type { Bounds, Place } from '@/services/api-schema.gen';
 
 import type { SpotArea } from './spot-area';
@@ -13,7 +14,10 @@ export interface OfflineContentSource {
   listPlaces?(files: FileStore, bounds: Bounds): Promise<Place[]>;
 }
 
-const SOURCES: OfflineContentSource[] = [{ listSpotAreas: listVisitedAreas }];
+const SOURCES: OfflineContentSource[] = [
+  { listSpotAreas: listVisitedAreas },
+  { listSpotAreas: listRegionSpotAreas, listPlaces: listRegionPlaces },
+];
 
 export async function listOfflineSpotAreas(files: FileStore, bounds: Bounds): Promise<SpotArea[]> {
   return (await Promise.all(SOURCES.map((source) => source.listSpotAreas(files, bounds)))).flat();

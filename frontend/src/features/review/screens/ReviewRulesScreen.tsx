@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { SearchField } from '@/components/SearchField';
 import { StackScreen } from '@/components/StackScreen';
 import { useCountryName } from '@/features/legality/hooks/use-country-name';
-import { searchCountryRules } from '@/features/rules/country-search';
+import { searchCountries } from '@/features/rules/country-search';
 import { useCountryRules } from '@/features/rules/hooks/use-country-rules';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
@@ -30,7 +30,7 @@ export function ReviewRulesScreen({ navigation }: RootScreenProps<'ReviewRules'>
   const { data: rules, error, refetch } = useCountryRules();
   const matchingRules = useMemo(() => {
     const filteredRules = rules?.filter(({ published }) => filter === 'all' || published === (filter === 'published'));
-    return filteredRules && searchCountryRules(filteredRules, searchText, i18n.language as Language);
+    return filteredRules && searchCountries(filteredRules, searchText, i18n.language as Language);
   }, [rules, filter, searchText, i18n.language]);
 
   return (

@@ -1,6 +1,6 @@
 import { buildCountryRule } from '@test/airspace-fixtures';
 
-import { searchCountryRules } from '../country-search';
+import { searchCountries } from '../country-search';
 
 const RULES = ['CH', 'GB', 'AT', 'US', 'PL'].map((countryCode) => buildCountryRule({ countryCode }));
 
@@ -13,5 +13,5 @@ it.each([
   ['gb', 'en', ['GB']],
   ['atlantis', 'en', []],
 ] as const)('searches "%s" in %s', (query, language, expectedCodes) => {
-  expect(searchCountryRules(RULES, query, language).map(({ countryCode }) => countryCode)).toEqual(expectedCodes);
+  expect(searchCountries(RULES, query, language).map(({ countryCode }) => countryCode)).toEqual(expectedCodes);
 });

@@ -19,7 +19,7 @@ import type { RootScreenProps } from '@/navigation/route-params';
 import type { CountryRule, Language } from '@/services/api-schema.gen';
 
 import { RegimeBadge } from '../components/RegimeBadge';
-import { searchCountryRules } from '../country-search';
+import { searchCountries } from '../country-search';
 import { useCountryRules } from '../hooks/use-country-rules';
 
 function CountryRow({ rule, onPress }: { rule: CountryRule; onPress: () => void }) {
@@ -46,7 +46,7 @@ export function CountryRulesScreen({ navigation }: RootScreenProps<'CountryRules
   const language = i18n.language as Language;
   const [query, setQuery] = useState('');
   const { data: rules, error, refetch } = useCountryRules();
-  const matchingRules = useMemo(() => searchCountryRules(rules ?? [], query, language), [rules, query, language]);
+  const matchingRules = useMemo(() => searchCountries(rules ?? [], query, language), [rules, query, language]);
 
   function renderEmptyList() {
     if (rules) return <EmptyState icon={SearchXIcon} title={t('rules.noMatch')} message={t('rules.noRuleMessage')} />;
