@@ -80,7 +80,8 @@ export function usePointCheck(
   );
 
   const isFetching = zoneCells.isFetching || rules.isFetching;
-  const lacksData = (!zoneCells.hasOwnCell && !zoneCells.error && zoneCells.isFetching) || (rules.isFetching && !rules.data);
+  const lacksData =
+    (!zoneCells.hasOwnCell && !zoneCells.error && zoneCells.isFetching) || (rules.isFetching && !rules.data);
   // A saved restriction shows at once, but a saved "allowed" waits for the download that may overturn it.
   const isProvisional = check.verdict.status === 'allowed' || check.verdict.status === 'unknown';
   const hasAnswered = useLatch(point, !isProvisional || !(lacksData || (isFetching && !hasTimedOut)));
