@@ -8,6 +8,9 @@ import { API_URL, type Account } from './api';
 import { openApp, openTab } from './app';
 import { signIn } from './session';
 
+/** Without a position the app starts on the world map, which loads every spot. */
+const EMPTY_AREA = { lat: 23.5, lng: -3.5 };
+
 export const PDF_FILE = {
   name: 'policy.pdf',
   mimeType: 'application/pdf',
@@ -43,7 +46,7 @@ export async function listAlpineSpots({ api }: Account): Promise<[Spot, ...Spot[
 
 export async function openSignedInTab(page: Page, account: Account, tab: Parameters<typeof openTab>[1]) {
   await signIn(page, account);
-  await openApp(page);
+  await openApp(page, { position: EMPTY_AREA });
   await openTab(page, tab);
 }
 
@@ -51,7 +54,7 @@ export async function openSignedInTab(page: Page, account: Account, tab: Paramet
 export async function restartOffline(page: Page) {
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.context().setOffline(false);
-  await openApp(page);
+  await openApp(page, { position: EMPTY_AREA });
   await page.context().setOffline(true);
   await page.unroute(`${API_URL}/**`);
 }
