@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test, type Page } from '@playwright/test';
 
 import { createAccount, getDemoAccount, type Account } from '../e2e/support/api';
@@ -12,8 +14,6 @@ async function openProfile(page: Page, account?: Account) {
   await openApp(page);
   await openTab(page, 'Profile');
 }
-
-test.describe.configure({ timeout: 400_000 });
 
 test('guest and sign-in', async ({ page }) => {
   await openProfile(page);
@@ -76,4 +76,27 @@ test('long name, offline, and an expired session', async ({ page }) => {
   await page.context().setOffline(false);
   await expect(page.getByRole('heading', { name: 'You’ve been signed out' })).toBeVisible();
   await captureScreen(page, 'account-expired');
+});
+
+test('unsynced and superseded edit', async ({ page }) => {
+  const account = await createAccount();
+  const dronePath = `/drones/${randomUUID()}`;
+  const putDrone = (nickname: string) =>
+    account.api.put(dronePath, { nickname, weightG: 249, updatedAt: new Date().toISOString() });
+  await putDrone('Travel Mini');
+  await openProfile(page, account);
+  await openTab(page, 'Fleet');
+  await page.getByText('Travel Mini').click();
+  await page.context().setOffline(true);
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('Renamed offline');
+  await pressButton(page, 'Save');
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'account-sign-out-warning');
+  await pressButton(page, 'Cancel');
+  await openTab(page, 'Fleet');
+  await putDrone('Renamed elsewhere');
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: 'Use mine' })).toBeVisible();
+  await captureScreen(page, 'account-superseded');
 });
