@@ -7,12 +7,11 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { RecordEntry } from '@/features/offline/apply-pending-edits';
-import { RefusedEditNotice } from '@/features/offline/components/RefusedEditNotice';
+import { RecordList } from '@/features/offline/components/RecordList';
 import { SyncBadge } from '@/features/offline/components/SyncBadge';
 import { useRecords } from '@/features/offline/hooks/use-records';
 import { confirmRemoval } from '@/features/submissions/confirm-removal';
@@ -43,29 +42,21 @@ function OwnReportCard({ entry }: { entry: RecordEntry<'reports'> }) {
     <IconButton icon={TrashIcon} color="prohibited" label={t('reports.withdraw.label')} onPress={withdrawReport} />
   );
   return (
-    <View style={tw`gap-2`}>
-      <Card>
+    <Card>
         <ReportTargetRow report={report} subtitle={formatDate(report.createdAt)} accessory={withdrawButton} />
         <View style={tw`gap-2 px-3.5 pb-3.5`}>
           <Text>{report.text}</Text>
           <ReportStatusBadge entry={entry} />
         </View>
       </Card>
-      <RefusedEditNotice entry={entry} />
-    </View>
+      
   );
 }
 
 export function OwnReportList() {
   const { t } = useTranslation();
-  const { entries, isLoading, error, refetch } = useRecords('reports');
   return (
-    <CardList
-      items={isLoading || error ? undefined : entries}
-      error={error}
-      onRefresh={refetch}
-      getKey={({ id }) => id}
-      renderCard={(entry) => <OwnReportCard entry={entry} />}
+    <RecordList records={useRecords('reports')} renderEntry={(entry) => <OwnReportCard entry={entry} />}
       emptyState={<EmptyState icon={FlagIcon} title={t('reports.empty.title')} message={t('reports.empty.message')} />}
     />
   );

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { requireSignIn } from '@/features/auth/sign-in-gate';
 import { saveRecord } from '@/features/offline/records';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -40,6 +39,5 @@ export function useReportForm({ lat, lng, spotId, spotName }: RootParamList['Rep
     navigation.goBack();
   }
 
-  // The session can expire while the user is typing.
-  return { form, submitReport: () => requireSignIn(form.handleSubmit(queueReport)) };
+  return { form, submitReport: () => form.handleSubmit(queueReport)() };
 }

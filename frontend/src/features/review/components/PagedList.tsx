@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { CardList, type CardListProps } from '@/components/CardList';
 import { ListSkeleton } from '@/components/Skeleton';
 import { useTheme } from '@/hooks/use-theme';
 import { getErrorMessage } from '@/services/error-message';
+
+import { CardList, type CardListProps } from './CardList';
 
 interface PagedListProps<Item> extends Pick<CardListProps<Item>, 'renderCard' | 'emptyState'> {
   query: UseInfiniteQueryResult<Item[]>;

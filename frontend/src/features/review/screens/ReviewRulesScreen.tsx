@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { CardList } from '@/components/CardList';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
@@ -17,6 +16,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 import type { Language } from '@/services/api-schema.gen';
 
+import { CardList } from '../components/CardList';
 import { PublicationBadge } from '../components/PublicationBadge';
 
 const FILTERS = ['all', 'published', 'unpublished'] as const;

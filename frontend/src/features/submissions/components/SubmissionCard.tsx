@@ -11,7 +11,6 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { RecordEntry } from '@/features/offline/apply-pending-edits';
-import { RefusedEditNotice } from '@/features/offline/components/RefusedEditNotice';
 import { SyncBadge } from '@/features/offline/components/SyncBadge';
 import { useUploadProgress } from '@/features/offline/hooks/use-upload-progress';
 import { SpotThumbnail } from '@/features/spots/components/SpotThumbnail';
@@ -84,8 +83,7 @@ export function SubmissionCard({ entry }: { entry: RecordEntry<'spots'> }) {
   const uploadFraction = useUploadProgress(entry.id);
   const { rejectReason } = entry.record;
   return (
-    <View style={tw`gap-2`}>
-      <Card testID="submission" style={tw`gap-2.5 p-2.5`}>
+    <Card testID="submission" style={tw`gap-2.5 p-2.5`}>
         <SubmissionSummary entry={entry} />
         {uploadFraction !== null && <ProgressBar fraction={uploadFraction} label={t('submissions.uploadProgress')} />}
         {rejectReason ? (
@@ -96,7 +94,6 @@ export function SubmissionCard({ entry }: { entry: RecordEntry<'spots'> }) {
         ) : null}
         <SubmissionActions spot={entry.record} />
       </Card>
-      <RefusedEditNotice entry={entry} onEdit={() => openEditSpot(entry.id)} />
-    </View>
+      
   );
 }

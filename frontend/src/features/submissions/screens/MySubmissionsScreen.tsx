@@ -8,14 +8,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { CardList } from '@/components/CardList';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/StackScreen';
 import { useCurrentUser } from '@/features/auth/session-store';
-import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
+import { RecordList } from '@/features/offline/components/RecordList';
 import { useRecords } from '@/features/offline/hooks/use-records';
 import { OwnReportList } from '@/features/reports/components/OwnReportList';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,7 +22,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { SignInPrompt } from '../components/SignInPrompt';
 import { SubmissionCard } from '../components/SubmissionCard';
 import { useSpotDraft } from '../hooks/use-spot-draft';
-import { openAddSpot } from '../open-spot-form';
+import { openAddSpot, openEditSpot } from '../open-spot-form';
 
 const SECTIONS = ['spots', 'reports'] as const;
 
@@ -34,7 +33,7 @@ function DraftCard({ userId }: { userId: string }) {
   const { draft } = useSpotDraft(userId);
   if (!draft) return null;
   return (
-    <Card style={tw`mb-3 border-dashed border-accent/50`}>
+    <Card style={tw`mt-1 border-dashed border-accent/50`}>
       <ListRow
         icon={FilePenIcon}
         title={draft.values.name.trim() || t('submissions.draft.unnamed')}
@@ -45,17 +44,13 @@ function DraftCard({ userId }: { userId: string }) {
   );
 }
 
-function OwnSpotList({ userId }: { userId: string }) {
+function OwnSpotList() {
   const { t } = useTranslation();
-  const { entries, isLoading, error, refetch } = useRecords('spots');
   return (
-    <CardList
-      items={isLoading || error ? undefined : entries}
-      error={error}
-      onRefresh={refetch}
-      getKey={({ id }) => id}
-      renderCard={(entry) => <SubmissionCard entry={entry} />}
-      header={<DraftCard userId={userId} />}
+    <RecordList
+      records={useRecords('spots')}
+      renderEntry={(entry) => <SubmissionCard entry={entry} />}
+      onEdit={({ id }) => openEditSpot(id)}
       emptyState={
         <EmptyState icon={MapPinPlusIcon} title={t('submissions.empty.title')} message={t('submissions.empty.message')}>
           <Button icon={PlusIcon} label={t('submissions.empty.action')} onPress={() => openAddSpot()} />
@@ -85,9 +80,9 @@ export function MySubmissionsScreen() {
           getLabel={(name) => t(`submissions.sections.${name}`)}
           onSelect={setSection}
         />
-        <OfflineBanner />
+        {section === 'spots' && <DraftCard userId={user.id} />}
       </View>
-      {section === 'spots' ? <OwnSpotList userId={user.id} /> : <OwnReportList />}
+      {section === 'spots' ? <OwnSpotList /> : <OwnReportList />}
     </StackScreen>
   );
 }

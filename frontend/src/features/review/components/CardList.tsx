@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ErrorState } from '@/components/ErrorState';
+import { PullToRefresh } from '@/components/ScreenScrollView';
+import { ListSkeleton } from '@/components/Skeleton';
 import { useTheme } from '@/hooks/use-theme';
-
-import { ErrorState } from './ErrorState';
-import { PullToRefresh } from './ScreenScrollView';
-import { ListSkeleton } from './Skeleton';
 
 export interface CardListProps<Item> {
   /** Undefined until the first load succeeds. */
