@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+import { Resvg } from '@resvg/resvg-js';
+
+import type { Media, Spot, SpotInput, SpotList } from '@/services/api-schema.gen';
+
+import { getDemoAccount, type Account } from './api';
+import { openApp, openTab, type Position } from './app';
+import { signIn } from './session';
+
+const PHOTO_HUES = [205, 25, 150, 280, 50, 340];
+
+/** Returns a point in the Australian outback, outside all zones. Points of different `index` are 9 km apart. */
+export function getOutbackPoint(index: number): Position {
+  return { lat: -29.62, lng: 131 + index / 10 };
+}
+
+export function createUniqueName(name: string): string {
+  return `${name} ${randomUUID().slice(0, 4)}`;
+}
+
+/** Draws a landscape whose colours depend on `index`, as a file for the picker. */
+export function createPhoto(index: number) {
+  const getColor = (lightness: number) => `hsl(${PHOTO_HUES[index]}, 45%, ${lightness}%)`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
+    <rect width="800" height="600" fill="${getColor(78)}"/><circle cx="580" cy="150" r="55" fill="#fff8e6"/>
+    <path d="M0 380 170 190 310 330 430 240 800 420V600H0Z" fill="${getColor(52)}"/>
+    <path d="M0 480 250 390 480 470 680 350 800 410V600H0Z" fill="${getColor(30)}"/></svg>`;
+  const buffer = new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng();
+  return { name: `photo-${index}.png`, mimeType: 'image/png', buffer };
+}
+
+export async function createPendingSpot({ api }: Account, point: Position, fields: Partial<SpotInput> = {}) {
+  const upload = new FormData();
+  upload.append('purpose', 'spot_photo');
+  upload.append('file', new Blob([new Uint8Array(createPhoto(0).buffer)], { type: 'image/png' }), 'photo.png');
+  const input: SpotInput = {
+    ...point,
+    name: createUniqueName('Red Dune'),
+    description: 'Open sand with nothing to hit.',
+    styles: ['fpv'],
+    photoIds: [(await api.post<Media>('/media', upload)).data.id],
+    updatedAt: new Date().toISOString(),
+    ...fields,
+  };
+  return (await api.put<Spot>(`/spots/${randomUUID()}`, input)).data;
+}
+
+export async function createApprovedSpot(owner: Account, point: Position, fields: Partial<SpotInput> = {}) {
+  const { id, version } = await createPendingSpot(owner, point, fields);
+  const { api } = await getDemoAccount('reviewer');
+  return (await api.post<Spot>(`/review/spots/${id}/approve`, { version })).data;
+}
+
+export async function listOwnSpots({ api }: Account): Promise<Spot[]> {
+  return (await api.get<SpotList>('/me/spots')).data.items;
+}
+
+/** Takes the spots of `owner` off the map and out of the review queue. */
+export async function deleteOwnSpots(owner: Account) {
+  const reviewer = await getDemoAccount('reviewer');
+  for (const { id, status, version } of await listOwnSpots(owner)) {
+    if (status === 'approved') await reviewer.api.post(`/review/spots/${id}/unpublish`, { version, reason: 'Test' });
+    await owner.api.delete(`/spots/${id}`);
+  }
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Starts the app as `account` and opens the row of the Profile tab that starts with `title`. */
+export async function openProfileRow(page: Page, account: Account, title: string, position?: Position) {
+  await signIn(page, account);
+  await openApp(page, { position });
+  await openTab(page, 'Profile');
+  await pressButton(page, new RegExp(`^${title}`));
+}
+
+export async function typeCoordinates(page: Page, { lat, lng }: Position) {
+  const field = page.getByRole('searchbox', { name: 'Coordinates or map link' });
+  await field.fill(`${lat}, ${lng}`);
+  await field.press('Enter');
+}
+
+export async function addPhotos(page: Page, photoCount: number) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(Array.from({ length: photoCount }, (_value, index) => createPhoto(index)));
+  await expect(page.getByText(`${photoCount} of 6 photos`)).toBeVisible();
+}
+
+/** Opens the form from My submissions and fills its three steps, with 2 photos. */
+export async function fillSpotForm(page: Page, point: Position, name: string) {
+  await pressButton(page, 'Add spot');
+  await typeCoordinates(page, point);
+  await pressButton(page, 'Next: details');
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await page.getByRole('checkbox', { name: 'Cinematic' }).click();
+  await pressButton(page, 'Next: photos');
+  await addPhotos(page, 2);
+}
+
+/** Taps the map of a location picker at offsets in pixels from its centre. */
+export async function tapPickerMap(page: Page, offsets: [x: number, y: number][]) {
+  const box = await page.getByTestId('location-picker').boundingBox();
+  if (!box) throw new Error('the location picker is not visible');
+  for (const [x, y] of offsets) await page.mouse.click(box.x + box.width / 2 + x, box.y + box.height / 2 + y);
+}
