@@ -35,7 +35,12 @@ async function openPendingSpot(page: Page, reviewer: Account, name: string) {
   await openCard(page, name);
 }
 
-test('acceptance 6: an approved spot appears on the open map of a guest', async ({ page, otherPage, pilot, reviewer }) => {
+test('acceptance 6: an approved spot appears on the open map of a guest', async ({
+  page,
+  otherPage,
+  pilot,
+  reviewer,
+}) => {
   const point = getOutbackPoint(10);
   const spot = await createPendingSpot(pilot, point);
   const neighbour = await createApprovedSpot(pilot, { ...point, lat: point.lat + 0.02 });
@@ -63,10 +68,16 @@ test('acceptance 7: Reject stays disabled until a reason is entered', async ({ p
   await rejectButton.click();
 
   await expect(page.getByRole('heading', { name: 'Review queue' })).toBeVisible();
-  expect(await listOwnSpots(pilot)).toMatchObject([{ status: 'rejected', rejectReason: 'The photo shows another place.' }]);
+  expect(await listOwnSpots(pilot)).toMatchObject([
+    { status: 'rejected', rejectReason: 'The photo shows another place.' },
+  ]);
 });
 
-test('with the socket down, an approval of a spot that its owner has edited is refused', async ({ page, pilot, reviewer }) => {
+test('with the socket down, an approval of a spot that its owner has edited is refused', async ({
+  page,
+  pilot,
+  reviewer,
+}) => {
   const spot = await createPendingSpot(pilot, getOutbackPoint(12));
   await page.routeWebSocket(/\/live$/, () => undefined);
   await openPendingSpot(page, reviewer, spot.name);
@@ -82,7 +93,12 @@ test('with the socket down, an approval of a spot that its owner has edited is r
   expect(await listOwnSpots(pilot)).toMatchObject([{ status: 'pending' }]);
 });
 
-test('a zone drawn over a green spot turns its pin red on another open map', async ({ page, otherPage, pilot, reviewer }) => {
+test('a zone drawn over a green spot turns its pin red on another open map', async ({
+  page,
+  otherPage,
+  pilot,
+  reviewer,
+}) => {
   const point = getOutbackPoint(13);
   const spot = await createApprovedSpot(pilot, point);
   const zoneName = createUniqueName('Test range');

@@ -46,7 +46,7 @@ test('a draft keeps its step, text and photos across a restart', async ({ page, 
   await openProfileRow(page, pilot, 'My submissions');
   await fillSpotForm(page, point, 'Dry Creek');
 
-  await openApp(page);
+  await openApp(page, { position: point });
   await openTab(page, 'Profile');
   await pressButton(page, /^My submissions/);
   await pressButton(page, /^Dry Creek/);

@@ -2,7 +2,13 @@ import { expect } from '@playwright/test';
 
 import { pickValue } from '../e2e/support/date-picker';
 import { test } from '../e2e/support/review-fixtures';
-import { createUniqueName, openProfileRow, pressButton, tapPickerMap, typeCoordinates } from '../e2e/support/submissions';
+import {
+  createUniqueName,
+  openProfileRow,
+  pressButton,
+  tapPickerMap,
+  typeCoordinates,
+} from '../e2e/support/submissions';
 import { captureScreen } from './capture';
 
 test.describe.configure({ timeout: 400_000 });

@@ -5,7 +5,13 @@ import { openApp } from '../e2e/support/app';
 import { findSpotId } from '../e2e/support/discovery';
 import { test } from '../e2e/support/review-fixtures';
 import { signIn } from '../e2e/support/session';
-import { addPhotos, createApprovedSpot, openProfileRow, pressButton, typeCoordinates } from '../e2e/support/submissions';
+import {
+  addPhotos,
+  createApprovedSpot,
+  openProfileRow,
+  pressButton,
+  typeCoordinates,
+} from '../e2e/support/submissions';
 import { captureScreen } from './capture';
 
 const QUARRY = { lat: 46.7312, lng: 7.9621 };
@@ -22,7 +28,9 @@ test('add spot', async ({ page, context, pilot }) => {
 
   await pressButton(page, 'Next: details');
   await page.getByRole('textbox', { name: 'Name' }).fill('Qu');
-  await page.getByRole('textbox', { name: 'Description' }).fill('Wide gravel floor, tall walls to dive. Park by the gate.');
+  await page
+    .getByRole('textbox', { name: 'Description' })
+    .fill('Wide gravel floor, tall walls to dive. Park by the gate.');
   await page.getByRole('checkbox', { name: 'FPV' }).click();
   await captureScreen(page, 'submission-details');
 

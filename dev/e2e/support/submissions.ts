@@ -13,7 +13,7 @@ const PHOTO_HUES = [205, 25, 150, 280, 50, 340];
 
 /** Returns a point in the Australian outback, outside all zones. Points of different `index` are 9 km apart. */
 export function getOutbackPoint(index: number): Position {
-  return { lat: -29.62, lng: 131 + index / 10 };
+  return { lat: -29.62, lng: 130 + index / 10 };
 }
 
 export function createUniqueName(name: string): string {
@@ -71,9 +71,9 @@ export async function pressButton(page: Page, name: string | RegExp) {
 }
 
 /** Starts the app as `account` and opens the row of the Profile tab that starts with `title`. */
-export async function openProfileRow(page: Page, account: Account, title: string, position?: Position) {
+export async function openProfileRow(page: Page, account: Account, title: string) {
   await signIn(page, account);
-  await openApp(page, { position });
+  await openApp(page, { position: getOutbackPoint(0) });
   await openTab(page, 'Profile');
   await pressButton(page, new RegExp(`^${title}`));
 }

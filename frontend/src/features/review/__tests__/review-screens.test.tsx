@@ -20,8 +20,9 @@ import { buildSpot, buildSpotList } from '@test/spot-fixtures';
 const renderReviewerApp = (ownSpots: Spot[] = []) =>
   renderSignedInApp({ user: { role: 'reviewer' }, records: { spots: ownSpots } });
 const getButton = (name: string) => screen.getByRole('button', { name });
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string) => void fireEvent.press(await screen.findByRole('button', { name }));
 const typeText = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+const waitUntilClosed = () => waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Map'));
 
 function listReviewBodies(method: 'post' | 'put'): unknown[] {
   return apiMock.history[method].filter(({ url }) => url?.startsWith('/review/')).map(({ data }) => JSON.parse(data));
@@ -67,7 +68,7 @@ describe('a pending spot', () => {
     await openPendingSpot();
     typeText('Reason (needed to reject)', ' Blurred photo. ');
     await pressButton('Reject');
-    await screen.findByText('Raven Ridge was rejected.');
+    await waitUntilClosed();
     expect(listReviewBodies('post')).toEqual([{ version: 3, reason: 'Blurred photo.' }]);
   });
 
@@ -109,7 +110,7 @@ describe('the zone editor', () => {
 
   async function saveZone(): Promise<ZoneInput> {
     await pressButton('Save zone');
-    await screen.findByText('Zone saved for all pilots.');
+    await waitUntilClosed();
     return listReviewBodies('put')[0] as ZoneInput;
   }
 
@@ -160,7 +161,17 @@ describe('the zone editor', () => {
     await openZoneEditor(zone);
     await pressButton('Next');
     const { name, type, authority, notes, geometry, version, maxAltitudeM, validFrom, validTo } = zone;
-    expect(await saveZone()).toEqual({ name, type, authority, notes, geometry, version, maxAltitudeM, validFrom, validTo });
+    expect(await saveZone()).toEqual({
+      name,
+      type,
+      authority,
+      notes,
+      geometry,
+      version,
+      maxAltitudeM,
+      validFrom,
+      validTo,
+    });
   });
 
   it('shows the cause for which the server refuses the shape', async () => {
@@ -204,7 +215,7 @@ describe('the rule editor', () => {
     typeText('Altitude limit (metres above ground)', '100');
     await pressButton('Withdraw rule');
     await pressButton('Withdraw');
-    await screen.findByText('The rule of Switzerland is saved.');
+    await waitUntilClosed();
     expect(listReviewBodies('put')).toMatchObject([{ version: 2, published: false, defaultMaxAltitudeM: 100 }]);
   });
 });

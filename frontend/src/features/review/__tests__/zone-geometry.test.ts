@@ -44,7 +44,10 @@ describe('buildCircleVertices', () => {
       const vertices = buildCircleVertices(center, radiusM);
       return vertices.every(([lng, lat], index) => {
         const [nextLng, nextLat] = vertices[(index + 1) % vertices.length] as Position;
-        const distanceM = measureDistanceM(convertToPoint(center), { lng: (lng + nextLng) / 2, lat: (lat + nextLat) / 2 });
+        const distanceM = measureDistanceM(convertToPoint(center), {
+          lng: (lng + nextLng) / 2,
+          lat: (lat + nextLat) / 2,
+        });
         return distanceM >= radiusM && distanceM <= radiusM * 1.02;
       });
     });

@@ -16,7 +16,7 @@ jest.mock('@/features/media/pick-media');
 const BOUNDS = { west: 8.1, south: 46.85, east: 8.15, north: 46.9 };
 
 const getButton = (name: string) => screen.getByRole('button', { name });
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name: string | RegExp) => void fireEvent.press(await screen.findByRole('button', { name }));
 const typeText = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function openNewSpotForm(options?: Parameters<typeof renderSignedInApp>[0]) {
@@ -115,7 +115,9 @@ describe('the form', () => {
     await pressButton('Remove photo 1');
     await pressButton('Submit for review');
     await screen.findByText('Pending');
-    expect(server.list('spots')).toMatchObject([{ ...SWISS_POINT, name: 'Old Quarry', styles: ['fpv'], photoIds: ['c', 'b'] }]);
+    expect(server.list('spots')).toMatchObject([
+      { ...SWISS_POINT, name: 'Old Quarry', styles: ['fpv'], photoIds: ['c', 'b'] },
+    ]);
   });
 
   it('returns to the previous step on the system back action', async () => {
@@ -207,7 +209,9 @@ describe('a report', () => {
     await openScreen('Report', SWISS_POINT);
     typeText('What’s wrong?', 'A heliport is missing.');
     await pressButton('Send report');
-    await waitFor(() => expect(server.list('reports')).toMatchObject([{ ...SWISS_POINT, text: 'A heliport is missing.' }]));
+    await waitFor(() =>
+      expect(server.list('reports')).toMatchObject([{ ...SWISS_POINT, text: 'A heliport is missing.' }]),
+    );
   });
 
   it('requires a text', async () => {
