@@ -92,7 +92,7 @@ test('a pin within 50 m of an approved spot warns and still continues', async ({
   await openProfileRow(page, pilot, 'My submissions');
 
   await pressButton(page, 'Add spot');
-  await typeCoordinates(page, { ...point, lat: -29.6203 });
+  await typeCoordinates(page, { ...point, lat: point.lat + 0.0003 });
 
   await expect(page.getByText(`${existing.name} is 33 m away`)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Next: details' })).toBeEnabled();

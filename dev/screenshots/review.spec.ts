@@ -11,8 +11,6 @@ import {
 } from '../e2e/support/submissions';
 import { captureScreen } from './capture';
 
-test.describe.configure({ timeout: 400_000 });
-
 test('review queue', async ({ page, reviewer }) => {
   await openProfileRow(page, reviewer, 'Review queue');
   await expect(page.getByTestId('spot-row').first()).toBeVisible();

@@ -16,8 +16,6 @@ import { captureScreen } from './capture';
 
 const QUARRY = { lat: 46.7312, lng: 7.9621 };
 
-test.describe.configure({ timeout: 400_000 });
-
 test('add spot', async ({ page, context, pilot }) => {
   await createApprovedSpot(pilot, { ...QUARRY, lat: 46.73149 }, { name: 'Old Quarry' });
   await openProfileRow(page, pilot, 'My submissions');

@@ -11,9 +11,9 @@ import { signIn } from './session';
 
 const PHOTO_HUES = [205, 25, 150, 280, 50, 340];
 
-/** Returns a point in the Australian outback, outside all zones. Points of different `index` are 9 km apart. */
+/** Returns a point in the Australian outback, outside all zones. Points are over 35 km apart, so their pins never cluster. */
 export function getOutbackPoint(index: number): Position {
-  return { lat: -29.62, lng: 130 + index / 10 };
+  return { lat: -29.625 + Math.floor(index / 8) / 2, lng: 127.125 + (index % 8) / 2 };
 }
 
 export function createUniqueName(name: string): string {
