@@ -37,7 +37,7 @@ export async function openLinkedCheck(page: Page, { lat, lng }: Position): Promi
 
 /** Starts the app at `position`, waits until the map has moved there, and presses "Check here". */
 export async function checkDevicePosition(page: Page, position: Position): Promise<Locator> {
-  const cellResponse = page.waitForResponse(/\/zones\?/, { timeout: 0 });
+  const cellResponse = page.waitForResponse(/\/zones\?/);
   await openApp(page, { position });
   await cellResponse;
   await page.getByRole('button', { name: 'Check here' }).click();

@@ -10,10 +10,16 @@ export interface LocalDateTime {
   time: string;
 }
 
-function createNumericFormat(timeZone: string): Intl.DateTimeFormat {
+/** Creating a format is slow on Hermes, and one render converts many times. */
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
   const digits = '2-digit';
   const fields = { year: 'numeric', month: digits, day: digits, hour: digits, minute: digits } as const;
-  return new Intl.DateTimeFormat('en-GB', { ...fields, hourCycle: 'h23', timeZone });
+  const format =
+    formatsByTimeZone.get(timeZone) ?? new Intl.DateTimeFormat('en-GB', { ...fields, hourCycle: 'h23', timeZone });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
 }
 
 /** Returns the IANA time zone at `point`, or UTC when the time zone database of the device is too old to have it. */
@@ -21,7 +27,7 @@ export function getTimeZone(point: MapPoint): string {
   if (!isValidPoint(point)) return 'UTC';
   const timeZone = lookUpTimeZone(point.lat, point.lng);
   try {
-    createNumericFormat(timeZone);
+    getNumericFormat(timeZone);
     return timeZone;
   } catch {
     return 'UTC';
@@ -29,7 +35,7 @@ export function getTimeZone(point: MapPoint): string {
 }
 
 export function convertToLocal(timeMs: number, timeZone: string): LocalDateTime {
-  const [day, month, year, hour, minute] = createNumericFormat(timeZone).format(timeMs).match(/\d+/g) ?? [];
+  const [day, month, year, hour, minute] = getNumericFormat(timeZone).format(timeMs).match(/\d+/g) ?? [];
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 

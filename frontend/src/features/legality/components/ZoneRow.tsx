@@ -50,7 +50,7 @@ export function ZoneRow({ zone, timeZone, isUpcoming, position, showsNotes }: Zo
     zone.authority,
     isEstimated && t('legality.zone.approximate'),
   ];
-  const lines = [details.filter(Boolean).join(' · '), showsNotes && shortenNotes(zone.notes)];
+  const lines = [details.filter(Boolean).join('\u00a0· '), showsNotes && shortenNotes(zone.notes)];
   return (
     <ListRow
       icon={getZoneIcon(zone)}
