@@ -63,7 +63,7 @@ export function LocationPicker(props: LocationPickerProps) {
   }
 
   return (
-    <View style={tw`flex-1 overflow-hidden border-y border-border`}>
+    <View style={tw`min-h-32 flex-1 overflow-hidden border-y border-border`}>
       <ThemedMap
         {...mapProps}
         ref={map}
