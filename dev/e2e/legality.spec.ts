@@ -85,7 +85,7 @@ test('copies the coordinates', async ({ page, context }) => {
 test('finds the rules of a country before a trip', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Country rules' }).click();
+  await page.getByRole('button', { name: 'Rules by country' }).click();
   await page.getByRole('searchbox', { name: 'Search countries' }).fill('jap');
   await page.getByRole('button', { name: /^Japan/ }).click();
   await expect(page.getByText('Needed for 100 g or more.')).toBeVisible();

@@ -88,7 +88,7 @@ test('offline checks', async ({ page }) => {
 test('country rules', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Country rules' }).click();
+  await page.getByRole('button', { name: 'Rules by country' }).click();
   const row = page.getByRole('button', { name: /^Austria/ });
   await expect(row).toBeVisible();
   await captureScreen(page, 'country-rules');

@@ -143,6 +143,16 @@ describe('check with saved data', () => {
     expect(screen.getByText(/more than a day old/)).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Offline', () => apiMock.onGet().networkError()],
+    ['Couldn’t update', () => apiMock.onGet().reply(200, '<html></html>')],
+  ])('labels a saved verdict "%s" after a failed download', async (expectedLabel, mockFailure) => {
+    mockFailure();
+    await openCheckWithSavedCell(0);
+    await findVerdict('Allowed');
+    expect(screen.getByText(new RegExp(`^${expectedLabel} – data from `))).toBeOnTheScreen();
+  });
+
   it('shows Unknown for a cell that is 29 days old', async () => {
     apiMock.onGet().networkError();
     await openCheckWithSavedCell(29 * DAY_MS);

@@ -9,6 +9,7 @@ import type { MapPoint } from '@/adapters/map/map-adapter';
 import { Banner } from '@/components/Banner';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { hasErrorCode } from '@/services/api-error';
 
 import { listNeighbourCountryCodes } from '../country';
 import { useCountryName } from '../hooks/use-country-name';
@@ -32,12 +33,14 @@ function SavedDataNotice({ check, error, isFetching }: CheckNoticesProps) {
 
   const isStale = check.verdictInput.nowMs - fetchedAtMs > STALE_WARNING_AGE_MS;
   if (isOnline && !error && !isStale) return null;
+  // A phone with a weak signal reports a connection, although no request gets through.
+  const isReachable = isOnline && !hasErrorCode(error, 'network');
   const onlineKey = isFetching ? 'legality.updating' : 'legality.updateFailed';
   return (
     <Banner
-      icon={isOnline ? CloudAlertIcon : CloudOffIcon}
+      icon={isReachable ? CloudAlertIcon : CloudOffIcon}
       tone={isStale ? 'restricted' : 'unknown'}
-      title={t(isOnline ? onlineKey : 'legality.offline', { date: formatDate(fetchedAtMs) })}
+      title={t(isReachable ? onlineKey : 'legality.offline', { date: formatDate(fetchedAtMs) })}
       message={isStale ? t('legality.staleData') : t('legality.savedAt', { time: formatTime(fetchedAtMs) })}
       action={isOnline && !isFetching ? { label: t('common.retry'), onPress: retryCheck } : undefined}
     />
