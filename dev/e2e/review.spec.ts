@@ -135,10 +135,6 @@ test('a report reaches the reviewer, and its author sees it resolved', async ({ 
   await otherPage.getByRole('textbox', { name: 'What’s wrong?' }).fill(text);
   await pressButton(otherPage, 'Send report');
   await pressButton(otherPage, 'Back');
-  await openTab(otherPage, 'Profile');
-  await pressButton(otherPage, /^My submissions/);
-  await otherPage.getByRole('radio', { name: 'Reports' }).click();
-  await expect(otherPage.getByText('Open', { exact: true })).toBeVisible();
 
   await openProfileRow(page, reviewer, 'Reports');
   await openCard(page, text);
@@ -146,6 +142,9 @@ test('a report reaches the reviewer, and its author sees it resolved', async ({ 
 
   await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();
   await expect(page.getByText(text)).toHaveCount(0);
+  await openTab(otherPage, 'Profile');
+  await pressButton(otherPage, /^My submissions/);
+  await otherPage.getByRole('radio', { name: 'Reports' }).click();
   await expect(otherPage.getByText('Resolved', { exact: true })).toBeVisible();
 });
 

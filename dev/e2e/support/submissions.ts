@@ -88,7 +88,7 @@ export async function addPhotos(page: Page, photoCount: number) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from library');
   await (await fileChooser).setFiles(Array.from({ length: photoCount }, (_value, index) => createPhoto(index)));
-  await expect(page.getByText(`${photoCount} of 6 photos`)).toBeVisible();
+  await expect(page.getByRole('img', { name: `Photo ${photoCount}` })).toBeVisible();
 }
 
 /** Opens the form from My submissions and fills its three steps, with 2 photos. */
