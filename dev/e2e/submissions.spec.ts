@@ -79,7 +79,7 @@ test('a failed upload keeps the submission for a retry', async ({ page, pilot })
   await page.route(`${API_URL}/media`, (route) => route.abort());
 
   await pressButton(page, 'Submit for review');
-  await expect(page.getByText('1 change is safe on this phone')).toBeVisible();
+  await expect(page.getByRole('alert').getByText('1 change is safe on this phone')).toBeVisible();
   await page.unroute(`${API_URL}/media`);
 
   await expect(page.getByTestId('submission')).toContainText('Pending', { timeout: 60_000 });

@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import type { Account } from '../e2e/support/api';
 import { pickValue } from '../e2e/support/date-picker';
 import { test } from '../e2e/support/review-fixtures';
 import {
@@ -17,6 +18,7 @@ test('review queue', async ({ page, reviewer }) => {
   await captureScreen(page, 'review-queue');
   await pressButton(page, /^Lac des Fées/);
   await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Photo 1/ }).locator('img')).toBeVisible();
   await captureScreen(page, 'review-spot', { isInManual: true });
   await page.getByRole('heading', { name: 'Nearby spots' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'review-spot-map');
@@ -29,11 +31,14 @@ test('reports', async ({ page, reviewer }) => {
   await captureScreen(page, 'review-report');
 });
 
-test('zone editor', async ({ page, reviewer }) => {
-  const name = createUniqueName('Air show');
+async function openZoneEditor(page: Page, reviewer: Account) {
   await openProfileRow(page, reviewer, 'Zones');
   await pressButton(page, 'Draw a zone');
   await typeCoordinates(page, { lat: 46.7125, lng: 7.9605 });
+}
+
+test('zone outline', async ({ page, reviewer }) => {
+  await openZoneEditor(page, reviewer);
   await tapPickerMap(page, [
     [-120, -60],
     [20, -120],
@@ -44,7 +49,11 @@ test('zone editor', async ({ page, reviewer }) => {
   await captureScreen(page, 'review-zone-outline', { isInManual: true });
   await tapPickerMap(page, [[140, -110]]);
   await captureScreen(page, 'review-zone-invalid');
+});
 
+test('zone details', async ({ page, reviewer }) => {
+  const name = createUniqueName('Air show');
+  await openZoneEditor(page, reviewer);
   await page.getByRole('radio', { name: 'Circle' }).click();
   await pressButton(page, 'Centre here');
   await captureScreen(page, 'review-zone-circle');

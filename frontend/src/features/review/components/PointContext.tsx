@@ -19,7 +19,8 @@ import { copyCoordinates } from '@/features/spots/sharing';
 import { PointVerdictCard } from '@/features/submissions/components/PointVerdictCard';
 import { useTheme } from '@/hooks/use-theme';
 
-const PREVIEW_ZOOM = 14;
+/** At mid latitudes this includes the nearby spots, within 2 km of the point. */
+const PREVIEW_ZOOM = 12;
 
 /** What a reviewer needs to judge `point`: its verdict, a map with the zones and `markers`, and its restrictions. */
 export function PointContext({ point, markers = [] }: { point: MapPoint; markers?: MapMarker[] }) {
