@@ -5,7 +5,10 @@ import type { MapPoint } from '@/adapters/map/map-adapter';
 export const locationMock = jest.mocked(Location);
 
 export function buildFix({ lat, lng }: MapPoint, accuracyM = 6): Location.LocationObject {
-  return { coords: { latitude: lat, longitude: lng, accuracy: accuracyM }, timestamp: 0 } as Location.LocationObject;
+  return {
+    coords: { latitude: lat, longitude: lng, accuracy: accuracyM },
+    timestamp: Date.now(),
+  } as Location.LocationObject;
 }
 
 /** Grants the permission and puts the device at `point`, or denies the permission for null. */

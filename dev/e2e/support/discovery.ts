@@ -1,9 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 import axios from 'axios';
 
-import type { SearchResultList } from '@/services/api-schema.gen';
+import type { Media, SearchResultList } from '@/services/api-schema.gen';
 
-import { API_URL } from './api';
+import { type Account, API_URL } from './api';
+import type { Position } from './app';
+import { createApprovedSpot, createPhoto } from './submissions';
 
 /** On the shore of Lake Brienz, with allowed and restricted catalogue spots around it. */
 export const INTERLAKEN = { lat: 46.69, lng: 7.9 };
@@ -15,6 +17,18 @@ export async function findSpotId(name: string): Promise<string> {
   const spot = items.find((item) => item.type === 'spot' && item.name === name);
   if (!spot) throw new Error(`the catalogue has no spot with name=${name}`);
   return spot.id;
+}
+
+/** Publishes a spot with two photos and a name of the maximum length. */
+export async function createGallerySpot(owner: Account, point: Position) {
+  const uploads = [0, 1].map(async (index) => {
+    const form = new FormData();
+    form.append('purpose', 'spot_photo');
+    form.append('file', new Blob([new Uint8Array(createPhoto(index).buffer)], { type: 'image/png' }), 'photo.png');
+    return (await owner.api.post<Media>('/media', form)).data.id;
+  });
+  const name = 'The long red dunes behind the old stock route and salt lakes';
+  return createApprovedSpot(owner, point, { name, photoIds: await Promise.all(uploads) });
 }
 
 /** The test server trusts X-Forwarded-For from loopback. */

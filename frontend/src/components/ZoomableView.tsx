@@ -23,10 +23,16 @@ export function ZoomableView({ children }: { children: ReactNode }) {
   const offsetY = useSharedValue(0);
 
   const pinch = Gesture.Pinch().onChange((event) => scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)));
-  const pan = Gesture.Pan().onChange((event) => {
-    offsetX.set(clampOffset(offsetX.get() + event.changeX, size.get().width, scale.get()));
-    offsetY.set(clampOffset(offsetY.get() + event.changeY, size.get().height, scale.get()));
-  });
+  const pan = Gesture.Pan()
+    // Without a zoom, a drag belongs to an enclosing pager.
+    .manualActivation(true)
+    .onTouchesMove((_event, state) => {
+      if (scale.get() > 1) state.activate();
+    })
+    .onChange((event) => {
+      offsetX.set(clampOffset(offsetX.get() + event.changeX, size.get().width, scale.get()));
+      offsetY.set(clampOffset(offsetY.get() + event.changeY, size.get().height, scale.get()));
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE)));

@@ -9,22 +9,28 @@ const FIX_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 60_000;
 /** Android blurs an approximate position to about 2 km, and iOS to 1 km or more. */
 const MAX_PRECISE_ACCURACY_M = 500;
+/** A missing radius must not read as an exact position. */
+const DEFAULT_ACCURACY_M = 100;
 const WATCH_DISTANCE_INTERVAL_M = 5;
 
 let runningRefresh: Promise<DevicePosition | null> | null = null;
+
+function isRecent(timestampMs: number): boolean {
+  return Math.abs(Date.now() - timestampMs) <= MAX_POSITION_AGE_MS;
+}
 
 function storeFailure(status: LocationStatus): null {
   useLocationStore.setState({ status, position: null });
   return null;
 }
 
-function storeFix({ coords }: Location.LocationObject, permission: Location.LocationPermissionResponse) {
+function storeFix({ coords, timestamp }: Location.LocationObject, permission: Location.LocationPermissionResponse) {
   const point = { lat: coords.latitude, lng: coords.longitude };
   const isReduced = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
-  // A reduced permission blurs the point, so a small or missing radius would overstate the accuracy.
-  const accuracyM = isReduced ? Math.max(coords.accuracy ?? 0, MAX_PRECISE_ACCURACY_M) : coords.accuracy;
-  const isApproximate = (accuracyM ?? 0) >= MAX_PRECISE_ACCURACY_M;
-  const position = { point, accuracyM, receivedAtMs: Date.now() };
+  // A reduced permission blurs the point, so a small radius would overstate the accuracy.
+  const accuracyM = Math.max(coords.accuracy ?? DEFAULT_ACCURACY_M, isReduced ? MAX_PRECISE_ACCURACY_M : 0);
+  const isApproximate = accuracyM >= MAX_PRECISE_ACCURACY_M;
+  const position = { point, accuracyM, measuredAtMs: timestamp };
   useLocationStore.setState({ status: isApproximate ? 'approximate' : 'granted', position });
   return position;
 }
@@ -66,8 +72,13 @@ export function refreshPosition({ shouldPrompt }: { shouldPrompt: boolean }): Pr
 /** Resolves with a position that is at most 60 s old, or with null. The store's `status` then has the cause. */
 export async function requestFreshPosition(): Promise<DevicePosition | null> {
   const { position } = useLocationStore.getState();
-  const isFresh = position !== null && Math.abs(Date.now() - position.receivedAtMs) <= MAX_POSITION_AGE_MS;
-  return isFresh ? position : refreshPosition({ shouldPrompt: true });
+  return position && isRecent(position.measuredAtMs) ? position : refreshPosition({ shouldPrompt: true });
+}
+
+/** The device may have travelled while the app was in the background. */
+export function discardStalePosition(): void {
+  const { position } = useLocationStore.getState();
+  if (position && !isRecent(position.measuredAtMs)) useLocationStore.setState({ status: 'pending', position: null });
 }
 
 /** Resolves at once with the system's last fix, of any age. It may position the camera, and never a check. */
@@ -81,5 +92,6 @@ export async function findLastKnownPoint(): Promise<MapPoint | null> {
 export async function watchPosition(): Promise<Location.LocationSubscription> {
   const permission = await Location.getForegroundPermissionsAsync();
   const options = { accuracy: Location.Accuracy.High, distanceInterval: WATCH_DISTANCE_INTERVAL_M };
-  return Location.watchPositionAsync(options, (fix) => storeFix(fix, permission));
+  // iOS can deliver its cached fix first.
+  return Location.watchPositionAsync(options, (fix) => isRecent(fix.timestamp) && storeFix(fix, permission));
 }

@@ -5,8 +5,7 @@ import type { MapUserPosition } from '@/adapters/map/map-adapter';
 export type LocationStatus = 'pending' | 'granted' | 'approximate' | 'denied' | 'switchedOff' | 'timedOut';
 
 export interface DevicePosition extends MapUserPosition {
-  /** On the device clock. */
-  receivedAtMs: number;
+  measuredAtMs: number;
 }
 
 interface LocationState {

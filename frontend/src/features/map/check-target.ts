@@ -5,6 +5,7 @@ import { measureDistanceM } from '@/features/legality/geodesy';
 const EQUATOR_METRES_PER_POINT_AT_ZOOM_0 = 156_543;
 /** About the radius of a marker, in points. */
 const SNAP_RADIUS = 14;
+const MIN_MOVE_M = 10;
 
 export function isAtCameraCenter(point: MapPoint, { center, zoom }: MapCamera): boolean {
   const metresPerPoint = (EQUATOR_METRES_PER_POINT_AT_ZOOM_0 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** zoom;
@@ -28,4 +29,17 @@ export function findCheckTarget(
   if (selectedSpot && isAtCameraCenter(selectedSpot, camera)) return convertSpotToCheckedPoint(selectedSpot);
   if (position && isAtCameraCenter(position.point, camera)) return convertPositionToCheckedPoint(position);
   return { ...camera.center, origin: 'mapCentre' };
+}
+
+/**
+ * Returns the point that an open check must show for the latest `position`. A check of the device position follows it
+ * beyond the GPS noise, and closes (null) when it is lost. Any other check is returned unchanged.
+ */
+export function updatePositionCheck(checked: CheckedPoint | null, position: MapUserPosition | null) {
+  if (checked?.origin !== 'position') return checked;
+  if (!position) return null;
+  const toleranceM = Math.max(MIN_MOVE_M, Math.min(checked.accuracyM ?? 0, position.accuracyM ?? 0));
+  const hasMoved = measureDistanceM(checked, position.point) > toleranceM;
+  const hasAccuracyChanged = Math.abs((position.accuracyM ?? 0) - (checked.accuracyM ?? 0)) > toleranceM;
+  return hasMoved || hasAccuracyChanged ? convertPositionToCheckedPoint(position) : checked;
 }

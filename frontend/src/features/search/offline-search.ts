@@ -47,9 +47,7 @@ export async function loadSearchEntries(files: FileStore): Promise<SearchEntry[]
   const spotEntries = mergeSpotAreas(areas).map(({ id, name, countryCode, lat, lng }) =>
     createSearchEntry({ type: 'spot', id, name, region: null, countryCode, lat, lng }),
   );
-  // Overlapping sources can hold the same town.
-  const placesById = new Map(places.map((place) => [`${place.name}@${place.lat},${place.lng}`, place]));
-  const placeEntries = [...placesById].map(([id, place]) => createSearchEntry({ ...place, type: 'place', id }));
+  const placeEntries = places.map((place, index) => createSearchEntry({ ...place, type: 'place', id: String(index) }));
   return [...spotEntries, ...placeEntries];
 }
 

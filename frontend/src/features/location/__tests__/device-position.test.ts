@@ -1,6 +1,6 @@
 import { buildFix, locationMock, mockDeviceLocation } from '@test/device-location';
 
-import { refreshPosition, requestFreshPosition, watchPosition } from '../device-position';
+import { discardStalePosition, refreshPosition, requestFreshPosition, watchPosition } from '../device-position';
 import { useLocationStore } from '../store';
 
 const POINT = { lat: 46.5, lng: 8.5 };
@@ -78,4 +78,28 @@ it('stores each watched fix', async () => {
   locationMock.watchPositionAsync.mock.lastCall?.[1](buildFix({ lat: 47, lng: 9 }));
 
   expect(useLocationStore.getState().position?.point).toEqual({ lat: 47, lng: 9 });
+});
+
+it('ignores a watched fix that is older than 60 s', async () => {
+  await watchPosition();
+
+  locationMock.watchPositionAsync.mock.lastCall?.[1]({ ...buildFix(POINT), timestamp: Date.now() - 60_001 });
+
+  expect(useLocationStore.getState().position).toBeNull();
+});
+
+it('assumes an accuracy of 100 m for a fix without one', async () => {
+  const fix = buildFix(POINT);
+  locationMock.getCurrentPositionAsync.mockResolvedValue({ ...fix, coords: { ...fix.coords, accuracy: null } });
+
+  expect((await requestFreshPosition())?.accuracyM).toBe(100);
+});
+
+it('discards a position that is older than 60 s', async () => {
+  await requestFreshPosition();
+  jest.advanceTimersByTime(60_001);
+
+  discardStalePosition();
+
+  expect(useLocationStore.getState()).toEqual({ status: 'pending', position: null });
 });

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { runInBackground } from '@/services/logger';
 
-import { refreshPosition, watchPosition } from '../device-position';
+import { discardStalePosition, refreshPosition, watchPosition } from '../device-position';
 import { useLocationStore } from '../store';
 
 /**
@@ -16,7 +16,9 @@ export function usePositionUpdates(shouldWatch: boolean): void {
   useEffect(() => {
     void refreshPosition({ shouldPrompt: true });
     return focusManager.subscribe((isFocused) => {
-      if (isFocused) void refreshPosition({ shouldPrompt: false });
+      if (!isFocused) return;
+      discardStalePosition();
+      void refreshPosition({ shouldPrompt: false });
     });
   }, []);
 

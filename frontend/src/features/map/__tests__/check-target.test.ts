@@ -1,6 +1,6 @@
 import { offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
 
-import { findCheckTarget } from '../check-target';
+import { convertPositionToCheckedPoint, findCheckTarget, updatePositionCheck } from '../check-target';
 
 const POSITION = { point: SWISS_POINT, accuracyM: 40 };
 
@@ -20,4 +20,30 @@ it('returns the selected spot when the map is centred on it', () => {
   const spot = { ...SWISS_POINT, name: 'Raven Ridge' };
 
   expect(findCheckTarget({ center: SWISS_POINT, zoom: 12 }, null, spot)).toEqual({ ...spot, origin: 'spot' });
+});
+
+describe('updatePositionCheck', () => {
+  const checked = convertPositionToCheckedPoint(POSITION);
+
+  it('keeps the point for a move within the accuracy radius', () => {
+    expect(updatePositionCheck(checked, { ...POSITION, point: offsetPoint(SWISS_POINT, 30) })).toBe(checked);
+  });
+
+  it('follows a move beyond the accuracy radius', () => {
+    const point = offsetPoint(SWISS_POINT, 50);
+
+    expect(updatePositionCheck(checked, { ...POSITION, point })).toMatchObject(point);
+  });
+
+  it('follows a much larger accuracy radius', () => {
+    expect(updatePositionCheck(checked, { ...POSITION, accuracyM: 2_000 })?.accuracyM).toBe(2_000);
+  });
+
+  it('closes the check when the position is lost', () => expect(updatePositionCheck(checked, null)).toBeNull());
+
+  it('leaves the check of a chosen point unchanged', () => {
+    const chosenPoint = { ...SWISS_POINT, origin: 'chosenPoint' } as const;
+
+    expect(updatePositionCheck(chosenPoint, null)).toBe(chosenPoint);
+  });
 });

@@ -1,11 +1,9 @@
-import MapIcon from 'lucide-react-native/icons/map';
-import SatelliteIcon from 'lucide-react-native/icons/satellite';
 import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MapLayer } from '@/adapters/map/map-adapter';
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -16,7 +14,6 @@ import { MapLegend } from './MapLegend';
 
 const HEIGHT_FRACTION = 0.86;
 const LAYERS: MapLayer[] = ['standard', 'satellite'];
-const LAYER_ICONS = { standard: MapIcon, satellite: SatelliteIcon };
 
 export function LayersSheet({ onClose }: { onClose: () => void }) {
   const { tw } = useTheme();
@@ -31,18 +28,12 @@ export function LayersSheet({ onClose }: { onClose: () => void }) {
           </Text>
           <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
         </View>
-        <View role="radiogroup" style={tw`flex-row gap-2`}>
-          {LAYERS.map((layer) => (
-            <Chip
-              key={layer}
-              role="radio"
-              label={t(`map.layers.${layer}`)}
-              icon={LAYER_ICONS[layer]}
-              isSelected={layer === selectedLayer}
-              onPress={() => useMapStore.setState({ layer })}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          values={LAYERS}
+          selected={selectedLayer}
+          getLabel={(layer) => t(`map.layers.${layer}`)}
+          onSelect={(layer) => useMapStore.setState({ layer })}
+        />
       </View>
       <MapLegend />
     </Sheet>

@@ -26,6 +26,7 @@ import { ThemedMap } from '../components/ThemedMap';
 import { useAutomaticCamera } from '../hooks/use-automatic-camera';
 import { useCameraRequests } from '../hooks/use-camera-requests';
 import { useLinkedCheck } from '../hooks/use-linked-check';
+import { usePositionCheckUpdates } from '../hooks/use-position-check-updates';
 import { useSpotMarkers } from '../hooks/use-spot-markers';
 import { selectSettledViewport, useMapStore } from '../store';
 
@@ -66,6 +67,7 @@ export function MapScreen() {
   usePositionUpdates(useIsFocused());
   useAutomaticCamera();
   useLinkedCheck();
+  usePositionCheckUpdates();
   useAndroidBack(selectedSpot !== undefined && !checkedPoint, clearSelectedSpot);
 
   return (

@@ -17,6 +17,9 @@ import type { SearchResult } from '@/services/api-schema.gen';
 import { useSearch } from '../hooks/use-search';
 import { SearchResults } from './SearchResults';
 
+/** KeyboardAvoidingView measures from its parent, which starts below the title of a tab. */
+const TAB_TITLE_HEIGHT = 64;
+
 interface SearchPanelProps {
   /** Lays the panel over a map, which receives the touches between the children. */
   isFloating?: boolean;
@@ -87,7 +90,11 @@ export function SearchPanel({ isFloating = false, onSelectSpot, onSelectPoint, c
         </View>
       </View>
       {isActive && (
-        <KeyboardAvoidingView behavior="padding" style={tw`flex-1`}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={isFloating ? 0 : insets.top + TAB_TITLE_HEIGHT}
+          style={tw`flex-1`}
+        >
           <ScreenScrollView keyboardDismissMode="on-drag">
             <SearchResults state={state} onSelectResult={selectResult} onSubmit={submitSearch} />
           </ScreenScrollView>

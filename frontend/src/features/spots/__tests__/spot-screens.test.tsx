@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform, Share } from 'react-native';
 
@@ -220,6 +220,19 @@ describe('spot detail', () => {
     await openDetail(RIDGE.id);
 
     expect(await screen.findByText('This spot is no longer available')).toBeOnTheScreen();
+  });
+
+  it('prefers a later tile to the response of an earlier visit', async () => {
+    await openDetail(RIDGE.id);
+    await screen.findByText('Allowed up to 120 m');
+    await pressButton('Back');
+    mockSpotApi([{ ...RIDGE, zones: [buildZone({ type: 'prohibited' })] }]);
+    apiMock.onGet(`/spots/${RIDGE.id}`).networkError();
+    await act(() => queryClient.invalidateQueries({ queryKey: ['spots'] }));
+
+    await openScreen('SpotDetail', { spotId: RIDGE.id });
+
+    expect(await screen.findByText('Prohibited')).toBeOnTheScreen();
   });
 
   it('opens a visited spot after a restart without a connection', async () => {

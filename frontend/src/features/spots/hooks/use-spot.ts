@@ -34,16 +34,18 @@ function useStoredSpot(spotId: string, shouldReadFiles: boolean) {
 export function useSpot(spotId: string): { state: SpotState; refetch: () => Promise<unknown> } {
   const { files } = useDependencies();
   const ownSpot = useUnpublishedSpots().find(({ id }) => id === spotId);
-  const { data, error, isPending, refetch } = useQuery(createSpotQuery(files, spotId));
+  const { data, error, isFetching, refetch } = useQuery(createSpotQuery(files, spotId));
   const isNotFound = hasErrorCode(error, 'not_found');
-  const isOffline = useIsRequestSlow(isPending) || (error !== null && !isNotFound);
+  const isOffline = useIsRequestSlow(isFetching) || (error !== null && !isNotFound);
   const stored = useStoredSpot(spotId, isOffline);
 
   function getState(): SpotState {
     // The user's own copy includes the edits that the server has not received yet.
     if (ownSpot) return { type: 'ready', spot: ownSpot, isOffline };
     if (isNotFound) return { type: 'notFound' };
-    const spot = data ?? stored.spot;
+    // A tile that was fetched after the last visit of this screen can hold a new zone.
+    const storedAtMs = stored.spot?.coverage?.fetchedAtMs ?? 0;
+    const spot = data && data.coverage.fetchedAtMs >= storedAtMs ? data : stored.spot;
     if (spot) return { type: 'ready', spot, isOffline };
     return error && !stored.isLoading ? { type: 'error', error } : { type: 'loading' };
   }

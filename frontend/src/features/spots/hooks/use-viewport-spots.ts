@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 
 import type { MapViewport } from '@/adapters/map/map-adapter';
+import { useCurrentTimeMs } from '@/features/legality/hooks/use-current-time';
 import { useSpotVerdicts } from '@/features/legality/hooks/use-spot-verdicts';
 import type { Verdict, ZoneCoverage } from '@/features/legality/verdict';
 import { isPointInBounds } from '@/features/map/geometry';
+import { usePlannedTimeStore } from '@/features/planning/store';
 import { useUnpublishedSpots } from '@/features/submissions/hooks/use-unpublished-spots';
 import type { Spot } from '@/services/api-schema.gen';
 
@@ -25,7 +27,10 @@ export function useViewportSpots(viewport: MapViewport | null) {
     const ownIds = new Set(ownSpots.map(({ id }) => id));
     return [...ownSpots, ...tileSpots.filter(({ id }) => !ownIds.has(id))];
   }, [ownSpots, tileSpots]);
-  const loadedSpots: DisplayedSpot[] = useSpotVerdicts(allSpots);
+  // The zones are drawn for the planned time of an open check, and the pins must agree with them.
+  const plannedAtMs = usePlannedTimeStore((state) => state.plannedAtMs);
+  const timeMs = Math.max(useCurrentTimeMs(), plannedAtMs ?? 0);
+  const loadedSpots: DisplayedSpot[] = useSpotVerdicts(allSpots, timeMs);
   const matchingSpots = useMemo(
     () => loadedSpots.filter((spot) => matchesFilters(spot, filters)),
     [loadedSpots, filters],

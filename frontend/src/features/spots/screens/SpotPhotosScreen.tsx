@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
+import { ZoomableView } from '@/components/ZoomableView';
 import { MediaImage } from '@/features/media/components/MediaImage';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 
 import { PhotoPager } from '../components/PhotoPager';
-
-/** Only iOS zooms a ScrollView. */
-const MAX_ZOOM_SCALE = 4;
 
 export function SpotPhotosScreen({ route }: RootScreenProps<'SpotPhotos'>) {
   const { tw } = useTheme();
@@ -31,7 +28,7 @@ export function SpotPhotosScreen({ route }: RootScreenProps<'SpotPhotos'>) {
         index={index}
         onIndexChange={setIndex}
         renderPhoto={(mediaId, photoIndex) => (
-          <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={tw`flex-1`}>
+          <ZoomableView>
             <MediaImage
               mediaId={mediaId}
               isPublic={isPublic}
@@ -39,7 +36,7 @@ export function SpotPhotosScreen({ route }: RootScreenProps<'SpotPhotos'>) {
               label={getLabel(photoIndex)}
               style={tw`flex-1`}
             />
-          </ScrollView>
+          </ZoomableView>
         )}
       />
     </StackScreen>
