@@ -6,26 +6,41 @@ import (
 	"crypto/sha256"
 	"errors"
 	"sync"
+	"sync/atomic"
 
 	lru "github.com/hashicorp/golang-lru/v2"
 )
 
 const (
 	minCompressedBytes = 1024
-	// Compression dominates the cost of a large map response, and many clients request the same one.
-	minCachedBytes  = 128 << 10
-	cachedBodyCount = 32
+	// Compression dominates the cost of a map response, and many clients request the same one.
+	maxCachedBodyCount = 8192
+	maxCachedBytes     = 32 << 20
 )
 
 // compressor gzips response bodies. Its cache is keyed by content, so an entry is never stale.
 type compressor struct {
-	cache   *lru.Cache[[sha256.Size]byte, []byte]
-	writers sync.Pool
+	cache       *lru.Cache[[sha256.Size]byte, []byte]
+	cachedBytes atomic.Int64
+	writers     sync.Pool
 }
 
 func newCompressor() (*compressor, error) {
-	cache, err := lru.New[[sha256.Size]byte, []byte](cachedBodyCount)
-	return &compressor{cache: cache}, err
+	c := &compressor{}
+	var err error
+	c.cache, err = lru.NewWithEvict(maxCachedBodyCount, func(_ [sha256.Size]byte, compressed []byte) {
+		c.cachedBytes.Add(-int64(cap(compressed)))
+	})
+	return c, err
+}
+
+func (c *compressor) storeBody(digest [sha256.Size]byte, compressed []byte) {
+	if exists, _ := c.cache.ContainsOrAdd(digest, compressed); !exists {
+		c.cachedBytes.Add(int64(cap(compressed)))
+	}
+	for isRemoved := true; isRemoved && c.cachedBytes.Load() > maxCachedBytes; {
+		_, _, isRemoved = c.cache.RemoveOldest()
+	}
 }
 
 func (c *compressor) compressBody(body []byte, digest [sha256.Size]byte) ([]byte, error) {
@@ -46,8 +61,6 @@ func (c *compressor) compressBody(body []byte, digest [sha256.Size]byte) ([]byte
 	if err := errors.Join(writeError, writer.Close()); err != nil {
 		return nil, err
 	}
-	if len(body) >= minCachedBytes {
-		c.cache.Add(digest, output.Bytes())
-	}
+	c.storeBody(digest, output.Bytes())
 	return output.Bytes(), nil
 }

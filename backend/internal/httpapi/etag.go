@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
+	"sync"
 
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
@@ -14,8 +15,11 @@ import (
 // bufferedWriter holds back the status and the body of a response.
 type bufferedWriter struct {
 	http.ResponseWriter
-	body bytes.Buffer
+	body *bytes.Buffer
 }
+
+// bodyBuffers avoids an allocation of several megabytes for each worldwide map response.
+var bodyBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 func (w *bufferedWriter) WriteHeader(int) {}
 
@@ -29,7 +33,9 @@ func newETagAndGzip(compressor *compressor, skip middleware.Skipper) echo.Middle
 				return next(c)
 			}
 			response := c.Response()
-			buffer := &bufferedWriter{ResponseWriter: response.Writer}
+			buffer := &bufferedWriter{ResponseWriter: response.Writer, body: bodyBuffers.Get().(*bytes.Buffer)}
+			defer bodyBuffers.Put(buffer.body)
+			buffer.body.Reset()
 			response.Writer = buffer
 			defer func() { response.Writer = buffer.ResponseWriter }()
 			if err := next(c); err != nil {

@@ -1,12 +1,10 @@
 package httpapi
 
 import (
-	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
 	"net/http"
-	"slices"
 	"strings"
 
 	"github.com/labstack/echo/v4"
@@ -44,7 +42,20 @@ func (r mapPageResponse) VisitListSpotsResponse(writer http.ResponseWriter) erro
 		return err
 	}
 	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
-	head := fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes)
-	_, err = writer.Write(slices.Concat(head, bytes.Join(r.EncodedSpots, []byte(",")), []byte("]}")))
+	if _, err := fmt.Fprintf(writer, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes); err != nil {
+		return err
+	}
+	separator := []byte(",")
+	for index, encoded := range r.EncodedSpots {
+		if index > 0 {
+			if _, err := writer.Write(separator); err != nil {
+				return err
+			}
+		}
+		if _, err := writer.Write(encoded); err != nil {
+			return err
+		}
+	}
+	_, err = writer.Write([]byte("]}"))
 	return err
 }

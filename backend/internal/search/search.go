@@ -2,6 +2,7 @@
 package search
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"math"
@@ -9,6 +10,7 @@ import (
 	"strconv"
 	"strings"
 
+	"github.com/google/uuid"
 	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
@@ -71,7 +73,7 @@ func FindResults(ctx context.Context, db *gorm.DB, spotIndex *spot.MapIndex, tex
 	if q.text == "" {
 		return nil, nil
 	}
-	spots, err := spotIndex.ListSummaries(ctx)
+	results, err := q.findSpots(ctx, spotIndex)
 	if err != nil {
 		return nil, err
 	}
@@ -83,7 +85,6 @@ func FindResults(ctx context.Context, db *gorm.DB, spotIndex *spot.MapIndex, tex
 	if err != nil {
 		return nil, err
 	}
-	results := q.matchSpots(spots)
 	for _, place := range places {
 		results = insertRanked(results, q.ratePlace(place))
 	}
@@ -102,32 +103,22 @@ func insertRanked(results []Result, result Result) []Result {
 	return results[:min(len(results), maxResults)]
 }
 
-// matchSpots selects the spots in whose name each word of the query starts a word.
-func (q query) matchSpots(spots []spot.Summary) []Result {
+// findSpots returns the best spots in whose name each word of the query starts a word.
+func (q query) findSpots(ctx context.Context, spotIndex *spot.MapIndex) ([]Result, error) {
 	var results []Result
-	words := strings.Fields(q.text)
-	for index := range spots {
-		candidate := &spots[index]
-		if slices.ContainsFunc(words, func(word string) bool { return !hasWordPrefix(candidate.SearchName, word) }) {
-			continue
+	var lastID uuid.UUID
+	err := spotIndex.VisitNameMatches(ctx, q.text, func(match *spot.Summary) {
+		score := spotScore + q.computeBonus(match.SearchName, match.SearchName == q.text, match.Point)
+		// This is the order of insertRanked, without the allocation of a Result for each of thousands of matches.
+		if len(results) == maxResults && cmp.Or(cmp.Compare(results[maxResults-1].score, score), bytes.Compare(match.ID[:], lastID[:])) > 0 {
+			return
 		}
-		score := spotScore + q.computeBonus(candidate.SearchName, candidate.SearchName == q.text, candidate.Point)
-		if len(results) < maxResults || score > results[maxResults-1].score {
-			results = insertRanked(results, Result{
-				Type: TypeSpot, ID: candidate.ID.String(), Name: candidate.Name, CountryCode: candidate.CountryCode, Point: candidate.Point, score: score,
-			})
-		}
-	}
-	return results
-}
-
-func hasWordPrefix(name, prefix string) bool {
-	for hasWord := true; hasWord; _, name, hasWord = strings.Cut(name, " ") {
-		if strings.HasPrefix(name, prefix) {
-			return true
-		}
-	}
-	return false
+		results = insertRanked(results, Result{
+			Type: TypeSpot, ID: match.ID.String(), Name: match.Name, CountryCode: match.CountryCode, Point: match.Point, score: score,
+		})
+		lastID = uuid.MustParse(results[len(results)-1].ID)
+	})
+	return results, err
 }
 
 func (q query) ratePlace(place geocoding.PlaceMatch) Result {

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"sync"
-	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -25,15 +24,16 @@ type MapPage struct {
 }
 
 // MapIndex keeps the approved spots and their zones in memory. Every call compares its revision with the one in
-// PostgreSQL, so no instance serves data from before a committed write.
+// PostgreSQL, so no instance serves data from before a committed write. It rereads only the spots that changed.
 type MapIndex struct {
 	db     *gorm.DB
 	now    func() time.Time
 	encode func(Spot) ([]byte, error)
 
-	snapshot atomic.Pointer[mapSnapshot]
-	// loadMutex lets concurrent requests share one load after a change.
-	loadMutex sync.Mutex
+	// updateMutex lets concurrent requests share one update. A change to content needs both mutexes, a read either.
+	updateMutex  sync.Mutex
+	contentMutex sync.RWMutex
+	content      mapContent
 }
 
 // NewMapIndex returns an index that stores each spot, with its zones, as encode returns it.
@@ -43,90 +43,116 @@ func NewMapIndex(db *gorm.DB, now func() time.Time, encode func(Spot) ([]byte, e
 
 // ListInBounds returns the spots in bounds that have any of styles, or all of them when styles is empty.
 func (m *MapIndex) ListInBounds(ctx context.Context, bounds geo.Bounds, styles []string) (MapPage, error) {
-	snapshot, err := m.getCurrentSnapshot(ctx)
+	var page MapPage
+	var spots []*Summary
+	var readAt time.Time
+	selectSpots := func() {
+		spots, readAt = m.content.tree.listSpots(bounds, computeStyleMask(styles), MaxMapSpots+1), m.content.readAt
+		page = MapPage{Truncated: len(spots) > MaxMapSpots, PublishedCountryCodes: m.content.publishedCountryCodes}
+		spots = spots[:min(len(spots), MaxMapSpots)]
+	}
+	isCurrent, err := m.readIfCurrent(ctx, selectSpots)
 	if err != nil {
 		return MapPage{}, err
 	}
-	page, missingIndexes := snapshot.selectPage(bounds, styles)
-	if len(missingIndexes) == 0 {
-		return page, nil
+	if !isCurrent || len(listUnencodedSpots(spots)) > 0 {
+		// The spots must be selected and encoded at the same revision.
+		err = database.ReadSnapshot(ctx, m.db, func(tx *gorm.DB) error {
+			if err := m.updateAndRead(tx, selectSpots); err != nil {
+				return err
+			}
+			return m.encodeSpots(tx, listUnencodedSpots(spots), readAt)
+		})
+		if err != nil {
+			return MapPage{}, err
+		}
 	}
-	// The missing spots must be read at the revision of the snapshot that stores them.
-	err = database.ReadSnapshot(ctx, m.db, func(tx *gorm.DB) error {
-		snapshot, err := m.getSnapshotOfTransaction(tx)
+	page.EncodedSpots = make([][]byte, len(spots))
+	for index, spot := range spots {
+		page.EncodedSpots[index] = *spot.encoded.Load()
+	}
+	return page, nil
+}
+
+// VisitNameMatches calls visit, in no fixed order, for each approved spot in whose name every word of the normalized
+// searchText starts a word. visit must not modify the spot or call the index.
+func (m *MapIndex) VisitNameMatches(ctx context.Context, searchText string, visit func(*Summary)) error {
+	visitMatches := func() { m.content.visitNameMatches(searchText, visit) }
+	if isCurrent, err := m.readIfCurrent(ctx, visitMatches); err != nil || isCurrent {
+		return err
+	}
+	return database.ReadSnapshot(ctx, m.db, func(tx *gorm.DB) error { return m.updateAndRead(tx, visitMatches) })
+}
+
+// readIfCurrent calls read and returns true when the content has the latest committed revision.
+func (m *MapIndex) readIfCurrent(ctx context.Context, read func()) (bool, error) {
+	revision, err := database.ReadMapRevision(m.db.WithContext(ctx))
+	if err != nil {
+		return false, err
+	}
+	m.contentMutex.RLock()
+	defer m.contentMutex.RUnlock()
+	if !m.content.isCurrent(revision, m.now()) {
+		return false, nil
+	}
+	read()
+	return true, nil
+}
+
+// updateAndRead brings the content to the revision of tx, and calls read. It must run the first query of tx: the
+// snapshot is then taken under updateMutex, and cannot be older than the content.
+func (m *MapIndex) updateAndRead(tx *gorm.DB, read func()) error {
+	m.updateMutex.Lock()
+	defer m.updateMutex.Unlock()
+	revision, err := database.ReadMapRevision(tx)
+	if err != nil {
+		return err
+	}
+	if now := m.now(); !m.content.isCurrent(revision, now) {
+		update, err := readMapUpdate(tx, m.content.mapVersion, revision, now)
 		if err != nil {
 			return err
 		}
-		_, missingIndexes := snapshot.selectPage(bounds, styles)
-		if err := m.encodeSpots(tx, snapshot, missingIndexes); err != nil {
-			return err
+		m.contentMutex.Lock()
+		m.content.applyUpdate(update)
+		m.contentMutex.Unlock()
+	}
+	read()
+	return nil
+}
+
+func listUnencodedSpots(spots []*Summary) []*Summary {
+	var unencoded []*Summary
+	for _, spot := range spots {
+		if spot.encoded.Load() == nil {
+			unencoded = append(unencoded, spot)
 		}
-		page, _ = snapshot.selectPage(bounds, styles)
+	}
+	return unencoded
+}
+
+func (m *MapIndex) encodeSpots(tx *gorm.DB, summaries []*Summary, now time.Time) error {
+	if len(summaries) == 0 {
 		return nil
-	})
-	return page, err
-}
-
-// ListSummaries returns every approved spot. Callers share the result and must not modify it.
-func (m *MapIndex) ListSummaries(ctx context.Context) ([]Summary, error) {
-	snapshot, err := m.getCurrentSnapshot(ctx)
-	if err != nil {
-		return nil, err
 	}
-	return snapshot.summaries, nil
-}
-
-func (m *MapIndex) getCurrentSnapshot(ctx context.Context) (*mapSnapshot, error) {
-	revision, err := database.ReadMapRevision(m.db.WithContext(ctx))
-	if err != nil {
-		return nil, err
-	}
-	snapshot := m.snapshot.Load()
-	if snapshot.isCurrent(revision, m.now()) {
-		return snapshot, nil
-	}
-	err = database.ReadSnapshot(ctx, m.db, func(tx *gorm.DB) (err error) {
-		snapshot, err = m.getSnapshotOfTransaction(tx)
-		return err
-	})
-	return snapshot, err
-}
-
-func (m *MapIndex) getSnapshotOfTransaction(tx *gorm.DB) (*mapSnapshot, error) {
-	m.loadMutex.Lock()
-	defer m.loadMutex.Unlock()
-	revision, err := database.ReadMapRevision(tx)
-	if err != nil {
-		return nil, err
-	}
-	if snapshot := m.snapshot.Load(); snapshot.isCurrent(revision, m.now()) {
-		return snapshot, nil
-	}
-	snapshot, err := loadMapSnapshot(tx, revision, m.now())
-	if err != nil {
-		return nil, err
-	}
-	m.snapshot.Store(snapshot)
-	return snapshot, nil
-}
-
-func (m *MapIndex) encodeSpots(tx *gorm.DB, snapshot *mapSnapshot, indexes []int) error {
 	var ids database.UUIDArray
-	indexByID := make(map[uuid.UUID]int, len(indexes))
-	for _, index := range indexes {
-		id := snapshot.summaries[index].ID
-		ids, indexByID[id] = append(ids, id), index
+	summaryByID := make(map[uuid.UUID]*Summary, len(summaries))
+	for _, summary := range summaries {
+		ids, summaryByID[summary.ID] = append(ids, summary.ID), summary
 	}
-	spots, err := ListApproved(tx, gorm.Expr("id = ANY(?)", ids), m.now())
+	spots, err := ListApproved(tx, gorm.Expr("id = ANY(?)", ids), now)
 	if err != nil {
 		return err
+	}
+	if len(spots) != len(summaries) {
+		return fmt.Errorf("the map index has %d spots that are not approved in the database", len(summaries)-len(spots))
 	}
 	for _, spot := range spots {
 		encoded, err := m.encode(spot)
 		if err != nil {
 			return fmt.Errorf("encode spot %s: %w", spot.ID, err)
 		}
-		snapshot.encodedSpots[indexByID[spot.ID]].Store(&encoded)
+		summaryByID[spot.ID].encoded.Store(&encoded)
 	}
 	return nil
 }

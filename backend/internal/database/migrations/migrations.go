@@ -18,4 +18,5 @@ var ByVersion = map[int64]func(tx *gorm.DB) error{
 	13: createPilotRecordTables,
 	14: createReviewTables,
 	30: createZoneFeedTable,
+	40: createMapChangeLog,
 }

@@ -1,0 +1,82 @@
+package spot
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/paulmach/orb"
+	"gorm.io/gorm"
+
+	"hoverspot/internal/airspace"
+	"hoverspot/internal/database"
+	"hoverspot/internal/searchtext"
+)
+
+// mapUpdate is the difference between two versions of the map.
+type mapUpdate struct {
+	mapVersion
+	// isComplete is true when spots replaces all spots. Otherwise it replaces those of changedIDs.
+	isComplete bool
+	changedIDs database.UUIDArray
+	spots      []*Summary
+}
+
+// readMapUpdate returns the changes from previous to revision, which is that of the snapshot of tx. The update is
+// complete when the history lacks previous: at startup, after 1,000 further commits, or after a database restore.
+func readMapUpdate(tx *gorm.DB, previous mapVersion, revision string, now time.Time) (update mapUpdate, err error) {
+	update.revision, update.readAt = revision, now
+	if update.expiresAt, err = airspace.FindNextExpiry(tx, now); err != nil {
+		return mapUpdate{}, err
+	}
+	if update.publishedCountryCodes, err = airspace.ListPublishedCountryCodes(tx, now); err != nil {
+		return mapUpdate{}, err
+	}
+	var previousNumber *int64
+	err = tx.Raw("SELECT min(number) FROM map_revision_history WHERE revision = nullif(?, '')::uuid", previous.revision).Row().Scan(&previousNumber)
+	if err != nil {
+		return mapUpdate{}, fmt.Errorf("find map revision %q: %w", previous.revision, err)
+	}
+	query := tx
+	if update.isComplete = previousNumber == nil; !update.isComplete {
+		if update.changedIDs, err = listChangedSpotIDs(tx, *previousNumber, previous.readAt, now); err != nil {
+			return mapUpdate{}, err
+		}
+		query = tx.Where("id = ANY(?)", update.changedIDs)
+	}
+	update.spots, err = listSummaries(query)
+	return update, err
+}
+
+// listChangedSpotIDs returns the spots that were written after the revision with revisionNumber, and those in the
+// envelope of a zone that was written after it or that expired between previousTime and now.
+func listChangedSpotIDs(tx *gorm.DB, revisionNumber int64, previousTime, now time.Time) (ids database.UUIDArray, err error) {
+	err = tx.Raw(`
+		WITH changes AS (SELECT * FROM map_change_log WHERE revision_number > ?),
+			envelopes AS (
+				SELECT unnest(zone_envelopes) AS envelope FROM changes
+				UNION ALL
+				SELECT ST_Envelope(geometry) FROM zones WHERE valid_to BETWEEN ? AND ?
+			)
+		SELECT ARRAY(SELECT unnest(spot_ids) FROM changes UNION SELECT id FROM envelopes JOIN spots ON location && envelope)`,
+		revisionNumber, previousTime, now).Row().Scan(&ids)
+	if err != nil {
+		return nil, fmt.Errorf("list spots changed after revision number %d: %w", revisionNumber, err)
+	}
+	return ids, nil
+}
+
+func listSummaries(query *gorm.DB) ([]*Summary, error) {
+	var spots []Spot
+	err := query.Select("id", "name", "lat", "lng", "country_code", "styles", "seeded", "origin").Scopes(VisibleTo(nil)).Find(&spots).Error
+	if err != nil {
+		return nil, fmt.Errorf("list spot summaries: %w", err)
+	}
+	summaries := make([]*Summary, len(spots))
+	for index, spot := range spots {
+		summaries[index] = &Summary{
+			ID: spot.ID, Name: spot.Name, SearchName: searchtext.Normalize(spot.Name), CountryCode: spot.CountryCode,
+			Point: orb.Point{spot.Lng, spot.Lat}, isCurated: spot.Seeded || spot.Origin == OriginPilot, styleMask: computeStyleMask(spot.Styles),
+		}
+	}
+	return summaries, nil
+}
