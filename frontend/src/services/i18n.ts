@@ -17,7 +17,7 @@ declare module 'i18next' {
   }
 }
 
-export const LANGUAGES: Language[] = ['en', 'fr', 'de'];
+const LANGUAGES: Language[] = ['en', 'fr', 'de'];
 
 function isLanguage(code: string | null): code is Language {
   return LANGUAGES.some((language) => language === code);

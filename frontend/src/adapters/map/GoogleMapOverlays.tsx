@@ -1,14 +1,12 @@
 import { memo, useMemo } from 'react';
 import { Platform } from 'react-native';
-import { Circle, Marker, Polygon, Polyline } from 'react-native-maps';
+import { Circle, Polygon, Polyline } from 'react-native-maps';
 
 import { convertToLatLng } from './google-coordinates';
-import type { MapPoint, MapPolygon, MapViewProps } from './map-adapter';
+import { GoogleMarker } from './GoogleMarker';
+import type { MapPolygon, MapViewProps } from './map-adapter';
 import { DASH_PATTERN, DEFAULT_STROKE_WIDTH, getDrawableRings, listCircles } from './map-shapes';
-import { getMarkerImageName, getMarkerZIndex, type MarkerImageName, USER_POSITION_Z_INDEX } from './marker-appearance';
-import { markerImages } from './marker-images.gen';
-
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+import { getMarkerImageName, getMarkerZIndex, USER_POSITION_Z_INDEX } from './marker-appearance';
 
 function hashGeometry(rings: MapPolygon['rings']): number {
   let hash = 0;
@@ -43,33 +41,6 @@ const GooglePolygon = memo(function GooglePolygon({ rings, zIndex, ...style }: M
   );
 });
 
-interface GoogleMarkerProps extends MapPoint {
-  id?: string;
-  imageName: MarkerImageName;
-  zIndex: number;
-  accessibilityLabel?: string;
-}
-
-/** Android clips view children and ignores the saturation of `pinColor`, so every marker is a bundled image. */
-const GoogleMarker = memo(function GoogleMarker(props: GoogleMarkerProps) {
-  const image = markerImages[props.imageName];
-  return (
-    <Marker
-      // An untracked marker does not redraw, so a new image needs a remount.
-      key={props.imageName}
-      identifier={props.id}
-      coordinate={convertToLatLng(props)}
-      // On iOS `image` loads into a child view, possibly after the marker is rasterized. Android has no `icon`.
-      {...(Platform.OS === 'ios' ? { icon: image } : { image })}
-      anchor={CENTER_ANCHOR}
-      zIndex={props.zIndex}
-      tracksViewChanges={false}
-      tappable={props.id !== undefined}
-      accessibilityLabel={props.accessibilityLabel}
-    />
-  );
-});
-
 export function GoogleMapShapes({ polygons = [], lines = [], circles, userPosition, colorScheme }: MapViewProps) {
   const drawableLines = lines.filter((line) => line.points.length >= 2);
   return (
@@ -94,7 +65,8 @@ export function GoogleMapShapes({ polygons = [], lines = [], circles, userPositi
           coordinates={line.points.map(convertToLatLng)}
           strokeColor={line.strokeColor}
           strokeWidth={line.strokeWidth ?? DEFAULT_STROKE_WIDTH}
-          lineDashPattern={line.isDashed ? DASH_PATTERN : undefined}
+          // iOS reads the dash lengths as metres, which makes thousands of spans of a long line.
+          lineDashPattern={line.isDashed && Platform.OS === 'android' ? DASH_PATTERN : undefined}
           zIndex={polygons.length + 1}
           tappable={false}
         />
@@ -104,6 +76,8 @@ export function GoogleMapShapes({ polygons = [], lines = [], circles, userPositi
 }
 
 export function GoogleMapMarkers({ markers = [], userPosition, colorScheme }: MapViewProps) {
+  // A reordered marker is inserted again natively, and its untracked child view is then blank on iOS.
+  const sortedMarkers = [...markers].sort((first, second) => (first.id < second.id ? -1 : 1));
   return (
     <>
       {userPosition && (
@@ -113,7 +87,7 @@ export function GoogleMapMarkers({ markers = [], userPosition, colorScheme }: Ma
           zIndex={USER_POSITION_Z_INDEX}
         />
       )}
-      {markers.map((marker) => (
+      {sortedMarkers.map((marker) => (
         <GoogleMarker
           key={marker.id}
           id={marker.id}

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { type Details, type MapPressEvent, type MarkerPressEvent, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { runInBackground } from '@/services/logger';
+
 import { convertToLatLng, convertToPoint } from './google-coordinates';
 import { googleMapStyles } from './google-map-style';
 import { GoogleMapMarkers, GoogleMapShapes } from './GoogleMapOverlays';
@@ -80,7 +82,7 @@ export function GoogleMapView(props: MapViewProps) {
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         onMapReady={() => setIsMapLoaded(true)}
-        onRegionChangeComplete={(_region, details) => reportViewport(details)}
+        onRegionChangeComplete={(_region, details) => runInBackground('report viewport', reportViewport(details))}
         onPress={handlePress}
         onLongPress={({ nativeEvent }) => props.onLongPress?.(convertToPoint(nativeEvent.coordinate))}
         onMarkerPress={handleMarkerPress}

@@ -6,7 +6,7 @@ export const CANVAS_HEIGHT = 300;
 
 export type Vertex = [x: number, y: number];
 
-export function formatVertices(vertices: Vertex[]): string {
+function formatVertices(vertices: Vertex[]): string {
   return vertices.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(' ');
 }
 
