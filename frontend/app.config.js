@@ -1,4 +1,7 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const { version } = require('./package.json');
+const permissionTexts = require('./permission-texts.json');
 
 const BRAND_BACKGROUND = '#0A1120';
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
@@ -13,6 +16,14 @@ if (process.env.APP_ENV === 'production') {
 /** The path is relative to frontend/ and to dev/ alike, so both projects share this configuration. */
 const getAssetPath = (fileName) => `../frontend/assets/${fileName}`;
 
+/** expo-notifications requests the push entitlement, and the app only schedules local reminders. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Hoverspot',
@@ -24,7 +35,11 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
-  ios: { bundleIdentifier: 'app.hoverspot', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.hoverspot',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: 'app.hoverspot',
     allowBackup: false,
@@ -36,7 +51,10 @@ module.exports = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_SETTINGS'],
   },
   extra: { hasMapsApiKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) } },
+  locales: { fr: { ios: permissionTexts.fr }, de: { ios: permissionTexts.de } },
   plugins: [
+    // The mod of the first plugin runs last.
+    withoutPushEntitlement,
     ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
     [
       'expo-splash-screen',
@@ -45,8 +63,7 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Hoverspot uses your position to check whether you may fly here and to find spots nearby.',
+        locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -55,8 +72,8 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Hoverspot uses the camera to photograph your spots, drones and licences.',
-        photosPermission: 'Hoverspot uses the photos you choose for your spots, drones and licences.',
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
       },
     ],
