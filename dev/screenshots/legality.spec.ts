@@ -10,6 +10,7 @@ import { captureScreen } from './capture';
 const ALLOWED_POINT = { lat: 46.8, lng: 8.162 };
 /** In the controlled zone of Zurich airport, near its runways. */
 const RESTRICTED_POINT = { lat: 47.452, lng: 8.6 };
+const HEADING_MARGIN = 32;
 const PARIS_POINT = { lat: 48.8584, lng: 2.2945 };
 
 /** Drags the sheet to its full height, and scrolls the section `title` to the top. */
@@ -21,9 +22,9 @@ async function scrollSheetTo(page: Page, title: string | RegExp) {
   await page.mouse.move(box.width / 2, 0, { steps: 10 });
   await page.mouse.up();
   await expect.poll(async () => (await getSheet(page).boundingBox())?.y).toBeLessThan(30);
-  await getSheet(page)
-    .getByRole('heading', { name: title })
-    .evaluate((heading) => heading.scrollIntoView());
+  const headingBox = await getSheet(page).getByRole('heading', { name: title }).boundingBox();
+  const offset = (headingBox?.y ?? 0) - HEADING_MARGIN;
+  await getSheet(page).evaluate((sheet, distance) => (sheet.scrollTop += distance), offset);
 }
 
 test('restricted check and zone detail', async ({ page }) => {

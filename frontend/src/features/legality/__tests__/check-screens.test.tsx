@@ -11,6 +11,7 @@ import { apiMock } from '@test/api-mock';
 import { pickValue } from '@test/fake-date-picker';
 import { createMemoryFileStore } from '@test/memory-file-store';
 import { openScreen, renderApp, setOnline } from '@test/render-app';
+import { buildSpotList } from '@test/spot-fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
@@ -223,6 +224,7 @@ describe('country rules', () => {
   });
 
   it('offers Retry when the rules fail to load', async () => {
+    apiMock.onGet('/spots').reply(200, buildSpotList([]));
     apiMock.onGet('/country-rules').networkError();
     await renderApp();
     await openScreen('CountryRule', { countryCode: 'CH' });
