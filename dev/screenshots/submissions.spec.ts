@@ -14,10 +14,10 @@ import {
 } from '../e2e/support/submissions';
 import { captureScreen } from './capture';
 
-const QUARRY = { lat: 46.7312, lng: 7.9621 };
+const QUARRY = { lat: 45.6412, lng: 6.5621 };
 
 test('add spot', async ({ page, context, pilot }) => {
-  await createApprovedSpot(pilot, { ...QUARRY, lat: 46.73149 }, { name: 'Old Quarry' });
+  await createApprovedSpot(pilot, { ...QUARRY, lat: 45.64149 }, { name: 'Old Quarry' });
   await openProfileRow(page, pilot, 'My submissions');
   await pressButton(page, 'Add spot');
   await typeCoordinates(page, QUARRY);
@@ -46,7 +46,7 @@ test('add spot', async ({ page, context, pilot }) => {
   await pressButton(page, 'Continue draft');
   await context.setOffline(true);
   await pressButton(page, 'Submit for review');
-  await captureScreen(page, 'submission-offline');
+  await captureScreen(page, 'submission-queued');
 });
 
 test('my submissions', async ({ page }) => {

@@ -7,6 +7,7 @@ export const MAX_ZOOM = 19;
 /** Limits the zoom when the bounds to fit are a single point or nearly one. */
 const MAX_FIT_ZOOM = 16;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
+const EQUATOR_LENGTH_M = 40_075_017;
 const MAX_MERCATOR_LATITUDE = 85.0511;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -28,6 +29,11 @@ function wrapLongitude(lng: number): number {
 /** Map libraries report longitudes beyond 180 degrees after a pan across the antimeridian. */
 export function normalizePoint({ lat, lng }: MapPoint): MapPoint {
   return { lat, lng: wrapLongitude(lng) };
+}
+
+/** Returns the ground distance of one screen point at the centre of `camera`. */
+export function computeMetresPerPoint({ center, zoom }: MapCamera): number {
+  return (EQUATOR_LENGTH_M * Math.cos(center.lat * RADIANS_PER_DEGREE)) / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
 }
 
 /** Returns the Web Mercator y of `lat`: 0 at the north edge of the world, 1 at the south edge. */

@@ -18,8 +18,7 @@ interface LiveConnectionOptions {
   apiUrl: string;
   token: string | null;
   createSocket: (url: string) => LiveSocket;
-  /** `isRetry` is true when an earlier socket of this connection closed or failed to open. */
-  onOpen: (isRetry: boolean) => void;
+  onOpen: () => void;
   onEvent: (event: LiveEvent) => void;
 }
 
@@ -43,14 +42,14 @@ export function openLiveConnection({ apiUrl, token, createSocket, onOpen, onEven
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function openSocket(isRetry: boolean) {
+  function openSocket() {
     let openedAtMs = Infinity;
     socket = createSocket(`${apiUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => {
       openedAtMs = Date.now();
       // A token in the URL would appear in proxy logs.
       if (token) socket.send(JSON.stringify({ token }));
-      onOpen(isRetry);
+      onOpen();
     };
     socket.onmessage = ({ data }) => {
       const event = parseLiveEvent(data);
@@ -58,11 +57,11 @@ export function openLiveConnection({ apiUrl, token, createSocket, onOpen, onEven
     };
     socket.onclose = () => {
       if (Date.now() - openedAtMs >= STABLE_CONNECTION_MS) failureCount = 0;
-      retryTimer = setTimeout(() => openSocket(true), computeRetryDelayMs(failureCount++));
+      retryTimer = setTimeout(openSocket, computeRetryDelayMs(failureCount++));
     };
   }
 
-  openSocket(false);
+  openSocket();
   return function closeConnection() {
     clearTimeout(retryTimer);
     socket.onopen = socket.onmessage = socket.onclose = null;

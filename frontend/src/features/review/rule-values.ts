@@ -11,9 +11,9 @@ export const REGISTRATION_REQUIREMENTS = ['by_weight', 'always', 'none', 'unknow
 
 export const ruleFormSchema = z
   .object({
-    defaultMaxAltitudeM: createIntegerSchema({ max: 1000 }),
+    defaultMaxAltitudeM: createIntegerSchema('m', { max: 1000 }),
     registration: z.enum(REGISTRATION_REQUIREMENTS),
-    registrationAboveG: createIntegerSchema({ max: 25_000 }),
+    registrationAboveG: createIntegerSchema('g', { max: 25_000 }),
     registrationIncludesThreshold: z.boolean(),
     registrationIfCamera: z.boolean(),
     summary: createTextSchema({ min: 1, max: MAX_SUMMARY_LENGTH }),

@@ -13,7 +13,7 @@ export const zoneFormSchema = z
   .object({
     name: createTextSchema({ min: 1, max: 120 }),
     type: z.enum(ZONE_TYPES_BY_SEVERITY),
-    maxAltitudeM: createIntegerSchema({ max: 1000 }),
+    maxAltitudeM: createIntegerSchema('m', { max: 1000 }),
     authority: createTextSchema({ min: 1, max: 120 }),
     notes: createTextSchema({ max: MAX_NOTES_LENGTH }),
     validFrom: z.string().nullable(),

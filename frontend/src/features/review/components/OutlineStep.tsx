@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { MapCamera, MapMarker, MapPoint } from '@/adapters/map/map-adapter';
-import { computeFitCamera } from '@/adapters/map/map-camera';
+import { computeFitCamera, computeMetresPerPoint } from '@/adapters/map/map-camera';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
@@ -22,14 +22,9 @@ import { roundPosition } from '../zone-geometry';
 import { OutlineTools } from './OutlineTools';
 
 const SNAP_DISTANCE_POINTS = 14;
-const METRES_PER_POINT_AT_ZOOM_0 = 156_543;
 const FIT_MARGIN = 40;
 /** The part of the window height that the map has below its coordinate field. */
 const MAP_HEIGHT_FRACTION = 0.42;
-
-function getSnapDistanceM({ center, zoom }: MapCamera): number {
-  return (SNAP_DISTANCE_POINTS * METRES_PER_POINT_AT_ZOOM_0 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** zoom;
-}
 
 function useInitialCamera({ rings: [ring = []] }: ZoneShape, startPoint?: MapPoint): MapCamera {
   const { width, height } = useWindowDimensions();
@@ -65,7 +60,7 @@ export function OutlineStep({ shape, zoneId, startPoint, onNext }: OutlineStepPr
     const position = roundPosition([lng, lat]);
     playSelectionHaptic();
     if (shape.kind === 'circle') dispatch({ type: 'setCircleCenter', position });
-    else dispatch({ type: 'addVertex', position, snapDistanceM: getSnapDistanceM(camera) });
+    else dispatch({ type: 'addVertex', position, snapDistanceM: SNAP_DISTANCE_POINTS * computeMetresPerPoint(camera) });
   }
 
   function selectVertex(marker: MapMarker) {

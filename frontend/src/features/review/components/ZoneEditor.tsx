@@ -12,6 +12,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { getRingBounds } from '@/features/legality/geodesy';
 import { getTimeZone } from '@/features/planning/time-zone';
 import { StepButtons } from '@/features/submissions/components/StepButtons';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useTheme } from '@/hooks/use-theme';
 import type { ZoneDetail } from '@/services/api-schema.gen';
 
@@ -38,6 +39,7 @@ export function ZoneEditor({ zone, changes, startPoint, conflictBanner }: ZoneEd
   const { t } = useTranslation();
   const [step, setStep] = useState<'outline' | 'details'>('outline');
   const { zoneId, shape, form, submitZone, confirmDeletion, isSending, geometryRefusal } = useZoneForm(zone);
+  useAndroidBack(step === 'details', () => setStep('outline'));
   // The reviewer's own write also changes the zone, while the screen is closing.
   const hasConflict = Boolean(conflictBanner) && !isSending;
 

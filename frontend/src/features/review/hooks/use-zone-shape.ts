@@ -12,7 +12,7 @@ export const RADIUS_RANGE_M = { min: 10, max: 50_000 };
 const DEFAULT_RADIUS_M = 300;
 const NO_RINGS: Position[][] = [];
 
-const radiusSchema = createIntegerSchema(RADIUS_RANGE_M);
+const radiusSchema = createIntegerSchema('m', RADIUS_RANGE_M);
 
 export type ZoneShape = ReturnType<typeof useZoneShape>;
 

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { JPEG_TYPE } from '@/features/media/media-file';
 import { pickMediaFiles } from '@/features/media/pick-media';
 import { useMapStore } from '@/features/map/store';
+import { formatCoordinates } from '@/features/search/coordinates';
 import { navigationRef } from '@/navigation/stack';
 import { queryClient } from '@/services/query-client';
 import { buildCountryRule, buildZone, buildZoneList, offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
@@ -66,6 +67,17 @@ describe('the location step', () => {
     const { lat, lng } = offsetPoint(SWISS_POINT, 0, -1);
     typeCoordinates(`${lat.toFixed(6)}, ${lng}`);
     expect(screen.queryByText(/^Near Field/)).toBeNull();
+  });
+
+  it.each([
+    { offsetM: 1, expectedOffsetM: 0 },
+    { offsetM: 300, expectedOffsetM: 300 },
+  ])('moves the pin $expectedOffsetM m when the map moves $offsetM m without a gesture', async (testCase) => {
+    await openNewSpotForm();
+    const viewport = { center: offsetPoint(SWISS_POINT, testCase.offsetM), zoom: 15, bounds: BOUNDS, isGesture: false };
+    fireEvent(screen.getByTestId('location-picker'), 'viewportChange', viewport);
+    const expectedText = formatCoordinates(offsetPoint(SWISS_POINT, testCase.expectedOffsetM));
+    expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
   });
 
   it('explains text that is not a pair of coordinates', async () => {
@@ -152,6 +164,20 @@ describe('a draft', () => {
     queryClient.removeQueries({ queryKey: ['spot-draft'] });
     await openScreen('SpotForm');
     expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
+  });
+
+  it('is still offered after its spot has changed on the server', async () => {
+    const spot = buildSpot({ status: 'pending', photoIds: ['a'] });
+    const { server } = await renderSignedInApp({ records: { spots: [spot] } });
+    await openScreen('SpotForm', { spotId: spot.id });
+    await pressButton('Next: details');
+    typeText('Name', 'Crow Ridge');
+    await pressButton('Close');
+    await pressButton('Keep draft');
+    server.store('spots', { ...spot, version: 2, description: 'A later text.' });
+    await act(() => queryClient.refetchQueries({ queryKey: ['records', 'spots'] }));
+    await openScreen('SpotForm', { spotId: spot.id });
+    expect(await screen.findByText(/“Crow Ridge” is saved/)).toBeOnTheScreen();
   });
 
   it('is not offered to another account on the phone', async () => {

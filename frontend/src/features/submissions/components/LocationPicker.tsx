@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MapCamera, MapPoint, MapViewHandle, MapViewport, MapViewProps } from '@/adapters/map/map-adapter';
+import { computeMetresPerPoint } from '@/adapters/map/map-camera';
 import { IconButton } from '@/components/IconButton';
+import { measureDistanceM } from '@/features/legality/geodesy';
 import { useViewportZones } from '@/features/legality/hooks/use-viewport-zones';
 import { LocationBanner } from '@/features/location/components/LocationBanner';
 import { requestFreshPosition } from '@/features/location/device-position';
@@ -17,11 +19,14 @@ import { useTheme } from '@/hooks/use-theme';
 import { PICKER_ZOOM } from '../start-camera';
 import { CoordinateField } from './CoordinateField';
 
+/** The map rounds a requested centre by less than this, which must not move a stored or typed point. */
+const ROUNDING_TOLERANCE_POINTS = 2;
+
 interface LocationPickerProps extends Pick<
   MapViewProps,
   'initialCamera' | 'markers' | 'polygons' | 'lines' | 'onPress' | 'onMarkerPress'
 > {
-  /** Receives the end of a drag, and the exact point of typed coordinates or of the device. */
+  /** Receives the end of a move, and the exact point of typed coordinates or of the device. */
   onCameraChange: (camera: MapCamera) => void;
   /** A stored zone that is not drawn, because `polygons` holds its edited outline. */
   excludedZoneId?: string;
@@ -37,22 +42,30 @@ export function LocationPicker(props: LocationPickerProps) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const map = useRef<MapViewHandle>(null);
+  const reportedCenter = useRef(props.initialCamera.center);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [layer, setLayer] = useState(() => useMapStore.getState().layer);
   const [locateState, setLocateState] = useState<'idle' | 'locating' | 'finished'>('idle');
   const zones = useViewportZones(viewport, { excludedZoneId });
   const position = useDevicePosition();
 
+  function reportCamera(camera: MapCamera) {
+    reportedCenter.current = camera.center;
+    onCameraChange(camera);
+  }
+
   function handleViewportChange(newViewport: MapViewport) {
     setViewport(newViewport);
-    // The map rounds a requested centre to its pixels, which must not move a stored or typed point.
-    if (newViewport.isGesture) onCameraChange(newViewport);
+    // On iOS the map also moves without a gesture: it centres on a tapped marker.
+    const toleranceM = ROUNDING_TOLERANCE_POINTS * computeMetresPerPoint(newViewport);
+    const hasMoved = measureDistanceM(reportedCenter.current, newViewport.center) > toleranceM;
+    if (newViewport.isGesture || hasMoved) reportCamera(newViewport);
   }
 
   function moveToPoint(center: MapPoint) {
     const camera = { center, zoom: Math.max(PICKER_ZOOM, viewport?.zoom ?? 0) };
     map.current?.animateToCamera(camera);
-    onCameraChange(camera);
+    reportCamera(camera);
   }
 
   async function moveToDevice() {

@@ -30,15 +30,16 @@ export function useInitialDraft(
 
   const baseValues = spot ? getSpotValues(spot) : EMPTY_SPOT_VALUES;
   const newDraft: SpotDraft = { recordId, step: 'location', values: baseValues, baseValues };
-  const isResumable = savedDraft !== null && areSpotValuesEqual(savedDraft.baseValues, baseValues);
-  if (!isResumable || resumesDraft) {
-    setInitialDraft(isResumable ? savedDraft : newDraft);
+  // The stored spot can have changed since the draft was saved. The user then still chooses between the two.
+  const resumableDraft = savedDraft && !areSpotValuesEqual(savedDraft.values, baseValues) ? savedDraft : null;
+  if (!resumableDraft || resumesDraft) {
+    setInitialDraft(resumableDraft ?? newDraft);
     return { status: 'loading' };
   }
   return {
     status: 'hasSavedDraft',
-    draft: savedDraft,
-    resumeDraft: () => setInitialDraft(savedDraft),
+    draft: resumableDraft,
+    resumeDraft: () => setInitialDraft({ ...resumableDraft, baseValues }),
     replaceDraft() {
       runInBackground('discard spot draft', discardDraft());
       setInitialDraft(newDraft);

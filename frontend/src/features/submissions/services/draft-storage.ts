@@ -17,7 +17,7 @@ const spotDraftSchema = z.object({
   recordId: z.string(),
   step: z.enum(FORM_STEPS),
   values: spotValuesSchema,
-  /** The values that the draft started from. The draft of a spot that has changed since is obsolete. */
+  /** The values of the stored spot, or the empty values of a new one. */
   baseValues: spotValuesSchema,
 });
 
