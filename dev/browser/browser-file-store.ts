@@ -25,6 +25,7 @@ export const browserFileStore: FileStore = {
   readText: async (path) => (await get<Blob>(path))?.text() ?? null,
   writeText: (path, text) => set(path, new Blob([text])),
   importFile: async (sourceUri, path) => set(path, await (await fetch(sourceUri)).blob()),
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
   getSizeBytes: async (path) => (await get<Blob>(path))?.size ?? null,
   async getUri(path) {
     const blob = await get<Blob>(path);

@@ -158,6 +158,26 @@ test('the next user of the phone sees nothing of the previous one', async ({ pag
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(firstAccount.user.id);
 });
 
+test('another user who signs in over the form of an expired session gets none of its input', async ({ page }) => {
+  const [firstAccount, secondAccount] = await Promise.all([createAccount(), createAccount('Second pilot')]);
+  await createDrone(firstAccount, 'Travel Mini');
+  await openSignedIn(page, firstAccount, 'Fleet');
+  await page.getByText('Travel Mini').click();
+  await page.getByRole('textbox', { name: 'Nickname' }).fill('Private input');
+  await firstAccount.api.post('/auth/logout');
+  // A change of language refreshes the profile, which gets the 401.
+  await page.evaluate(() => window.setPreviewLanguage('fr'));
+  await expect(page.getByText('Votre session a expiré.')).toBeVisible();
+  await page.evaluate(() => window.setPreviewLanguage('system'));
+  await getButton(page, 'Save').click();
+  await submitSignInForm(page, secondAccount);
+
+  await openTab(page, 'Profile');
+  await expect(page.getByText('Second pilot')).toBeVisible();
+  await expect(page.getByLabel('Nickname')).toHaveCount(0);
+  expect(await listNicknames(secondAccount)).toEqual([]);
+});
+
 test('a purchase at the free limit grants Plus, and the action continues', async ({ page }) => {
   const account = await createAccount();
   await Promise.all([createDrone(account, 'First'), createDrone(account, 'Second')]);

@@ -8,6 +8,7 @@ export function createMemoryFileStore() {
     readText: async (path) => contents.get(path) ?? null,
     writeText: async (path, text) => void contents.set(path, text),
     importFile: async (sourceUri, path) => void contents.set(path, sourceUri),
+    deleteTemporaryFile: jest.fn<Promise<void>, [string]>(async () => undefined),
     getSizeBytes: async (path) => contents.get(path)?.length ?? null,
     getUri: async (path) => (contents.has(path) ? `file:///${path}` : null),
     listNames: async (directoryPath) => [

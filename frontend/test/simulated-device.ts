@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
 import { create, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
@@ -23,7 +24,7 @@ interface InFlightRequest {
   reject: (error: ApiError) => void;
 }
 
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+const flushPromises = () => setImmediate();
 
 /** Runs the app's queue against `server`, over a network that moves only when the test advances it. */
 export class SimulatedDevice {

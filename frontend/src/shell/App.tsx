@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { ColorScheme } from '@/constants/theme';
 import { AccountSync } from '@/features/auth/components/AccountSync';
+import { useSessionStore } from '@/features/auth/session-store';
 import { ReminderSync } from '@/features/licences/components/ReminderSync';
 import { LiveUpdates } from '@/features/live/components/LiveUpdates';
 import { DependenciesContext } from '@/hooks/use-dependencies';
@@ -36,6 +37,7 @@ function usePreferredLanguage(): void {
 export function App({ dependencies }: { dependencies: AppDependencies }) {
   const isReady = useStartup(dependencies);
   const scheme = usePreferredScheme();
+  const navigatorKey = useSessionStore((session) => session.navigatorKey);
   usePreferredLanguage();
 
   if (!isReady) return null;
@@ -46,7 +48,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }) {
           <QueryClientProvider client={queryClient}>
             <ThemeProvider scheme={scheme}>
               <AppFrame>
-                <RootNavigator />
+                <RootNavigator key={navigatorKey} />
                 <AccountSync />
                 <ReminderSync />
                 <LiveUpdates />

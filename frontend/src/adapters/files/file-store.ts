@@ -19,6 +19,8 @@ export interface FileStore {
   writeText(path: string, text: string): Promise<void>;
   /** Copies a picker or manipulator result out of the purgeable cache directory. */
   importFile(sourceUri: string, path: string): Promise<void>;
+  /** Deletes a picker or manipulator result. It leaves a `uri` outside the cache directory alone. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Returns null when the file does not exist. */
   getSizeBytes(path: string): Promise<number | null>;
   /** Returns a URI for an image view, or null when the file does not exist. */

@@ -14,7 +14,12 @@ const getDirectory = (path: string) => new Directory(Paths.document, path);
 /** Runs `write` on a temporary file and then moves it to `path`, so an interruption leaves no partial file. */
 async function replaceFile(path: string, write: (temporaryFile: File) => unknown): Promise<void> {
   const temporaryFile = new File(Paths.cache, randomUUID());
-  await write(temporaryFile);
+  try {
+    await write(temporaryFile);
+  } catch (error) {
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
   const destination = getFile(path);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   await temporaryFile.move(destination, { overwrite: true });
@@ -35,6 +40,10 @@ export const phoneFileStore: FileStore = {
   },
   writeText: (path, text) => replaceFile(path, (file) => file.write(text)),
   importFile: (sourceUri, path) => replaceFile(path, (file) => new File(sourceUri).copy(file)),
+  async deleteTemporaryFile(uri) {
+    const file = new File(uri);
+    if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  },
   async getSizeBytes(path) {
     const file = getFile(path);
     return file.exists ? file.size : null;

@@ -5,7 +5,7 @@ import { countCharacters, createTextSchema } from '@/services/text-schema';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
-export const RESET_CODE_LENGTH = 8;
+const RESET_CODE_LENGTH = 8;
 const MAX_EMAIL_LENGTH = 254;
 /** The limit of bcrypt. */
 const MAX_PASSWORD_BYTES = 72;

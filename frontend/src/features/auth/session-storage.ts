@@ -6,7 +6,7 @@ import type { User } from '@/services/api-schema.gen';
 import type { ExpiredAccount } from './session-store';
 
 export const TOKEN_KEY = 'hoverspot.token';
-export const PROFILE_KEY = 'hoverspot.profile';
+const PROFILE_KEY = 'hoverspot.profile';
 
 export interface SavedProfile {
   user: User | null;

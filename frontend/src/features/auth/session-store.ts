@@ -9,9 +9,19 @@ interface SessionState {
   token: string | null;
   /** The account whose token the server refused. Its edits stay on the phone until it signs in again. */
   expiredAccount: ExpiredAccount | null;
+  /** The user whose session expired while the app was running. Open forms can still hold that user's input. */
+  interruptedUserId: string | null;
+  /** Increases when another user signs in after such an expiry, which discards every open screen. */
+  navigatorKey: number;
 }
 
-export const useSessionStore = create<SessionState>()(() => ({ user: null, token: null, expiredAccount: null }));
+export const useSessionStore = create<SessionState>()(() => ({
+  user: null,
+  token: null,
+  expiredAccount: null,
+  interruptedUserId: null,
+  navigatorKey: 0,
+}));
 
 export function useCurrentUser(): User | null {
   return useSessionStore((session) => session.user);

@@ -4,7 +4,7 @@ import { i18n } from '@/services/i18n';
 import { runInBackground } from '@/services/logger';
 import { queryClient } from '@/services/query-client';
 import { createSerialExecutor } from '@/services/serial-executor';
-import { showToast } from '@/services/toast';
+import { hideToast, showToast } from '@/services/toast';
 import type { AppDependencies } from '@/shell/dependencies';
 
 import { installSessionInterceptors } from './services/session-interceptors';
@@ -17,7 +17,16 @@ const runExclusively = createSerialExecutor();
 
 async function activateSession(dependencies: AppDependencies, session: Session, expiredAccount: ExpiredAccount | null) {
   await openRecords(dependencies, session, () => expireSession(dependencies, session.token));
-  useSessionStore.setState({ ...session, expiredAccount });
+  const { interruptedUserId, navigatorKey } = useSessionStore.getState();
+  const isOtherUser = interruptedUserId !== null && interruptedUserId !== session.user.id;
+  // The Retry of a toast can hold the previous user's input too.
+  if (isOtherUser) hideToast();
+  useSessionStore.setState({
+    ...session,
+    expiredAccount,
+    interruptedUserId: null,
+    navigatorKey: isOtherUser ? navigatorKey + 1 : navigatorKey,
+  });
   dependencies.crashReporter.setUserId(session.user.id);
 }
 
@@ -80,6 +89,7 @@ function expireSession(dependencies: AppDependencies, token: string): void {
   const expiry = runExclusively(async () => {
     const { user, token: currentToken } = useSessionStore.getState();
     if (!user || token !== currentToken) return;
+    useSessionStore.setState({ interruptedUserId: user.id });
     showToast({ message: i18n.t('auth.expired.toast'), isError: true });
     try {
       await deactivateSession(dependencies, { id: user.id, email: user.email });
@@ -99,7 +109,7 @@ export function removeAccountFromPhone(dependencies: AppDependencies, userId: st
       if (user?.id === userId) {
         await deactivateSession(dependencies, expiredAccount);
       } else {
-        useSessionStore.setState({ expiredAccount });
+        useSessionStore.setState({ expiredAccount, interruptedUserId: null });
         await writeProfile({ user, expiredAccount });
       }
     } finally {

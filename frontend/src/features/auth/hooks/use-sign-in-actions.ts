@@ -6,6 +6,7 @@ import { getLanguage } from '@/services/i18n';
 
 import { confirmPasswordReset, logIn, requestPasswordReset, signUp } from '../services/account.api';
 import { startSession } from '../session';
+import { useSessionStore } from '../session-store';
 
 /** The calls of the sign-in screen. Each one that starts a session closes the screen, which resumes the gated action. */
 export function useSignInActions() {
@@ -16,8 +17,11 @@ export function useSignInActions() {
     const session = await response;
     // The user closed the screen during the request, and may have signed in to another account since.
     if (!navigation.isFocused()) return;
+    const { navigatorKey } = useSessionStore.getState();
     await startSession(dependencies, session);
-    if (navigation.isFocused()) navigation.goBack();
+    // When the navigator is replaced, the previous user's pending action must not resume.
+    const isSameNavigator = useSessionStore.getState().navigatorKey === navigatorKey;
+    if (isSameNavigator && navigation.isFocused()) navigation.goBack();
   }
 
   return {

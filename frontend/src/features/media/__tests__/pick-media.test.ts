@@ -11,6 +11,7 @@ import { pickMediaFiles, type MediaSource } from '../pick-media';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: async () => ({ assets: [{ uri: 'pending' }] }),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -33,7 +34,7 @@ async function pickFiles(source: MediaSource, uris: string[], limit = 6) {
   const files = createMemoryFileStore();
   const options = { userId: 'user', purpose: 'licence_scan', source, limit, onProcessingStart: jest.fn() } as const;
   const mediaFiles = await pickMediaFiles(createTestDependencies({ files }), options);
-  return { mediaFiles, storedContents: [...files.contents.values()], toast: useToastStore.getState().toast };
+  return { files, mediaFiles, storedContents: [...files.contents.values()], toast: useToastStore.getState().toast };
 }
 
 it.each([
@@ -71,4 +72,24 @@ it('refuses a PDF of 10 MB and keeps no copy', async () => {
 it('offers the settings when camera access is denied', async () => {
   (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue({ granted: false });
   expect((await pickFiles('camera', [])).toast?.action?.label).toBe('Open settings');
+});
+
+it('deletes the original and the temporary JPEG', async () => {
+  const { files } = await pickFiles('library', ['original']);
+  expect(files.deleteTemporaryFile.mock.calls).toEqual([['encoded original'], ['original']]);
+});
+
+it.each([
+  ['user', 'licence_scan', 1],
+  ['user', 'spot_photo', 0],
+  ['other-user', 'licence_scan', 0],
+] as const)('gives an interrupted scan to %s with purpose %s %i times', async (userId, purpose, expectedCount) => {
+  const dependencies = createTestDependencies();
+  const options = { limit: 1, onProcessingStart: jest.fn() };
+  (ImageManipulator.manipulate as jest.Mock).mockImplementation(createManipulatorContext);
+  (launchImageLibraryAsync as jest.Mock).mockReturnValue(new Promise(() => undefined));
+  void pickMediaFiles(dependencies, { ...options, userId: 'user', purpose: 'licence_scan', source: 'library' });
+
+  const mediaFiles = await pickMediaFiles(dependencies, { ...options, userId, purpose, source: 'interrupted' });
+  expect(mediaFiles).toHaveLength(expectedCount);
 });

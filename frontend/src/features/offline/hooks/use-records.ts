@@ -9,7 +9,7 @@ import type { Snapshot } from '../snapshot';
 import { useRecordStore } from '../store';
 
 /** Returns the records that are on the phone, without a request. */
-export function useLocalEntries<Name extends Collection>(collection: Name): RecordEntry<Name>[] {
+function useLocalEntries<Name extends Collection>(collection: Name): RecordEntry<Name>[] {
   const snapshot: Snapshot<Name> = useRecordStore((state) => state.snapshots[collection]);
   const queue = useRecordStore((state) => state.queue);
   return useMemo(() => applyPendingEdits(collection, snapshot, queue), [collection, snapshot, queue]);

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { ListRow } from '@/components/ListRow';
@@ -11,14 +11,13 @@ import { ListSection } from '@/components/ListSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
+import { openWebPage } from '@/features/legality/services/open-web-page';
 import { useZoneSources } from '@/features/rules/hooks/use-zone-sources';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
-import { showErrorToast } from '@/services/toast';
 
 import { DATA_CREDITS } from '../data-credits';
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Metro resolves an image through require.
 const appIcon: number = require('../../../../assets/icon.png');
 
 function ZoneSourceCredits() {
@@ -63,7 +62,7 @@ export function AboutScreen() {
               title={t(`profile.about.subjects.${subject}`)}
               subtitle={credit}
               trailingIcon={ExternalLinkIcon}
-              onPress={() => Linking.openURL(url).catch(showErrorToast)}
+              onPress={() => openWebPage(url)}
             />
           ))}
         </ListSection>

@@ -12,7 +12,6 @@ import { queryClient } from '@/services/query-client';
 import { AccountSection } from '../components/AccountSection';
 import { FlyingSection } from '../components/FlyingSection';
 import { GuestCard } from '../components/GuestCard';
-import { RefusedReports } from '../components/RefusedReports';
 import { SettingsSection } from '../components/SettingsSection';
 import { UpgradeCard } from '../components/UpgradeCard';
 import { UserCard } from '../components/UserCard';
@@ -34,7 +33,6 @@ export function ProfileScreen() {
         <OfflineBanner />
         {user ? <UserCard user={user} /> : <GuestCard />}
         {user && !hasPlus(user) && <UpgradeCard />}
-        <RefusedReports />
         <FlyingSection />
         <StaffSection />
         <SettingsSection />
