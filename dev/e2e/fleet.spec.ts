@@ -55,6 +55,7 @@ test('acceptance 11: a nickname edited offline survives a restart and syncs on r
   await page.getByLabel('Nickname').fill('Alpine Mini');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByTestId('drone-card')).toContainText(/Alpine Mini.*Waiting to sync/);
+  await expect(page.getByText('Offline. 1 change will sync')).toBeVisible();
   await restartOffline(page);
   await openTab(page, 'Fleet');
   await expect(page.getByTestId('drone-card')).toContainText(/Alpine Mini.*Waiting to sync/);

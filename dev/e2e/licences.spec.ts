@@ -78,8 +78,9 @@ test('a photo scan that is added offline can be viewed, and is uploaded on recon
   await createLicence(account);
   await openSignedInTab(page, account, 'Licences');
   await page.getByTestId('licence-card').click();
+  const photo = await createDocumentPhoto(page);
   await context.setOffline(true);
-  await attachFile(page, 'Add a photo or PDF', await createDocumentPhoto(page));
+  await attachFile(page, 'Add a photo or PDF', photo);
   await page.getByRole('button', { name: 'Save' }).click();
   await page
     .getByTestId('licence-card')

@@ -52,11 +52,11 @@ test('fleet', async ({ page, context }) => {
   await expect(page.getByText('DJI Mini 4 Pro')).toBeVisible();
   await captureScreen(page, 'fleet', { isInManual: true });
   await pressButton(page, /Five inch/);
-  await context.setOffline(true);
   await attachFile(page, 'Add a photo', await createDocumentPhoto(page));
+  await context.setOffline(true);
   await captureScreen(page, 'fleet-edit');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Waiting to sync')).toBeVisible();
+  await expect(page.getByText('Offline. 1 change will sync')).toBeVisible();
   await expect(page.getByText('Drone saved')).toBeHidden();
   await captureScreen(page, 'fleet-offline');
 });
@@ -145,4 +145,7 @@ test('favourites', async ({ page }) => {
   await pressButton(page, /^Favourites/);
   await expect(page.getByText('Spot not available')).toBeVisible();
   await captureScreen(page, 'favourites');
+  await page.context().setOffline(true);
+  await expect(page.getByText('Restrictions as of')).toBeVisible();
+  await captureScreen(page, 'favourites-offline');
 });

@@ -1,17 +1,14 @@
 import { z } from 'zod';
 
 import { i18n } from '@/services/i18n';
+import { parseInteger } from '@/services/integer-text';
 
 const MIN_WEIGHT_G = 1;
 const MAX_WEIGHT_G = 25_000;
 
-/** Whole grams, with optional thousands separators and unit. */
-const WEIGHT_PATTERN = /^(\d+|[1-9]\d{0,2}(?:[.,'’\s]\d{3})+)\s*g?$/i;
-
 /** Returns null unless `text` is a whole number of grams from 1 to 25,000. */
 export function parseWeightG(text: string): number | null {
-  const digits = WEIGHT_PATTERN.exec(text.normalize('NFKC').trim())?.[1]?.replace(/\D/g, '');
-  const weightG = Number(digits);
+  const weightG = parseInteger(text, ['g']);
   return weightG >= MIN_WEIGHT_G && weightG <= MAX_WEIGHT_G ? weightG : null;
 }
 

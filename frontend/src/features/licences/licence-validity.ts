@@ -1,5 +1,5 @@
 import type { Licence } from '@/services/api-schema.gen';
-import { countCalendarDays } from '@/services/calendar-date';
+import { addCalendarDays, countCalendarDays } from '@/services/calendar-date';
 
 export const EXPIRY_NOTICE_DAYS = 30;
 
@@ -18,4 +18,11 @@ export function getLicenceStatus({ issuedOn, expiresOn }: LicencePeriod, date: s
 export function isLicenceValidOn(licence: LicencePeriod, date: string): boolean {
   const status = getLicenceStatus(licence, date);
   return status === 'valid' || status === 'expiring';
+}
+
+/** True when `licences` has one of the same type and number that is valid on the day after `licence` expires. */
+export function isLicenceRenewed({ type, number, expiresOn }: Licence, licences: Licence[]): boolean {
+  if (expiresOn === null) return false;
+  const nextDate = addCalendarDays(expiresOn, 1);
+  return licences.some((other) => other.type === type && other.number === number && isLicenceValidOn(other, nextDate));
 }

@@ -6,7 +6,7 @@ import { i18n } from '@/services/i18n';
 import { logError } from '@/services/logger';
 import { createSerialExecutor } from '@/services/serial-executor';
 
-import { EXPIRY_NOTICE_DAYS } from './licence-validity';
+import { EXPIRY_NOTICE_DAYS, isLicenceRenewed } from './licence-validity';
 
 const REMINDER_TIME = '09:00';
 
@@ -19,6 +19,7 @@ const runExclusively = createSerialExecutor();
 /** Lists the earliest future reminders. Their text has no licence number, because a lock screen shows it. */
 export function planReminders(licences: Licence[], nowMs: number, formatter: Formatter): LocalNotification[] {
   return licences
+    .filter((licence) => !isLicenceRenewed(licence, licences))
     .flatMap(({ id, type, expiresOn }) => {
       if (expiresOn === null) return [];
       return {

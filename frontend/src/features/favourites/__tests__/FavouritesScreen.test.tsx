@@ -55,6 +55,14 @@ it('lists a favourite that was saved offline, without calling it allowed', async
   expect(await screen.findByTestId('spot-row')).toHaveTextContent(/Raven Ridge.*Unknown.*Waiting to sync/);
 });
 
+it('dates the verdicts while offline', async () => {
+  await openFavourites([buildFavourite(SPOT)]);
+  await screen.findByText(SPOT.name);
+  expect(screen.queryByText(/^Restrictions as of/)).toBeNull();
+  await setOnline(false);
+  expect(screen.getByText(/^Restrictions as of/)).toBeOnTheScreen();
+});
+
 it('asks a guest to sign in', async () => {
   await renderApp();
   await openSpotDetail();

@@ -11,6 +11,7 @@ import { useSpotVerdict } from '@/features/legality/hooks/use-spot-verdicts';
 import { useDevicePosition } from '@/features/location/store';
 import type { RecordEntry } from '@/features/offline/apply-pending-edits';
 import { SyncBadge } from '@/features/offline/components/SyncBadge';
+import { getEntryCoverage } from '@/features/offline/entry-coverage';
 import { SpotRow } from '@/features/spots/components/SpotRow';
 import type { Spot } from '@/services/api-schema.gen';
 
@@ -25,9 +26,7 @@ interface FavouriteRowProps {
 
 function PublishedSpotRow({ entry, fetchedAtMs, spot }: FavouriteRowProps & { spot: Spot }) {
   const position = useDevicePosition();
-  const { publishedCountryCodes, syncState } = entry;
-  const hasServerZones = fetchedAtMs !== null && syncState === 'synced';
-  const verdict = useSpotVerdict({ ...spot, coverage: hasServerZones ? { publishedCountryCodes, fetchedAtMs } : null });
+  const verdict = useSpotVerdict({ ...spot, coverage: getEntryCoverage(entry, fetchedAtMs) });
   return (
     <SpotRow
       spot={spot}

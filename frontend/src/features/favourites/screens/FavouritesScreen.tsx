@@ -11,6 +11,7 @@ import { useRecords } from '@/features/offline/hooks/use-records';
 import type { RootScreenProps } from '@/navigation/route-params';
 
 import { FavouriteRow } from '../components/FavouriteRow';
+import { FavouritesAgeBanner } from '../components/FavouritesAgeBanner';
 
 export function FavouritesScreen({ navigation }: RootScreenProps<'Favourites'>) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function FavouritesScreen({ navigation }: RootScreenProps<'Favourites'>) 
       <RecordList
         records={records}
         renderEntry={(entry) => <FavouriteRow entry={entry} fetchedAtMs={records.fetchedAtMs} />}
+        header={records.fetchedAtMs !== null && <FavouritesAgeBanner fetchedAtMs={records.fetchedAtMs} />}
         footer={<PlanUsageRow collection="favourites" />}
         emptyState={
           <EmptyState icon={HeartIcon} title={t('favourites.emptyTitle')} message={t('favourites.emptyMessage')}>

@@ -81,7 +81,7 @@ export function DroneCard({
           <Text variant="secondary" color="textMuted">
             {t('fleet.registration')}
           </Text>
-          <Text variant="bodyStrong" style={tw`flex-1 text-right`}>
+          <Text variant="bodyStrong" style={tw`min-w-0 flex-1 text-right`}>
             {drone.registrationNo}
           </Text>
         </View>

@@ -40,9 +40,16 @@ it('plans no reminder for a licence without an expiry date', () => {
   expect(planAt([buildLicence()])).toEqual([]);
 });
 
+it.each([
+  ['2027-04-01', 0],
+  ['2027-04-02', 1],
+])('with a renewal issued on %s, plans %i reminders for the old licence', (issuedOn, expectedCount) => {
+  expect(planAt([LICENCE, buildLicence({ type: 'insurance', issuedOn })])).toHaveLength(expectedCount);
+});
+
 it('plans only the earliest 60 reminders', () => {
   const licences = Array.from({ length: 70 }, (_, index) =>
-    buildLicence({ expiresOn: addCalendarDays('2028-01-01', index) }),
+    buildLicence({ number: `OP-${index}`, expiresOn: addCalendarDays('2028-01-01', index) }),
   );
   expect(planAt([...licences].reverse()).map(({ id }) => id)).toEqual(licences.slice(0, 60).map(({ id }) => id));
 });

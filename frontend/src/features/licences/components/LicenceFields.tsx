@@ -1,34 +1,26 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { DateField } from '@/components/DateField';
 import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
-import { useTheme } from '@/hooks/use-theme';
 
 import type { LicenceForm } from '../hooks/use-licence-form';
 import { LICENCE_ICONS, LICENCE_TYPES } from '../licence-types';
 
 function LicenceTypeField({ form }: { form: LicenceForm }) {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'type' });
   return (
     <Field label={t('licences.form.type')}>
-      <View role="radiogroup" aria-label={t('licences.form.type')} style={tw`flex-row flex-wrap gap-x-2`}>
-        {LICENCE_TYPES.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={t(`licences.types.${type}`)}
-            icon={LICENCE_ICONS[type]}
-            isSelected={field.value === type}
-            onPress={() => field.onChange(type)}
-          />
-        ))}
-      </View>
+      <ChoiceChips
+        values={LICENCE_TYPES}
+        selected={field.value}
+        getLabel={(type) => t(`licences.types.${type}`)}
+        getIcon={(type) => LICENCE_ICONS[type]}
+        onSelect={field.onChange}
+      />
     </Field>
   );
 }

@@ -5,22 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { useHasPlus } from '@/features/billing/plan';
-import { requirePlus } from '@/features/billing/plan-gate';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { runInBackground } from '@/services/logger';
 
 import { useNotificationPermission } from '../hooks/use-notification-permission';
 
-/** Says whether expiry reminders are on, and leads to the step that turns them on. */
+/** Tells a Plus user whether expiry reminders are on, and leads to the step that turns them on. */
 export function ReminderRow() {
   const { t } = useTranslation();
   const { openSystemSettings } = useDependencies();
   const { permission, requestPermission } = useNotificationPermission();
-  const state = useHasPlus() ? permission : 'needsPlus';
-  if (!state) return null;
+  const hasPlus = useHasPlus();
+  if (!hasPlus || !permission) return null;
 
   const actions = {
-    needsPlus: () => requirePlus(requestPermission),
     undetermined: requestPermission,
     blocked: () => runInBackground('open system settings', openSystemSettings()),
     granted: undefined,
@@ -28,11 +26,11 @@ export function ReminderRow() {
   return (
     <Card>
       <ListRow
-        icon={state === 'blocked' ? BellOffIcon : BellIcon}
-        tone={state === 'blocked' ? 'restricted' : 'accent'}
+        icon={permission === 'blocked' ? BellOffIcon : BellIcon}
+        tone={permission === 'blocked' ? 'restricted' : 'accent'}
         title={t('licences.reminders.title')}
-        subtitle={t(`licences.reminders.${state}`)}
-        onPress={actions[state]}
+        subtitle={t(`licences.reminders.${permission}`)}
+        onPress={actions[permission]}
       />
     </Card>
   );

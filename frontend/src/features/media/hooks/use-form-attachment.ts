@@ -32,15 +32,17 @@ export function useFormAttachment<Values extends FieldValues, Output>(options: F
   const [file, setFile] = useState(initialFile);
   const draftPath = userId && `${getAccountDirectory(userId)}/drafts/${purpose}-${recordId ?? 'new'}.json`;
 
-  const restoreDraft = useEffectEvent(async () => {
+  const restoreDraft = useEffectEvent(async (): Promise<MediaFile | undefined> => {
     const draftText = draftPath && (await files.readText(draftPath));
-    if (!draftPath || !draftText) return;
+    if (!draftPath || !draftText) return undefined;
     await files.deleteFile(draftPath);
     form.reset({ ...form.getValues(), ...JSON.parse(draftText) }, { keepDefaultValues: true });
-    const [recoveredFile] = await recoverPickedMedia(1);
-    if (recoveredFile) setFile(recoveredFile);
+    return (await recoverPickedMedia(1))[0];
   });
-  useEffect(() => runInBackground('restore form draft', restoreDraft()), []);
+  useEffect(() => {
+    const restoration = restoreDraft().then((recoveredFile) => recoveredFile && setFile(recoveredFile));
+    runInBackground('restore form draft', restoration);
+  }, []);
 
   async function pickFile(): Promise<void> {
     if (!draftPath) return requireSignIn(() => undefined);
