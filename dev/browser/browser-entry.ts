@@ -5,6 +5,7 @@ import { registerApp } from '@/shell/register-app';
 
 import { getDevApiUrl } from '../api-url';
 import { createFakeBilling } from '../billing.fake';
+import { forwardConnectivityEvents } from './browser-connectivity';
 import { browserFileStore } from './browser-file-store';
 import { browserNotificationAdapter } from './browser-notification-adapter';
 import { browserSecureStore } from './browser-secure-store';
@@ -13,6 +14,7 @@ import { browserMapAdapter } from './map/browser-map-adapter';
 import { exposePreviewControls } from './preview-controls';
 
 exposePreviewControls();
+forwardConnectivityEvents();
 
 registerApp({
   apiUrl: getDevApiUrl(location.host),

@@ -71,6 +71,7 @@ test('long name, offline, and an expired session', async ({ page }) => {
   const account = await createAccount('A display name that fills all 40 letters');
   await openProfile(page, account);
   await page.context().setOffline(true);
+  await expect(page.getByText('Showing what is saved on this phone.')).toBeVisible();
   await captureScreen(page, 'account-offline');
   await account.api.post('/auth/logout');
   await page.context().setOffline(false);
