@@ -35,10 +35,7 @@ async function transferRegion(dependencies: RegionDependencies, regionId: string
   await updateRegion(regionId, { current, partial: null });
   reloadRegionReaders();
   useTransferStore.setState({ [regionId]: undefined });
-  runInBackground(
-    'delete unused region files',
-    runExclusively(() => deleteUnusedFiles(dependencies.files)),
-  );
+  await deleteUnusedFiles(dependencies.files).catch((error: unknown) => logError('delete unused region files', error));
 }
 
 /** Starts, resumes or updates a region. A failure is kept in the transfer store, and the promise never rejects. */
