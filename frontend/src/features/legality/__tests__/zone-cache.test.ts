@@ -55,6 +55,12 @@ it('requests the bounds of the cell and saves the response', async () => {
   expect(await readSavedCell(files, CELL)).toMatchObject({ zones: [ZONE], publishedCountryCodes: ['CH'] });
 });
 
+it('gives the downloaded cell when it cannot be saved', async () => {
+  files.writeText = () => Promise.reject(new Error('disk full'));
+  apiMock.onGet('/zones').reply(200, buildZoneList([ZONE]));
+  expect(await loadCell()).toMatchObject({ status: 'success', data: { zones: [ZONE] } });
+});
+
 it('drops a saved zone that the server no longer has', async () => {
   await saveCell(files, CELL, SAVED_CELL);
   apiMock.onGet('/zones').reply(200, buildZoneList([]));

@@ -58,8 +58,8 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
         <>
           <CheckNotices point={point} check={check} error={error} isFetching={isFetching} />
           <ZoneAnnouncements check={check} timeZone={timeZone} />
-          <CheckStats point={point} check={check} timeZone={timeZone} />
           <UnknownExplanation check={check} error={error} />
+          <CheckStats point={point} check={check} timeZone={timeZone} />
           <ZoneList verdict={check.verdict} title={t('legality.why')} timeZone={timeZone} showsNotes={false} />
           <RoomToFly check={check} accuracyM={point.accuracyM} timeZone={timeZone} />
           {check.verdict.status !== 'allowed' && (

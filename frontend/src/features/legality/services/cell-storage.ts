@@ -1,10 +1,9 @@
 import type { FileStore } from '@/adapters/files/file-store';
-import { logError } from '@/services/logger';
 import { createPersistedStore } from '@/services/persisted-store';
 
 import { getCellKey, type GridCell } from '../grid';
 import { cellDataSchema, type CellData } from '../zone-schema';
-import { readSavedJson } from './saved-response';
+import { logFileError, readSavedJson } from './saved-response';
 
 export const MAX_SAVED_CELL_COUNT = 1_000;
 export const MAX_SAVED_CHARACTER_COUNT = 40_000_000;
@@ -32,7 +31,7 @@ const getCellPath = (key: string) => `zone-cells/${key}.json`;
 export async function readSavedCell(files: FileStore, cell: GridCell): Promise<CellData | null> {
   const [visitedCell, regionCell] = await Promise.all([
     readSavedJson(files, getCellPath(getCellKey(cell)), cellDataSchema),
-    readRegionCell(cell).catch((error: unknown) => logError('read region cell', error)),
+    readRegionCell(cell).catch((error: unknown) => logFileError('read region cell', error)),
   ]);
   if (!regionCell) return visitedCell;
   return visitedCell && visitedCell.fetchedAtMs > regionCell.fetchedAtMs ? visitedCell : regionCell;

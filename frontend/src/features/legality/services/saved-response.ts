@@ -2,7 +2,12 @@ import type { QueryFunctionContext } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { FileStore } from '@/adapters/files/file-store';
-import { logError, runInBackground } from '@/services/logger';
+import { logError } from '@/services/logger';
+
+/** Reports only the error's name: its message can contain the path, and the path of a cell reveals a position. */
+export function logFileError(operation: string, error: unknown): void {
+  logError(operation, new Error(error instanceof Error ? error.name : 'unknown error'));
+}
 
 /** Returns null when the file is missing, unreadable or does not match `schema`. */
 export async function readSavedJson<Data>(files: FileStore, path: string, schema: z.ZodType<Data>) {
@@ -10,8 +15,7 @@ export async function readSavedJson<Data>(files: FileStore, path: string, schema
     const text = await files.readText(path);
     return text === null ? null : schema.parse(JSON.parse(text));
   } catch (error) {
-    // The error's message can contain the path, and the path of a cell reveals a position.
-    logError('read saved response', new Error(error instanceof Error ? error.name : 'unknown error'));
+    logFileError('read saved response', error);
     return null;
   }
 }
@@ -33,7 +37,8 @@ export function createSavedQueryFunction<Data>({ readSaved, download, save }: Sa
       client.setQueryData(queryKey, savedData, { updatedAt: 0 });
     }
     const data = await download();
-    runInBackground('save response', save(data));
+    // Saving first guarantees that whatever the pilot has seen is also there offline.
+    await save(data).catch((error: unknown) => logFileError('save response', error));
     return data;
   };
 }
