@@ -2,13 +2,8 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { API_URL } from './support/api';
 import { openApp, openTab } from './support/app';
-import { getMarkers, getPin, INTERLAKEN, setClientAddress, SWISS_IP_ADDRESS } from './support/discovery';
+import { getMarkers, getPin, setClientAddress, SWISS_IP_ADDRESS, visitInterlaken } from './support/discovery';
 import { expectVerdict, getSheet } from './support/legality';
-
-async function openInterlaken(page: Page) {
-  await openApp(page, { position: INTERLAKEN });
-  await expect(getPin(page, 'Niederhorn')).toHaveAttribute('data-image', 'pin-allowed');
-}
 
 async function dragMap(page: Page, deltaX: number) {
   const startX = deltaX > 0 ? 20 : 370;
@@ -21,7 +16,7 @@ async function dragMap(page: Page, deltaX: number) {
 test('acceptance 1: with location granted the map is centred on the device, and Fleet and Licences are empty', async ({
   page,
 }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
 
   const marker = await getMarkers(page, 'user-position').boundingBox();
   expect(marker && marker.x + marker.width / 2).toBeCloseTo(195, -1);
@@ -55,7 +50,7 @@ test('the world view has clusters and at most 150 markers', async ({ page }) => 
 });
 
 test('a pin opens its card, and the card opens the spot detail', async ({ page }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
 
   await getPin(page, 'Niederhorn').click();
   await page.getByTestId('spot-row').click();
@@ -65,7 +60,7 @@ test('a pin opens its card, and the card opens the spot detail', async ({ page }
 });
 
 test('a long press checks the pressed point', async ({ page }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
 
   await page.mouse.click(150, 620, { button: 'right' });
 
@@ -73,7 +68,7 @@ test('a long press checks the pressed point', async ({ page }) => {
 });
 
 test('the position button checks the device position after a pan', async ({ page }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
   await dragMap(page, 300);
   await expect(page.getByTestId('crosshair')).toBeVisible();
 
@@ -95,7 +90,7 @@ test('an open check of the position follows the device into a no-fly zone', asyn
 test('a pan back over a loaded area sends no request', async ({ page }) => {
   const dataUrls: string[] = [];
   page.on('request', (request) => /\/(spots|zones)\?/.test(request.url()) && dataUrls.push(request.url()));
-  await openInterlaken(page);
+  await visitInterlaken(page);
   await dragMap(page, -340);
   await expect(getPin(page, 'Susten Pass')).toBeInViewport();
 
@@ -106,7 +101,7 @@ test('a pan back over a loaded area sends no request', async ({ page }) => {
 });
 
 test('"Allowed only" hides the other spots on the map and in the list', async ({ page }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
   await expect(getMarkers(page, 'pin-restricted').first()).toBeAttached();
 
   await page.getByRole('checkbox', { name: 'Allowed only' }).click();
@@ -118,7 +113,7 @@ test('"Allowed only" hides the other spots on the map and in the list', async ({
 });
 
 test('a style chip keeps the spots of that style', async ({ page }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
 
   await page.getByRole('checkbox', { name: 'Fun' }).click();
 
@@ -133,7 +128,7 @@ test('the map shows the spots across the antimeridian', async ({ page }) => {
 });
 
 test('visited spots open after a restart without a connection', async ({ page, context }) => {
-  await openInterlaken(page);
+  await visitInterlaken(page);
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await expect(getPin(page, 'Niederhorn')).toBeVisible();

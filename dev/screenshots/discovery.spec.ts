@@ -13,6 +13,7 @@ import {
   setClientAddress,
   SWISS_IP_ADDRESS,
   typeSearch,
+  visitInterlaken,
 } from '../e2e/support/discovery';
 import { test } from '../e2e/support/review-fixtures';
 import { captureScreen } from './capture';
@@ -83,9 +84,7 @@ test('empty list', async ({ page }) => {
 });
 
 test('offline map and list', async ({ page }) => {
-  await openApp(page, { position: INTERLAKEN });
-  await expect(getPin(page, 'Niederhorn')).toHaveAttribute('data-image', 'pin-allowed');
-  await page.waitForLoadState('networkidle');
+  await visitInterlaken(page);
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await expect(page.getByText(/^Offline – data from/)).toBeVisible();

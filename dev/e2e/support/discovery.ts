@@ -1,10 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import axios from 'axios';
 
 import type { Media, SearchResultList } from '@/services/api-schema.gen';
 
 import { type Account, API_URL } from './api';
-import type { Position } from './app';
+import { openApp, type Position } from './app';
 import { createApprovedSpot, createPhoto } from './submissions';
 
 /** On the shore of Lake Brienz, with allowed and restricted catalogue spots around it. */
@@ -50,4 +50,28 @@ export function getPin(page: Page, spotName: string): Locator {
 
 export async function typeSearch(page: Page, text: string) {
   await page.getByRole('searchbox').fill(text);
+}
+
+/** Lists the paths in the preview's file store, which is the default database of idb-keyval. */
+function listSavedPaths(page: Page): Promise<IDBValidKey[]> {
+  return page.evaluate(
+    () =>
+      new Promise<IDBValidKey[]>((resolve) => {
+        const opening = indexedDB.open('keyval-store');
+        opening.onsuccess = () => {
+          const listing = opening.result.transaction('keyval').objectStore('keyval').getAllKeys();
+          listing.onsuccess = () => resolve(listing.result);
+        };
+      }),
+  );
+}
+
+/** Opens the map at INTERLAKEN, and waits for the background writes that an immediate reload would cancel. */
+export async function visitInterlaken(page: Page) {
+  await openApp(page, { position: INTERLAKEN });
+  await expect(getPin(page, 'Niederhorn')).toHaveAttribute('data-image', 'pin-allowed');
+  const patterns = [/country-rules/, /^visited-spots\/\d+_7_46_/, /^zone-cells\/31_186/];
+  await expect
+    .poll(() => listSavedPaths(page))
+    .toEqual(expect.arrayContaining(patterns.map((pattern) => expect.stringMatching(pattern))));
 }
