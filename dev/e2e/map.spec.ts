@@ -88,6 +88,8 @@ test('an open check of the position follows the device into a no-fly zone', asyn
 });
 
 test('a pan back over a loaded area sends no request', async ({ page }) => {
+  // A live update, such as that of a parallel test, fetches the visible area again.
+  await page.routeWebSocket(/.*/, (socket) => socket.close());
   const dataUrls: string[] = [];
   page.on('request', (request) => /\/(spots|zones)\?/.test(request.url()) && dataUrls.push(request.url()));
   await visitInterlaken(page);

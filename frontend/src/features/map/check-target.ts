@@ -1,15 +1,14 @@
 import type { MapCamera, MapPoint, MapUserPosition } from '@/adapters/map/map-adapter';
+import { computeMetresPerPoint } from '@/adapters/map/map-camera';
 import type { CheckedPoint } from '@/features/legality/checked-point';
 import { measureDistanceM } from '@/features/legality/geodesy';
 
-const EQUATOR_METRES_PER_POINT_AT_ZOOM_0 = 156_543;
 /** About the radius of a marker, in points. */
 const SNAP_RADIUS = 14;
 const MIN_MOVE_M = 10;
 
-export function isAtCameraCenter(point: MapPoint, { center, zoom }: MapCamera): boolean {
-  const metresPerPoint = (EQUATOR_METRES_PER_POINT_AT_ZOOM_0 * Math.cos((center.lat * Math.PI) / 180)) / 2 ** zoom;
-  return measureDistanceM(center, point) <= SNAP_RADIUS * metresPerPoint;
+export function isAtCameraCenter(point: MapPoint, camera: MapCamera): boolean {
+  return measureDistanceM(camera.center, point) <= SNAP_RADIUS * computeMetresPerPoint(camera);
 }
 
 export function convertPositionToCheckedPoint({ point, accuracyM }: MapUserPosition): CheckedPoint {
