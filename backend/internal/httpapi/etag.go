@@ -48,8 +48,6 @@ func newETagAndGzip(compressor *compressor, skip middleware.Skipper) echo.Middle
 
 func writeTaggedResponse(c echo.Context, compressor *compressor, writer http.ResponseWriter, body []byte) (err error) {
 	response, digest := c.Response(), sha256.Sum256(body)
-	// A client may store a response but must revalidate it, because stale zones can give a wrong verdict.
-	writer.Header().Set(echo.HeaderCacheControl, "private, no-cache")
 	if response.Status == http.StatusOK {
 		// The tag is weak because it is the same with and without gzip.
 		tag := fmt.Sprintf(`"%x"`, digest[:16])

@@ -33,6 +33,10 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
+	cacheControl, err := newCacheControl(matchPath(livePath, downloadPath))
+	if err != nil {
+		return nil, err
+	}
 	router := echo.New()
 	router.IPExtractor = newIPExtractor(dependencies.Config.TrustedProxies)
 	router.HTTPErrorHandler = api.writeError
@@ -46,6 +50,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: jsonBodyLimit, Skipper: matchPath(uploadPath)}),
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: uploadBodyLimit}),
 		middleware.ContextTimeoutWithConfig(middleware.ContextTimeoutConfig{Timeout: requestTimeout, Skipper: matchPath(livePath, uploadPath)}),
+		cacheControl,
 		newETagAndGzip(compressor, matchPath(livePath, downloadPath)),
 		storeClientIP,
 		storeUpgradeRequest,
