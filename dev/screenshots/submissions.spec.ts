@@ -17,6 +17,8 @@ import { captureScreen } from './capture';
 const QUARRY = { lat: 45.6412, lng: 6.5621 };
 
 test('add spot', async ({ page, context, pilot }) => {
+  // It captures six screens of one form.
+  test.slow();
   await createApprovedSpot(pilot, { ...QUARRY, lat: 45.64149 }, { name: 'Old Quarry' });
   await openProfileRow(page, pilot, 'My submissions');
   await pressButton(page, 'Add spot');

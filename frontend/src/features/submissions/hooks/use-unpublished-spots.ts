@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { ZoneCoverage } from '@/features/legality/verdict';
+import { getEntryCoverage } from '@/features/offline/entry-coverage';
 import { useRecords } from '@/features/offline/hooks/use-records';
 import type { Spot } from '@/services/api-schema.gen';
 
@@ -13,10 +14,7 @@ export function useUnpublishedSpots(): OwnSpot[] {
     () =>
       entries
         .filter(({ record }) => record.status !== 'approved')
-        .map(({ record, syncState, publishedCountryCodes }) => ({
-          ...record,
-          coverage: syncState === 'synced' && fetchedAtMs !== null ? { publishedCountryCodes, fetchedAtMs } : null,
-        })),
+        .map((entry) => ({ ...entry.record, coverage: getEntryCoverage(entry, fetchedAtMs) })),
     [entries, fetchedAtMs],
   );
 }
