@@ -1,14 +1,11 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { useDependencies } from '@/hooks/use-dependencies';
-
-const subscribe = (onChange: () => void) => focusManager.subscribe(onChange);
-const getIsInForeground = () => focusManager.isFocused();
+import { useIsInForeground } from '@/hooks/use-is-in-foreground';
 
 /** Keeps the display bright and awake while the caller is mounted and the app is in the foreground. */
 export function usePresentationMode(): void {
   const { display } = useDependencies();
-  const isInForeground = useSyncExternalStore(subscribe, getIsInForeground);
+  const isInForeground = useIsInForeground();
   useEffect(() => (isInForeground ? display.startPresentation() : undefined), [display, isInForeground]);
 }
