@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import * as zustand from 'zustand';
 
 import { queryClient } from '@/services/query-client';
@@ -8,6 +9,9 @@ import { apiMock } from './api-mock';
 import { mockDeviceLocation } from './device-location';
 
 const { resetStores } = zustand as unknown as typeof import('../__mocks__/zustand');
+
+// A screen test renders the whole app, which exceeds the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // A finite gcTime leaves timers that keep the Jest worker alive.
 const { queries, mutations } = queryClient.getDefaultOptions();

@@ -12,6 +12,17 @@ export function getTileBounds({ west, south }: Tile): Bounds {
   return { west, south, east: west + 1, north: south + 1 };
 }
 
+/** Joins the tiles that lie directly above one another, so that a region is drawn with few rectangles. */
+export function mergeTileColumns(tiles: readonly Tile[]): Bounds[] {
+  const columns: Bounds[] = [];
+  for (const tile of [...tiles].sort((first, second) => first.west - second.west || first.south - second.south)) {
+    const column = columns.at(-1);
+    if (column?.west === tile.west && column.north === tile.south) column.north += 1;
+    else columns.push(getTileBounds(tile));
+  }
+  return columns;
+}
+
 /** A spot without its zone list would look like a spot outside all zones. */
 const spotSchema = z.custom<Spot>((value) => Array.isArray((value as Partial<Spot> | null)?.zones));
 

@@ -7,7 +7,6 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
-import { splitAtAntimeridian } from '@/features/legality/geodesy';
 import { WORLD_CAMERA } from '@/features/map/camera';
 import { ThemedMap } from '@/features/map/components/ThemedMap';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -16,6 +15,7 @@ import type { Bounds, RegionPlan } from '@/services/api-schema.gen';
 
 import { sumTileBytes } from '../download-copy';
 import { useRegionText } from '../hooks/use-region-text';
+import { mergeTileColumns } from '../tile';
 
 const MAP_MARGIN = 16;
 
@@ -30,11 +30,11 @@ export function RegionPlanSummary({ plan }: { plan: RegionPlan }) {
   const { formatNumber } = useFormatter();
   const { formatSize } = useRegionText();
   const mapRef = useRef<MapViewHandle>(null);
-  const polygons = splitAtAntimeridian(plan.bounds).map((part, index) => ({
+  const polygons = mergeTileColumns(plan.tiles).map((part, index) => ({
     id: `region-${index}`,
     rings: [createRectangle(part)],
-    strokeColor: colors.accent,
-    fillColor: `${colors.accent}1A`,
+    strokeColor: `${colors.accent}00`,
+    fillColor: `${colors.accent}40`,
   }));
 
   return (
