@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ImageSource } from 'expo-image';
+import { useMemo } from 'react';
 
 import type { FileStore } from '@/adapters/files/file-store';
 import { buildAuthorizationHeader, useSessionStore } from '@/features/auth/session-store';
@@ -45,15 +46,19 @@ export function useMediaSources(request: MediaRequest): ImageSource[] | null {
     queryFn: () => findLocalUris(files, request),
     meta: { suppressErrorToast: true },
   });
-  if (isPending) return null;
 
-  const toSources = (uri?: string | null) => (uri ? [{ uri }] : []);
-  const headers = token ? buildAuthorizationHeader(token) : undefined;
-  const remote = purpose === 'spot_photo' ? [{ uri: getMediaUrl(apiUrl, mediaId, size), headers }] : [];
-  const thumbnail = toSources(data?.thumbnailUri);
-  const prefersThumbnail = size === 'thumbnail' || !isOnline;
-  return [
-    ...toSources(data?.accountUri),
-    ...(prefersThumbnail ? [...thumbnail, ...remote] : [...remote, ...thumbnail]),
-  ];
+  // expo-image loads a source with headers again when its identity changes.
+  return useMemo(() => {
+    if (isPending) return null;
+
+    const toSources = (uri?: string | null) => (uri ? [{ uri }] : []);
+    const headers = token ? buildAuthorizationHeader(token) : undefined;
+    const remote = purpose === 'spot_photo' ? [{ uri: getMediaUrl(apiUrl, mediaId, size), headers }] : [];
+    const thumbnail = toSources(data?.thumbnailUri);
+    const prefersThumbnail = size === 'thumbnail' || !isOnline;
+    return [
+      ...toSources(data?.accountUri),
+      ...(prefersThumbnail ? [...thumbnail, ...remote] : [...remote, ...thumbnail]),
+    ];
+  }, [apiUrl, data, isOnline, isPending, mediaId, purpose, size, token]);
 }
