@@ -11,12 +11,16 @@ import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { requireSignIn } from '@/features/auth/sign-in-gate';
 import { useRecords } from '@/features/offline/hooks/use-records';
+import { useRegionText } from '@/features/regions/hooks/use-region-text';
+import { useRegionStore } from '@/features/regions/store';
 
 export function FlyingSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const favouriteCount = useRecords('favourites').entries.length;
   const pendingCount = useRecords('spots').entries.filter(({ record }) => record.status === 'pending').length;
+  const { getRegionName } = useRegionText();
+  const regionNames = useRegionStore((state) => state.regions).map(getRegionName);
 
   return (
     <ListSection title={t('profile.sections.flying')}>
@@ -36,7 +40,12 @@ export function FlyingSection() {
         }
         onPress={() => requireSignIn(() => navigation.navigate('MySubmissions'))}
       />
-      <ListRow icon={DownloadIcon} title={t('profile.regions')} onPress={() => navigation.navigate('OfflineRegions')} />
+      <ListRow
+        icon={DownloadIcon}
+        title={t('profile.regions')}
+        value={regionNames.join(', ')}
+        onPress={() => navigation.navigate('OfflineRegions')}
+      />
       <ListRow icon={BookOpenIcon} title={t('profile.rules')} onPress={() => navigation.navigate('CountryRules')} />
     </ListSection>
   );
