@@ -9,7 +9,6 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -152,9 +151,7 @@ func TestChunkedBodyOverLimitOnPrivateOperationReturnsPayloadTooLarge(t *testing
 func TestSignedInUseWorksWithoutRedis(t *testing.T) {
 	env := testenv.New(t)
 	pilot := env.SignUp()
-	closedClient := redis.NewClient(env.Redis.Options())
-	require.NoError(t, closedClient.Close())
-	instance := env.StartInstance(func(dependencies *httpapi.Dependencies) { dependencies.Redis = closedClient })
+	instance := env.StartInstance(env.DisconnectRedis)
 	logIn(instance, pilot.User.Email, testenv.Password).RequireStatus(http.StatusOK)
 	pilot.Client = instance.WithToken(pilot.Token)
 

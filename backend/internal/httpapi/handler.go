@@ -41,14 +41,18 @@ type handler struct {
 	mediaStore *media.Store
 }
 
-func newHandler(dependencies Dependencies) *handler {
+func newHandler(dependencies Dependencies) (*handler, error) {
+	limiter, err := ratelimit.NewLimiter(dependencies.Redis, dependencies.Config.RedisPrefix, dependencies.RateLimits, dependencies.Logger)
+	if err != nil {
+		return nil, err
+	}
 	return &handler{
 		Dependencies: dependencies,
 		spotIndex:    spot.NewMapIndex(dependencies.DB, dependencies.Now, encodeSpot),
 		ipLocator:    geocoding.NewIPLocator(dependencies.Config.DataDirectory),
-		limiter:      ratelimit.NewLimiter(dependencies.Redis, dependencies.Config.RedisPrefix, dependencies.RateLimits, dependencies.Logger),
+		limiter:      limiter,
 		mediaStore:   media.NewStore(dependencies.DB, dependencies.Config.MediaDirectory),
-	}
+	}, nil
 }
 
 // convertAll applies convert to each item. The result is never nil, so it is encoded as a JSON array.

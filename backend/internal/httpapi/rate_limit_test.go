@@ -15,18 +15,19 @@ import (
 	"hoverspot/internal/testenv"
 )
 
-func startLimitedInstance(env *testenv.Env, rule ratelimit.Rule, requestCount int) testenv.Client {
-	return env.StartInstance(func(dependencies *httpapi.Dependencies) {
-		dependencies.RateLimits[rule] = redis_rate.PerHour(requestCount)
-	})
+// startLimitedInstance starts a server that allows one request an hour under rule.
+func startLimitedInstance(env *testenv.Env, rule ratelimit.Rule, replace ...func(*httpapi.Dependencies)) testenv.Client {
+	return env.StartInstance(append(replace, func(dependencies *httpapi.Dependencies) {
+		dependencies.RateLimits[rule] = redis_rate.PerHour(1)
+	})...)
 }
 
 func TestPasswordAttemptsAreLimitedAcrossInstancesAndSpellings(t *testing.T) {
 	env := testenv.New(t)
 	email := env.SignUp().User.Email
-	logIn(startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail, 1), email, "wrong").RequireStatus(http.StatusForbidden)
+	logIn(startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail), email, "wrong").RequireStatus(http.StatusForbidden)
 
-	response := logIn(startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail, 1), strings.ToUpper(email), testenv.Password)
+	response := logIn(startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail), strings.ToUpper(email), testenv.Password)
 
 	response.RequireError(http.StatusTooManyRequests, apperror.RateLimited)
 	assert.NotEmpty(t, response.Header.Get("Retry-After"))
@@ -34,21 +35,40 @@ func TestPasswordAttemptsAreLimitedAcrossInstancesAndSpellings(t *testing.T) {
 
 func TestSuccessfulLogInClearsPasswordAttempts(t *testing.T) {
 	env := testenv.New(t)
-	email, instance := env.SignUp().User.Email, startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail, 1)
+	email, instance := env.SignUp().User.Email, startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail)
+	logIn(instance, email, testenv.Password).RequireStatus(http.StatusOK)
+
+	logIn(instance, email, testenv.Password).RequireStatus(http.StatusOK)
+}
+
+func TestPasswordAttemptsAreLimitedWithoutRedis(t *testing.T) {
+	env := testenv.New(t)
+	email, instance := env.SignUp().User.Email, startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail, env.DisconnectRedis)
+	logIn(instance, email, "wrong").RequireStatus(http.StatusForbidden)
+
+	response := logIn(instance, email, testenv.Password)
+
+	response.RequireError(http.StatusTooManyRequests, apperror.RateLimited)
+	assert.NotEmpty(t, response.Header.Get("Retry-After"))
+}
+
+func TestSuccessfulLogInClearsPasswordAttemptsWithoutRedis(t *testing.T) {
+	env := testenv.New(t)
+	email, instance := env.SignUp().User.Email, startLimitedInstance(env, ratelimit.PasswordAttemptsPerEmail, env.DisconnectRedis)
 	logIn(instance, email, testenv.Password).RequireStatus(http.StatusOK)
 
 	logIn(instance, email, testenv.Password).RequireStatus(http.StatusOK)
 }
 
 func TestForwardedHeaderOfUntrustedClientDoesNotAvoidSignUpLimit(t *testing.T) {
-	instance := startLimitedInstance(testenv.New(t), ratelimit.SignUpsPerAddress, 1)
+	instance := startLimitedInstance(testenv.New(t), ratelimit.SignUpsPerAddress)
 	signUp(instance, "first@example.com", testenv.Password).RequireStatus(http.StatusCreated)
 
 	signUp(instance.WithHeader("X-Forwarded-For", "203.0.113.9"), "second@example.com", testenv.Password).RequireStatus(http.StatusTooManyRequests)
 }
 
 func TestResetMailsAreLimitedForUnknownEmailToo(t *testing.T) {
-	instance := startLimitedInstance(testenv.New(t), ratelimit.ResetMailsPerEmail, 1)
+	instance := startLimitedInstance(testenv.New(t), ratelimit.ResetMailsPerEmail)
 	requestReset(instance, "unknown@example.com").RequireStatus(http.StatusNoContent)
 
 	requestReset(instance, "unknown@example.com").RequireStatus(http.StatusTooManyRequests)
@@ -56,7 +76,7 @@ func TestResetMailsAreLimitedForUnknownEmailToo(t *testing.T) {
 
 func TestUploadsAreLimited(t *testing.T) {
 	env := testenv.New(t)
-	pilot := startLimitedInstance(env, ratelimit.UploadsPerUser, 1).WithToken(env.SignUp().Token)
+	pilot := startLimitedInstance(env, ratelimit.UploadsPerUser).WithToken(env.SignUp().Token)
 	pilot.UploadPhoto(media.SpotPhoto)
 
 	pilot.SendUpload(testenv.NewPhotoUpload(t, media.SpotPhoto, 8, 8)).RequireStatus(http.StatusTooManyRequests)

@@ -24,7 +24,10 @@ const (
 
 // NewRouter returns the HTTP handler of the API.
 func NewRouter(dependencies Dependencies) (http.Handler, error) {
-	api := newHandler(dependencies)
+	api, err := newHandler(dependencies)
+	if err != nil {
+		return nil, err
+	}
 	validator, err := newRequestValidator()
 	if err != nil {
 		return nil, err

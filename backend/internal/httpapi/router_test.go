@@ -8,7 +8,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -27,9 +26,7 @@ func TestHealthReportsBothServices(t *testing.T) {
 
 func TestHealthSucceedsWithoutRedis(t *testing.T) {
 	env := testenv.New(t)
-	closedClient := redis.NewClient(env.Redis.Options())
-	require.NoError(t, closedClient.Close())
-	client := env.StartInstance(func(dependencies *httpapi.Dependencies) { dependencies.Redis = closedClient })
+	client := env.StartInstance(env.DisconnectRedis)
 
 	assert.Equal(t, openapi.Health{Database: true, Redis: false}, testenv.GetJSON[openapi.Health](client, "/healthz"))
 }

@@ -48,37 +48,48 @@ type ExceededError struct {
 	RetryAfter time.Duration
 }
 
+// newExceededError rounds delay up to whole seconds, the unit of the Retry-After header.
+func newExceededError(delay time.Duration) error {
+	return &ExceededError{RetryAfter: delay.Truncate(time.Second) + time.Second}
+}
+
 func (e *ExceededError) Error() string { return e.Unwrap().Error() }
 
 func (e *ExceededError) Unwrap() error {
 	return apperror.New(apperror.RateLimited, "too many requests: retry in %s", e.RetryAfter)
 }
 
-// Limiter counts requests in Redis. While Redis is unreachable it logs a warning and allows them, so that an outage
-// does not lock every user out.
+// Limiter counts requests in Redis. While Redis is unreachable each instance counts them in its own memory, so that
+// an outage neither locks users out nor permits unlimited password guesses.
 type Limiter struct {
 	limiter   *redis_rate.Limiter
+	local     localCounter
 	namespace string
 	limits    Limits
 	logger    *slog.Logger
 }
 
 // NewLimiter returns a limiter whose keys contain namespace.
-func NewLimiter(redisClient *redis.Client, namespace string, limits Limits, logger *slog.Logger) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(redisClient), namespace: namespace, limits: limits, logger: logger}
+func NewLimiter(redisClient *redis.Client, namespace string, limits Limits, logger *slog.Logger) (*Limiter, error) {
+	local, err := newLocalCounter()
+	if err != nil {
+		return nil, err
+	}
+	return &Limiter{limiter: redis_rate.NewLimiter(redisClient), local: local, namespace: namespace, limits: limits, logger: logger}, nil
 }
 
 // Consume counts one request of subject, and returns an *ExceededError when it is over the limit of rule.
 func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	result, err := l.limiter.Allow(ctx, l.buildKey(rule, subject), l.limits[rule])
+	key := l.buildKey(rule, subject)
+	result, err := l.limiter.Allow(ctx, key, l.limits[rule])
 	if err != nil {
-		l.logger.WarnContext(ctx, "rate limit not applied", "rule", rule, "error", err)
-		return nil
+		l.logger.WarnContext(ctx, "rate limit counted in this instance only", "rule", rule, "error", err)
+		return l.local.consumeToken(key, l.limits[rule])
 	}
 	if result.Allowed == 0 {
-		return &ExceededError{RetryAfter: result.RetryAfter.Truncate(time.Second) + time.Second}
+		return newExceededError(result.RetryAfter)
 	}
 	return nil
 }
@@ -87,8 +98,10 @@ func (l *Limiter) Consume(ctx context.Context, rule Rule, subject string) error 
 func (l *Limiter) Reset(ctx context.Context, rule Rule, subject string) {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
-	if err := l.limiter.Reset(ctx, l.buildKey(rule, subject)); err != nil {
-		l.logger.WarnContext(ctx, "rate limit not reset", "rule", rule, "error", err)
+	key := l.buildKey(rule, subject)
+	l.local.deleteBucket(key)
+	if err := l.limiter.Reset(ctx, key); err != nil {
+		l.logger.WarnContext(ctx, "rate limit not reset in Redis", "rule", rule, "error", err)
 	}
 }
 

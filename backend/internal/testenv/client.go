@@ -3,6 +3,7 @@ package testenv
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"io"
 	"maps"
 	"net/http"
@@ -66,6 +67,14 @@ func (c Client) Get(path string) Response {
 // Send sends a request. An io.Reader body is sent unchanged, and any other body except nil as JSON.
 func (c Client) Send(method, path string, body any) Response {
 	c.t.Helper()
+	response, err := c.TrySend(method, path, body)
+	require.NoError(c.t, err)
+	return response
+}
+
+// TrySend is Send that returns a connection error instead of failing the test.
+func (c Client) TrySend(method, path string, body any) (Response, error) {
+	c.t.Helper()
 	reader, isReader := body.(io.Reader)
 	if body != nil && !isReader {
 		encoded, err := json.Marshal(body)
@@ -81,14 +90,17 @@ func (c Client) Send(method, path string, body any) Response {
 		request.Header.Set(name, value)
 	}
 	received, err := c.httpClient.Do(request)
-	require.NoError(c.t, err)
+	if err != nil {
+		return Response{}, err
+	}
 	content, err := io.ReadAll(received.Body)
-	require.NoError(c.t, err)
-	require.NoError(c.t, received.Body.Close())
+	if err := errors.Join(err, received.Body.Close()); err != nil {
+		return Response{}, err
+	}
 
 	response := Response{Status: received.StatusCode, Header: received.Header, Body: content, t: c.t}
 	response.validate(request)
-	return response
+	return response, nil
 }
 
 // RequireStatus fails the test unless the response has the status.

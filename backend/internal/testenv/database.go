@@ -14,6 +14,7 @@ import (
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
 
+	"hoverspot/internal/config"
 	"hoverspot/internal/database"
 )
 
@@ -35,10 +36,18 @@ func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) er
 	return err
 }
 
-// cloneDatabase creates a database from the template on the server of serverURL, and returns its URL.
-func cloneDatabase(t testing.TB, serverURL string) string {
+// CreateEmptyDatabase creates a database without a schema, and returns its URL.
+func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	server, err := pgx.ParseConfig(serverURL)
+	return cloneDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+// cloneDatabase creates a database from the template of templateMigrator on the server of DATABASE_URL, and returns its URL.
+func cloneDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
+	settings, err := config.Load()
+	require.NoError(t, err)
+	server, err := pgx.ParseConfig(settings.DatabaseURL)
 	require.NoError(t, err)
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName: "pgx",
@@ -50,5 +59,5 @@ func cloneDatabase(t testing.TB, serverURL string) string {
 		// The connecting user owns the clones, because the default role of pgtestdb cannot create PostGIS.
 		TestRole:                  &pgtestdb.Role{Username: server.User, Password: server.Password},
 		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	}, templateMigrator).URL()
 }

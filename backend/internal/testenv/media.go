@@ -39,6 +39,14 @@ func NewPhotoUpload(t testing.TB, purpose media.Purpose, width, height int) Uplo
 // SendUpload sends POST /media.
 func (c Client) SendUpload(upload Upload) Response {
 	c.t.Helper()
+	response, err := c.TrySendUpload(upload)
+	require.NoError(c.t, err)
+	return response
+}
+
+// TrySendUpload is SendUpload that returns a connection error instead of failing the test.
+func (c Client) TrySendUpload(upload Upload) (Response, error) {
+	c.t.Helper()
 	var body bytes.Buffer
 	writer := multipart.NewWriter(&body)
 	part, err := writer.CreatePart(textproto.MIMEHeader{
@@ -53,7 +61,7 @@ func (c Client) SendUpload(upload Upload) Response {
 		require.NoError(c.t, writer.WriteField("id", upload.ID))
 	}
 	require.NoError(c.t, writer.Close())
-	return c.WithHeader("Content-Type", writer.FormDataContentType()).Send(http.MethodPost, "/media", &body)
+	return c.WithHeader("Content-Type", writer.FormDataContentType()).TrySend(http.MethodPost, "/media", &body)
 }
 
 // UploadPhoto uploads a small photo and returns its id.

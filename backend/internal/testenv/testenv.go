@@ -42,7 +42,7 @@ func New(t testing.TB, configure ...func(*config.Config)) *Env {
 	t.Helper()
 	settings, err := config.Load()
 	require.NoError(t, err)
-	settings.DatabaseURL = cloneDatabase(t, settings.DatabaseURL)
+	settings.DatabaseURL = cloneDatabase(t, migrator{})
 	settings.RedisPrefix = "hoverspot-test-" + rand.Text()
 	settings.DataDirectory = GetRepositoryPath("data/dist")
 	settings.MediaDirectory = t.TempDir()
@@ -84,6 +84,12 @@ func (e *Env) StartInstance(replace ...func(*httpapi.Dependencies)) Client {
 	server := httptest.NewServer(router)
 	e.t.Cleanup(server.Close)
 	return Client{URL: server.URL, t: e.t, httpClient: server.Client()}
+}
+
+// DisconnectRedis is an argument of StartInstance that makes every Redis command of the instance fail.
+func (e *Env) DisconnectRedis(dependencies *httpapi.Dependencies) {
+	dependencies.Redis = redis.NewClient(e.Redis.Options())
+	require.NoError(e.t, dependencies.Redis.Close())
 }
 
 // Now returns the time on the clock of the server.
