@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -30,7 +31,7 @@ func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error)
 	connection.ConnectTimeout = connectTimeout
 	// PostGIS functions have high cost estimates, which trigger JIT compilation that takes longer than the queries.
 	connection.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*connection)
+	pool := stdlib.OpenDB(*connection, stdlib.OptionAfterConnect(scanTimestampsInUTC))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(time.Minute)
@@ -42,6 +43,13 @@ func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error)
 		Logger:  gormlogger.Discard,
 		NowFunc: func() time.Time { return time.Now().UTC() },
 	})
+}
+
+// scanTimestampsInUTC avoids the local time zone, which can move the end of 9999 into a year that JSON encoding refuses.
+func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+	return nil
 }
 
 // Close closes the connection pool of db.

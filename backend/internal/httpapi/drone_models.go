@@ -6,9 +6,13 @@ import (
 
 	"hoverspot/internal/dronemodel"
 	"hoverspot/internal/openapi"
+	"hoverspot/internal/timefield"
 )
 
 func (h *handler) ListDroneModels(ctx context.Context, request openapi.ListDroneModelsRequestObject) (openapi.ListDroneModelsResponseObject, error) {
+	if err := timefield.ValidateYear("since", request.Params.Since); err != nil {
+		return nil, err
+	}
 	cursor := time.Unix(0, 0).UTC()
 	if request.Params.Since != nil {
 		cursor = *request.Params.Since

@@ -13,12 +13,10 @@ import (
 	"hoverspot/internal/apperror"
 	"hoverspot/internal/geo"
 	"hoverspot/internal/textfield"
+	"hoverspot/internal/timefield"
 )
 
-const (
-	maxVertexCount               = 20_000
-	minWindowYear, maxWindowYear = 1970, 9999
-)
+const maxVertexCount = 20_000
 
 // ZoneInput holds the values of a zone that a reviewer edits. Its JSON form is stored in the audit log.
 type ZoneInput struct {
@@ -44,8 +42,8 @@ func (i *ZoneInput) normalize(db *gorm.DB) error {
 	err := cmp.Or(
 		textfield.TrimRequired("name", &i.Name, 1),
 		textfield.TrimRequired("authority", &i.Authority, 1),
-		validateWindowYear("validFrom", i.ValidFrom),
-		validateWindowYear("validTo", i.ValidTo),
+		timefield.ValidateYear("validFrom", i.ValidFrom),
+		timefield.ValidateYear("validTo", i.ValidTo),
 		validateRings(i.Geometry),
 	)
 	if err != nil {
@@ -55,13 +53,6 @@ func (i *ZoneInput) normalize(db *gorm.DB) error {
 		return apperror.NewInvalidField("validTo", "must be after validFrom")
 	}
 	return validateTopology(db, i.Geometry)
-}
-
-func validateWindowYear(field string, value *time.Time) error {
-	if value != nil && (value.UTC().Year() < minWindowYear || value.UTC().Year() > maxWindowYear) {
-		return apperror.NewInvalidField(field, "must be in the years %d to %d", minWindowYear, maxWindowYear)
-	}
-	return nil
 }
 
 func newGeometryError(cause string) error {
