@@ -1,5 +1,8 @@
 version: '2'
 
+run:
+  build-tags: [faults, snapshot]
+
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, funlen, nilerr, noctx, rowserrcheck, sqlclosecheck, unconvert, unparam]

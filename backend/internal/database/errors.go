@@ -27,7 +27,8 @@ func IsUnavailable(err error) bool {
 	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isConnectError || isNetworkError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
+	return isConnectError || isNetworkError ||
+		errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }
 
 func describeConnectError(connection *pgx.ConnConfig, err error) error {

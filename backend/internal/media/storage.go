@@ -43,6 +43,18 @@ func (s storage) writeFile(key uuid.UUID, size Size, content []byte) error {
 	if err := errors.Join(writeErr, file.Sync(), file.Close()); err != nil {
 		return fmt.Errorf("write media file: %w", err)
 	}
+	return errors.Join(syncDirectory(filepath.Dir(path)), syncDirectory(s.directory))
+}
+
+// syncDirectory makes the new entries of a directory durable, which the fsync of a file does not.
+func syncDirectory(path string) error {
+	directory, err := os.Open(path)
+	if err != nil {
+		return fmt.Errorf("open media directory: %w", err)
+	}
+	if err := errors.Join(directory.Sync(), directory.Close()); err != nil {
+		return fmt.Errorf("sync media directory: %w", err)
+	}
 	return nil
 }
 

@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io/fs"
 	"os"
 	"time"
 
@@ -145,12 +144,13 @@ func (s *Store) Open(ctx context.Context, id uuid.UUID, size Size, viewer *accou
 	if !isPublic && !isOwner && !isUnderReview {
 		return Download{}, newNotFoundError(id)
 	}
-	file, err := os.Open(s.storage.getPath(row.StorageKey, size))
-	if errors.Is(err, fs.ErrNotExist) {
+	if size == Thumbnail && !row.HasThumbnail() {
 		return Download{}, newNotFoundError(id)
 	}
+	file, err := os.Open(s.storage.getPath(row.StorageKey, size))
 	if err != nil {
-		return Download{}, fmt.Errorf("open media %s: %w", id, err)
+		// A row without its file is a fault of the storage, such as a missing mount, and not a deletion.
+		return Download{}, errors.Join(apperror.New(apperror.Unavailable, "the file cannot be read at the moment"), err)
 	}
 	return Download{File: file, ContentType: row.ContentType, IsPublic: isPublic}, nil
 }
