@@ -12,9 +12,7 @@ import (
 )
 
 func newSpotsCommand() *cobra.Command {
-	command := &cobra.Command{Use: "spots", Short: "Manage the spot catalogue"}
-	command.AddCommand(newSpotsImportCommand())
-	return command
+	return newCommandGroup("spots", "Manage the spot catalogue", newSpotsImportCommand())
 }
 
 func newSpotsImportCommand() *cobra.Command {

@@ -93,9 +93,11 @@ func TestZonesSourcesRemoveKeepsZonesByDefault(t *testing.T) {
 	assert.Equal(t, "fr-test\n  Zones:   1 polygons in FR, data of 2026-05-14, complete\n", runZonesCommand(t, "sources", "list"))
 }
 
-func TestZonesRefusesMisspelledSubcommand(t *testing.T) {
-	command := cli.NewRootCommand(cli.Options{})
-	command.SetArgs([]string{"zones", "improt", "zones.json"})
+func TestCommandGroupRefusesMisspelledSubcommand(t *testing.T) {
+	for _, group := range []string{"zones", "spots", "users"} {
+		command := cli.NewRootCommand(cli.Options{})
+		command.SetArgs([]string{group, "improt", "zones.json"})
 
-	assert.ErrorContains(t, command.ExecuteContext(t.Context()), `unknown command "improt"`)
+		assert.ErrorContains(t, command.ExecuteContext(t.Context()), `unknown command "improt"`, group)
+	}
 }
