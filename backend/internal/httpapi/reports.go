@@ -47,10 +47,11 @@ func (h *handler) ListOpenReports(ctx context.Context, request openapi.ListOpenR
 }
 
 func (h *handler) ResolveReport(ctx context.Context, request openapi.ResolveReportRequestObject) (openapi.ResolveReportResponseObject, error) {
-	if err := report.Resolve(h.DB.WithContext(ctx), request.ID, h.Now()); err != nil {
+	ownerID, err := report.Resolve(h.DB.WithContext(ctx), request.ID, h.Now())
+	if err != nil {
 		return nil, err
 	}
-	h.Live.Publish(ctx, live.Event{Type: live.ReviewChanged})
+	h.Live.Publish(ctx, live.Event{Type: live.ReviewChanged}, live.Event{Type: live.SubmissionsChanged, OwnerID: ownerID})
 	return openapi.ResolveReport204Response{}, nil
 }
 

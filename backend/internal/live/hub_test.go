@@ -32,6 +32,17 @@ func TestUpdateOnOneInstanceReachesClientOfAnother(t *testing.T) {
 	assert.Equal(t, []live.Event{zoneEvent}, socket.ReceiveEvents())
 }
 
+func TestResolvedReportReachesOwner(t *testing.T) {
+	env := testenv.New(t)
+	owner, id := env.SignUp(), uuid.New()
+	owner.Put("reports", id, openapi.ReportInput{Lat: new(46.0), Lng: new(7.0), Text: "A zone is missing."}).RequireStatus(http.StatusOK)
+	socket := env.ConnectLive(env.Client, owner.Token)
+
+	env.SignUpReviewer().Send(http.MethodPost, fmt.Sprintf("/review/reports/%s/resolve", id), nil).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []live.Event{{Type: live.SubmissionsChanged}}, socket.ReceiveEvents())
+}
+
 func TestShrunkZoneInvalidatesPreviousArea(t *testing.T) {
 	env := testenv.New(t)
 	reviewer, id := env.SignUpReviewer(), uuid.New()

@@ -111,14 +111,15 @@ func SelectOpen(db *gorm.DB) *gorm.DB {
 	return db.Table(reports.Table).Where("resolved_at IS NULL")
 }
 
-// Resolve closes a report of any user. A repeated call keeps the first time.
-func Resolve(db *gorm.DB, id uuid.UUID, now time.Time) error {
-	resolved := db.Exec("UPDATE reports SET resolved_at = coalesce(resolved_at, ?) WHERE id = ?", now, id)
+// Resolve closes a report of any user and returns its owner. A repeated call keeps the first time.
+func Resolve(db *gorm.DB, id uuid.UUID, now time.Time) (uuid.UUID, error) {
+	var row struct{ OwnerID uuid.UUID }
+	resolved := db.Raw("UPDATE reports SET resolved_at = coalesce(resolved_at, ?) WHERE id = ? RETURNING owner_id", now, id).Scan(&row)
 	if resolved.Error != nil {
-		return fmt.Errorf("resolve report %s: %w", id, resolved.Error)
+		return uuid.Nil, fmt.Errorf("resolve report %s: %w", id, resolved.Error)
 	}
 	if resolved.RowsAffected == 0 {
-		return apperror.New(apperror.NotFound, "report %s does not exist", id)
+		return uuid.Nil, apperror.New(apperror.NotFound, "report %s does not exist", id)
 	}
-	return nil
+	return row.OwnerID, nil
 }
