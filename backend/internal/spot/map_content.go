@@ -1,8 +1,10 @@
 package spot
 
 import (
+	"slices"
 	"strings"
 	"time"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 )
@@ -23,17 +25,23 @@ func (v mapVersion) isCurrent(revision string, now time.Time) bool {
 	return v.revision == revision && (v.expiresAt == nil || !v.expiresAt.Before(now))
 }
 
+// prefixBucket holds the spots with one word prefix. Removed spots stay until they are half of it.
+type prefixBucket struct {
+	spots        []*Summary
+	removedCount int
+}
+
 // mapContent holds the approved spots of one version, by id, by position and by the prefixes of their words.
 type mapContent struct {
 	mapVersion
 	tree          *treeNode
 	spotsByID     map[uuid.UUID]*Summary
-	spotsByPrefix map[string]map[*Summary]struct{}
+	spotsByPrefix map[string]*prefixBucket
 }
 
 func (c *mapContent) applyUpdate(update mapUpdate) {
 	if update.isComplete {
-		*c = mapContent{spotsByID: map[uuid.UUID]*Summary{}, spotsByPrefix: map[string]map[*Summary]struct{}{}}
+		*c = mapContent{spotsByID: map[uuid.UUID]*Summary{}, spotsByPrefix: map[string]*prefixBucket{}}
 	}
 	c.mapVersion = update.mapVersion
 	for _, id := range update.changedIDs {
@@ -50,43 +58,56 @@ func (c *mapContent) insertSpot(spot *Summary) {
 	c.spotsByID[spot.ID] = spot
 	c.tree = c.tree.insertSpot(spot)
 	for _, prefix := range listWordPrefixes(spot.SearchName) {
-		if c.spotsByPrefix[prefix] == nil {
-			c.spotsByPrefix[prefix] = map[*Summary]struct{}{}
+		bucket := c.spotsByPrefix[prefix]
+		if bucket == nil {
+			bucket = &prefixBucket{}
+			c.spotsByPrefix[prefix] = bucket
 		}
-		c.spotsByPrefix[prefix][spot] = struct{}{}
+		bucket.spots = append(bucket.spots, spot)
 	}
 }
 
 func (c *mapContent) removeSpot(spot *Summary) {
 	delete(c.spotsByID, spot.ID)
 	c.tree = c.tree.removeSpot(spot)
+	spot.isRemoved = true
 	for _, prefix := range listWordPrefixes(spot.SearchName) {
-		delete(c.spotsByPrefix[prefix], spot)
+		bucket := c.spotsByPrefix[prefix]
+		if bucket.removedCount++; 2*bucket.removedCount >= len(bucket.spots) {
+			*bucket = prefixBucket{spots: slices.DeleteFunc(bucket.spots, func(stored *Summary) bool { return stored.isRemoved })}
+		}
 	}
 }
 
 // visitNameMatches calls visit for each spot in whose name every word of searchText starts a word.
 func (c *mapContent) visitNameMatches(searchText string, visit func(*Summary)) {
-	var candidates map[*Summary]struct{}
+	var candidates []*Summary
 	for index, prefix := range listWordPrefixes(searchText) {
-		if spots := c.spotsByPrefix[prefix]; index == 0 || len(spots) < len(candidates) {
-			candidates = spots
+		bucket := c.spotsByPrefix[prefix]
+		if bucket == nil {
+			return
+		}
+		if index == 0 || len(bucket.spots) < len(candidates) {
+			candidates = bucket.spots
 		}
 	}
 	words := strings.Fields(searchText)
-	for spot := range candidates {
-		if hasWordPrefixes(spot.SearchName, words) {
+	for _, spot := range candidates {
+		if !spot.isRemoved && hasWordPrefixes(spot.SearchName, words) {
 			visit(spot)
 		}
 	}
 }
 
+// listWordPrefixes returns each prefix once.
 func listWordPrefixes(searchName string) []string {
-	var prefixes []string
+	prefixes := make([]string, 0, maxPrefixLength*(1+strings.Count(searchName, " ")))
 	for word := range strings.FieldsSeq(searchName) {
-		characters := []rune(word)
-		for length := range min(len(characters), maxPrefixLength) {
-			prefixes = append(prefixes, string(characters[:length+1]))
+		for length, end := 0, 0; length < maxPrefixLength && end < len(word); length++ {
+			_, size := utf8.DecodeRuneInString(word[end:])
+			if end += size; !slices.Contains(prefixes, word[:end]) {
+				prefixes = append(prefixes, word[:end])
+			}
 		}
 	}
 	return prefixes

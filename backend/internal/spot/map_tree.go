@@ -27,6 +27,7 @@ type Summary struct {
 
 	// isCurated marks the shipped catalogue and the reviewed submissions, which precede bulk imports.
 	isCurated bool
+	isRemoved bool
 	styleMask uint8
 	// encoded holds the spot with its zones, and is filled on demand.
 	encoded atomic.Pointer[[]byte]

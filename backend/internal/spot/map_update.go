@@ -2,9 +2,9 @@ package spot
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
-	"github.com/paulmach/orb"
 	"gorm.io/gorm"
 
 	"hoverspot/internal/airspace"
@@ -65,18 +65,23 @@ func listChangedSpotIDs(tx *gorm.DB, revisionNumber int64, previousTime, now tim
 	return ids, nil
 }
 
+// listSummaries scans the rows itself, because the reflection of Find dominates the update after a large import.
 func listSummaries(query *gorm.DB) ([]*Summary, error) {
-	var spots []Spot
-	err := query.Select("id", "name", "lat", "lng", "country_code", "styles", "seeded", "origin").Scopes(VisibleTo(nil)).Find(&spots).Error
+	rows, err := query.Table("spots").Scopes(VisibleTo(nil)).
+		Select("id, name, lng, lat, country_code, seeded OR origin = ?, array_to_string(styles, ' ')", OriginPilot).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("list spot summaries: %w", err)
 	}
-	summaries := make([]*Summary, len(spots))
-	for index, spot := range spots {
-		summaries[index] = &Summary{
-			ID: spot.ID, Name: spot.Name, SearchName: searchtext.Normalize(spot.Name), CountryCode: spot.CountryCode,
-			Point: orb.Point{spot.Lng, spot.Lat}, isCurated: spot.Seeded || spot.Origin == OriginPilot, styleMask: computeStyleMask(spot.Styles),
+	defer rows.Close()
+	var summaries []*Summary
+	for rows.Next() {
+		var spot Summary
+		var styles string
+		if err := rows.Scan(&spot.ID, &spot.Name, &spot.Point[0], &spot.Point[1], &spot.CountryCode, &spot.isCurated, &styles); err != nil {
+			return nil, fmt.Errorf("scan spot summary: %w", err)
 		}
+		spot.SearchName, spot.styleMask = searchtext.Normalize(spot.Name), computeStyleMask(strings.Fields(styles))
+		summaries = append(summaries, &spot)
 	}
-	return summaries, nil
+	return summaries, rows.Err()
 }
