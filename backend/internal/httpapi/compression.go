@@ -43,10 +43,19 @@ func (c *compressor) storeBody(digest [sha256.Size]byte, compressed []byte) {
 	}
 }
 
-func (c *compressor) compressBody(body []byte, digest [sha256.Size]byte) ([]byte, error) {
-	if compressed, found := c.cache.Get(digest); found {
-		return compressed, nil
+// encodeBody returns body with gzip, unless it is shorter than minCompressedBytes.
+func (c *compressor) encodeBody(body lazyBody) (data []byte, isCompressed bool, err error) {
+	if compressed, found := c.cache.Get(body.digest); found {
+		return compressed, true, nil
 	}
+	if data = body.build(); len(data) < minCompressedBytes {
+		return data, false, nil
+	}
+	data, err = c.compressBody(data, body.digest)
+	return data, true, err
+}
+
+func (c *compressor) compressBody(body []byte, digest [sha256.Size]byte) ([]byte, error) {
 	var output bytes.Buffer
 	writer, isPooled := c.writers.Get().(*gzip.Writer)
 	if !isPooled {

@@ -1,10 +1,13 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
+	"crypto/sha256"
 	"encoding/json"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 
 	"github.com/labstack/echo/v4"
@@ -42,20 +45,14 @@ func (r mapPageResponse) VisitListSpotsResponse(writer http.ResponseWriter) erro
 		return err
 	}
 	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
-	if _, err := fmt.Fprintf(writer, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes); err != nil {
-		return err
+	head := fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes)
+	// The digests of the spots identify the body, and are a small fraction of its size.
+	identity := slices.Grow(slices.Clone(head), len(r.EncodedSpots)*sha256.Size)
+	for _, encoded := range r.EncodedSpots {
+		identity = append(identity, encoded.Digest[:]...)
 	}
-	separator := []byte(",")
-	for index, encoded := range r.EncodedSpots {
-		if index > 0 {
-			if _, err := writer.Write(separator); err != nil {
-				return err
-			}
-		}
-		if _, err := writer.Write(encoded); err != nil {
-			return err
-		}
-	}
-	_, err = writer.Write([]byte("]}"))
-	return err
+	return setLazyBody(writer, lazyBody{digest: sha256.Sum256(identity), build: func() []byte {
+		items := convertAll(r.EncodedSpots, func(encoded *spot.EncodedSpot) []byte { return encoded.Data })
+		return slices.Concat(head, bytes.Join(items, []byte(",")), []byte("]}"))
+	}})
 }

@@ -106,3 +106,14 @@ func TestListSpotsReturnsEverySpotAtOnePosition(t *testing.T) {
 
 	assert.Len(t, listSpotNames(env.Client, "/spots?bbox=2.5,48.5,2.5,48.5"), 40)
 }
+
+func TestListSpotsETagMatchesOnlyUntilZoneChange(t *testing.T) {
+	env := testenv.New(t)
+	env.CreateSpot("Lake", 48.5, 2.5)
+	revalidating := env.WithHeader("If-None-Match", env.Get(worldSpotsPath).Header.Get("ETag"))
+	revalidating.Get(worldSpotsPath).RequireStatus(http.StatusNotModified)
+
+	env.ReplaceZones(frenchSource, testenv.NewZoneDraft("zone", testenv.NewRectangle(2, 48, 3, 49)))
+
+	assert.Len(t, listZonesOfOnlySpot(t, revalidating), 1)
+}

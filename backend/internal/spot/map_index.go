@@ -2,6 +2,7 @@ package spot
 
 import (
 	"context"
+	"crypto/sha256"
 	"fmt"
 	"sync"
 	"time"
@@ -16,9 +17,15 @@ import (
 // MaxMapSpots caps the spots of one MapPage.
 const MaxMapSpots = 2500
 
+// EncodedSpot is a spot with its zones, as the encode function of a MapIndex returned it.
+type EncodedSpot struct {
+	Data   []byte
+	Digest [sha256.Size]byte
+}
+
 // MapPage holds the approved spots of a viewport, with the published countries of the same database snapshot.
 type MapPage struct {
-	EncodedSpots          [][]byte
+	EncodedSpots          []*EncodedSpot
 	Truncated             bool
 	PublishedCountryCodes []string
 }
@@ -67,9 +74,9 @@ func (m *MapIndex) ListInBounds(ctx context.Context, bounds geo.Bounds, styles [
 			return MapPage{}, err
 		}
 	}
-	page.EncodedSpots = make([][]byte, len(spots))
+	page.EncodedSpots = make([]*EncodedSpot, len(spots))
 	for index, spot := range spots {
-		page.EncodedSpots[index] = *spot.encoded.Load()
+		page.EncodedSpots[index] = spot.encoded.Load()
 	}
 	return page, nil
 }
@@ -152,7 +159,7 @@ func (m *MapIndex) encodeSpots(tx *gorm.DB, summaries []*Summary, now time.Time)
 		if err != nil {
 			return fmt.Errorf("encode spot %s: %w", spot.ID, err)
 		}
-		summaryByID[spot.ID].encoded.Store(&encoded)
+		summaryByID[spot.ID].encoded.Store(&EncodedSpot{Data: encoded, Digest: sha256.Sum256(encoded)})
 	}
 	return nil
 }

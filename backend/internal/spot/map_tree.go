@@ -30,7 +30,7 @@ type Summary struct {
 	isRemoved bool
 	styleMask uint8
 	// encoded holds the spot with its zones, and is filled on demand.
-	encoded atomic.Pointer[[]byte]
+	encoded atomic.Pointer[EncodedSpot]
 }
 
 func (s *Summary) precedes(other *Summary) bool {
