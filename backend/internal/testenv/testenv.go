@@ -112,8 +112,8 @@ func connectRedis(t testing.TB, settings config.Config) *redis.Client {
 	t.Cleanup(func() {
 		ctx := context.WithoutCancel(t.Context())
 		keys := client.Scan(ctx, 0, "*"+settings.RedisPrefix+"*", 1000).Iterator()
-		for keys.Next(ctx) {
-			require.NoError(t, client.Del(ctx, keys.Val()).Err())
+		for key := range keys.Vals(ctx) {
+			require.NoError(t, client.Del(ctx, key).Err())
 		}
 		require.NoError(t, keys.Err())
 		require.NoError(t, client.Close())

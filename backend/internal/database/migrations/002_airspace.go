@@ -3,6 +3,13 @@ package migrations
 import "gorm.io/gorm"
 
 func createAirspaceTables(tx *gorm.DB) error {
+	if err := createZoneTables(tx); err != nil {
+		return err
+	}
+	return createCountryRuleTable(tx)
+}
+
+func createZoneTables(tx *gorm.DB) error {
 	return tx.Exec(`
 		CREATE TABLE zone_sources (
 			id text PRIMARY KEY,
@@ -47,7 +54,11 @@ func createAirspaceTables(tx *gorm.DB) error {
 		CREATE INDEX zones_source ON zones (source_id);
 		CREATE INDEX zones_valid_to ON zones (valid_to) WHERE valid_to IS NOT NULL;
 		CREATE INDEX zones_reviewed ON zones (reviewed_at, id) WHERE reviewed_at IS NOT NULL;
+	`).Error
+}
 
+func createCountryRuleTable(tx *gorm.DB) error {
+	return tx.Exec(`
 		CREATE TABLE country_rules (
 			country_code text PRIMARY KEY,
 			regime text NOT NULL CHECK (regime IN ('open', 'permit', 'visitors_barred', 'banned')),
