@@ -1,4 +1,5 @@
 import type { DroneModel, DroneModelList } from '@/services/api-schema.gen';
+import { foldText } from '@/services/fold-text';
 
 export function getModelName({ maker, name }: DroneModel): string {
   return `${maker} ${name}`;
@@ -14,10 +15,7 @@ export function mergeModelChanges(saved: DroneModelList | undefined, changes: Dr
 
 /** Splits at punctuation and between letters and digits, so "mini4pro" and "Mini 4 Pro" have the same terms. */
 function listSearchTerms(text: string): string[] {
-  const normalizedText = text
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+  const normalizedText = foldText(text)
     .replace(/\+/g, ' plus');
   return normalizedText.match(/\d+|[^\d\s\-_.,/()'’"]+/g) ?? [];
 }

@@ -1,13 +1,9 @@
 import { getCountryName, listCountryNames } from '@/features/legality/country-names';
 import type { Language } from '@/services/api-schema.gen';
+import { foldText } from '@/services/fold-text';
 
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[-’'\s]+/g, ' ')
-    .trim()
-    .toLowerCase();
+  return foldText(text).replace(/[-’'\s]+/g, ' ').trim();
 }
 
 /** Lists the items whose country has a name that contains `query`, or that code, ordered by name in `language`. */

@@ -4,20 +4,9 @@ import { sortByDistance, WORLD_BOUNDS } from '@/features/map/geometry';
 import { listOfflinePlaces, listOfflineSpotAreas } from '@/features/spots/offline-content';
 import { mergeSpotAreas } from '@/features/spots/spot-area';
 import type { SearchResult } from '@/services/api-schema.gen';
+import { foldText } from '@/services/fold-text';
 
 const MAX_RESULT_COUNT = 20;
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ð: 'd',
-  đ: 'd',
-  þ: 'th',
-  ł: 'l',
-  ı: 'i',
-};
 
 export interface SearchEntry extends MapPoint {
   result: SearchResult;
@@ -26,12 +15,7 @@ export interface SearchEntry extends MapPoint {
 
 /** Removes case, accents and punctuation. The leading space lets `includes` match the start of any word. */
 function foldName(name: string): string {
-  const letters = name
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøðđþłı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
-  return ` ${letters.replace(/[\s.,'’()/-]+/g, ' ').trim()}`;
+  return ` ${foldText(name).replace(/[\s.,'’()/-]+/g, ' ').trim()}`;
 }
 
 export function createSearchEntry(result: SearchResult): SearchEntry {
