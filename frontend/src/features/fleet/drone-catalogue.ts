@@ -15,8 +15,7 @@ export function mergeModelChanges(saved: DroneModelList | undefined, changes: Dr
 
 /** Splits at punctuation and between letters and digits, so "mini4pro" and "Mini 4 Pro" have the same terms. */
 function listSearchTerms(text: string): string[] {
-  const normalizedText = foldText(text)
-    .replace(/\+/g, ' plus');
+  const normalizedText = foldText(text).replace(/\+/g, ' plus');
   return normalizedText.match(/\d+|[^\d\s\-_.,/()'’"]+/g) ?? [];
 }
 

@@ -3,7 +3,9 @@ import type { Language } from '@/services/api-schema.gen';
 import { foldText } from '@/services/fold-text';
 
 function normalizeText(text: string): string {
-  return foldText(text).replace(/[-’'\s]+/g, ' ').trim();
+  return foldText(text)
+    .replace(/[-’'\s]+/g, ' ')
+    .trim();
 }
 
 /** Lists the items whose country has a name that contains `query`, or that code, ordered by name in `language`. */

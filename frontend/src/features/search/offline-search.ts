@@ -15,7 +15,9 @@ export interface SearchEntry extends MapPoint {
 
 /** Removes case, accents and punctuation. The leading space lets `includes` match the start of any word. */
 function foldName(name: string): string {
-  return ` ${foldText(name).replace(/[\s.,'’()/-]+/g, ' ').trim()}`;
+  return ` ${foldText(name)
+    .replace(/[\s.,'’()/-]+/g, ' ')
+    .trim()}`;
 }
 
 export function createSearchEntry(result: SearchResult): SearchEntry {

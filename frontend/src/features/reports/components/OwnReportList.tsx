@@ -43,20 +43,21 @@ function OwnReportCard({ entry }: { entry: RecordEntry<'reports'> }) {
   );
   return (
     <Card>
-        <ReportTargetRow report={report} subtitle={formatDate(report.createdAt)} accessory={withdrawButton} />
-        <View style={tw`gap-2 px-3.5 pb-3.5`}>
-          <Text>{report.text}</Text>
-          <ReportStatusBadge entry={entry} />
-        </View>
-      </Card>
-      
+      <ReportTargetRow report={report} subtitle={formatDate(report.createdAt)} accessory={withdrawButton} />
+      <View style={tw`gap-2 px-3.5 pb-3.5`}>
+        <Text>{report.text}</Text>
+        <ReportStatusBadge entry={entry} />
+      </View>
+    </Card>
   );
 }
 
 export function OwnReportList() {
   const { t } = useTranslation();
   return (
-    <RecordList records={useRecords('reports')} renderEntry={(entry) => <OwnReportCard entry={entry} />}
+    <RecordList
+      records={useRecords('reports')}
+      renderEntry={(entry) => <OwnReportCard entry={entry} />}
       emptyState={<EmptyState icon={FlagIcon} title={t('reports.empty.title')} message={t('reports.empty.message')} />}
     />
   );

@@ -84,16 +84,15 @@ export function SubmissionCard({ entry }: { entry: RecordEntry<'spots'> }) {
   const { rejectReason } = entry.record;
   return (
     <Card testID="submission" style={tw`gap-2.5 p-2.5`}>
-        <SubmissionSummary entry={entry} />
-        {uploadFraction !== null && <ProgressBar fraction={uploadFraction} label={t('submissions.uploadProgress')} />}
-        {rejectReason ? (
-          <View style={tw`rounded-field bg-prohibited/8 px-3 py-2.5`}>
-            <Text variant="label">{t('submissions.rejectReason')}</Text>
-            <Text variant="secondary">{rejectReason}</Text>
-          </View>
-        ) : null}
-        <SubmissionActions spot={entry.record} />
-      </Card>
-      
+      <SubmissionSummary entry={entry} />
+      {uploadFraction !== null && <ProgressBar fraction={uploadFraction} label={t('submissions.uploadProgress')} />}
+      {rejectReason ? (
+        <View style={tw`rounded-field bg-prohibited/8 px-3 py-2.5`}>
+          <Text variant="label">{t('submissions.rejectReason')}</Text>
+          <Text variant="secondary">{rejectReason}</Text>
+        </View>
+      ) : null}
+      <SubmissionActions spot={entry.record} />
+    </Card>
   );
 }
