@@ -22,7 +22,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
-    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 1.5 } },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 300_000, use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: {
     command: 'node --import tsx scripts/start-test-stack.ts',

@@ -29,7 +29,7 @@ test('the visible map area downloads under the name of its town', async ({ page 
 
   await finishDownload(page);
 
-  await expect(page.getByText('Around Brienz')).toBeVisible();
+  await expect(page.getByText('Around Brienz').last()).toBeVisible();
 });
 
 test('an interrupted download resumes after a restart', async ({ page }) => {
