@@ -4,6 +4,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../scripts/environment';
+import { enlargeText } from './text-scale';
 
 const MANUAL_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs/screenshots');
 const REVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, '.local/screenshots');
@@ -30,7 +31,8 @@ async function setLanguage(page: Page, language: 'de' | 'system') {
 }
 
 /**
- * Saves the current screen in light and dark, and once more in German on a small phone, and audits its accessibility.
+ * Saves the current screen in light and dark, and audits its accessibility. Then saves it in German on a small phone:
+ * in light, and in dark with text at 130%.
  * Screens of the manual go to docs/screenshots. Everything else goes to .local/screenshots, which git ignores.
  */
 export async function captureScreen(page: Page, name: string, { isInManual = false } = {}) {
@@ -43,6 +45,11 @@ export async function captureScreen(page: Page, name: string, { isInManual = fal
   await page.setViewportSize(SMALL_VIEWPORT);
   await setLanguage(page, 'de');
   await saveScreenshot(page, REVIEW_DIRECTORY, `${name}-small-de`);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const restoreText = await enlargeText(page);
+  await saveScreenshot(page, REVIEW_DIRECTORY, `${name}-small-de-large-text`);
+  await restoreText();
+  await page.emulateMedia({ colorScheme: 'light' });
   await setLanguage(page, 'system');
   await page.setViewportSize(viewport);
 }
