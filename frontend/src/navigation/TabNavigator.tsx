@@ -33,6 +33,8 @@ export function TabNavigator() {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height. iOS shows an enlarged label on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelStyle: TEXT_STYLES.tab,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
