@@ -1,8 +1,15 @@
+import type { ParseKeys } from 'i18next';
+
 import { ApiError } from './api-error';
 import { i18n } from './i18n';
 
-/** Returns the text that the user sees for `error`, in the app's language. */
+/** A newer server can send a code that this release has no text for. */
+export function getErrorMessageKey(error: unknown): ParseKeys {
+  const hasText = error instanceof ApiError && i18n.exists(`errors.${error.code}`);
+  return hasText ? `errors.${error.code}` : 'errors.unexpected';
+}
+
+/** Returns the text that the user sees for `error`, in the app's language. The server's message is never shown. */
 export function getErrorMessage(error: unknown): string {
-  const fallback = i18n.t('errors.unexpected');
-  return error instanceof ApiError ? i18n.t(`errors.${error.code}`, { defaultValue: fallback }) : fallback;
+  return i18n.t(getErrorMessageKey(error));
 }

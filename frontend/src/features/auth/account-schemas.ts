@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deferText } from '@/services/deferred-text';
 import { i18n } from '@/services/i18n';
 import { countCharacters, createTextSchema } from '@/services/text-schema';
 
@@ -12,18 +13,18 @@ const MAX_PASSWORD_BYTES = 72;
 
 const email = createTextSchema({ min: 1, max: MAX_EMAIL_LENGTH })
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: () => i18n.t('auth.errors.invalidEmail') });
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { error: deferText('auth.errors.invalidEmail') });
 
 // A password is never trimmed, because spaces are part of it.
 const password = z
   .string()
-  .min(1, { error: () => i18n.t('common.required') })
+  .min(1, { error: deferText('common.required') })
   .refine((text) => new TextEncoder().encode(text).length <= MAX_PASSWORD_BYTES, {
-    error: () => i18n.t('auth.errors.passwordTooLong'),
+    error: deferText('auth.errors.passwordTooLong'),
   });
 
 const newPassword = password.refine((text) => countCharacters(text) >= MIN_PASSWORD_LENGTH, {
-  error: () => i18n.t('common.tooShort', { min: MIN_PASSWORD_LENGTH }),
+  error: deferText('common.tooShort', { min: MIN_PASSWORD_LENGTH }),
 });
 
 const displayName = createTextSchema({ min: 1, max: MAX_DISPLAY_NAME_LENGTH });
@@ -32,12 +33,10 @@ const code = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), {
-    error: () => i18n.t('auth.errors.invalidCode', { length: RESET_CODE_LENGTH }),
+    error: deferText('auth.errors.invalidCode', { length: RESET_CODE_LENGTH }),
   });
 
-const deletionWord = z.string().refine((text) => text.trim().toUpperCase() === i18n.t('profile.deletion.word'), {
-  error: () => i18n.t('profile.deletion.wordLabel', { word: i18n.t('profile.deletion.word') }),
-});
+const deletionWord = z.string().refine((text) => text.trim().toUpperCase() === i18n.t('profile.deletion.word'));
 
 export const signInSchema = z.object({ email, password });
 export const signUpSchema = z.object({ displayName, email, password: newPassword });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { i18n } from '@/services/i18n';
+import { deferText } from '@/services/deferred-text';
 import { parseInteger } from '@/services/integer-text';
 
 const MIN_WEIGHT_G = 1;
@@ -16,4 +16,4 @@ export function parseWeightG(text: string): number | null {
 export const weightSchema = z
   .string()
   .transform(parseWeightG)
-  .pipe(z.number({ error: () => i18n.t('fleet.form.weightInvalid') }));
+  .pipe(z.number({ error: deferText('fleet.form.weightInvalid') }));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Licence } from '@/services/api-schema.gen';
-import { i18n } from '@/services/i18n';
+import { deferText } from '@/services/deferred-text';
 import { createTextSchema } from '@/services/text-schema';
 
 import { LICENCE_TYPES } from './licence-types';
@@ -14,12 +14,12 @@ export const licenceFormSchema = z
     issuedOn: z
       .string()
       .nullable()
-      .pipe(z.iso.date({ error: () => i18n.t('licences.form.issuedOnRequired') })),
+      .pipe(z.iso.date({ error: deferText('licences.form.issuedOnRequired') })),
     expiresOn: z.iso.date().nullable(),
   })
   .refine(({ issuedOn, expiresOn }) => expiresOn === null || issuedOn <= expiresOn, {
     path: ['expiresOn'],
-    error: () => i18n.t('licences.form.expiresBeforeIssue'),
+    error: deferText('licences.form.expiresBeforeIssue'),
   });
 
 export type LicenceFormValues = z.input<typeof licenceFormSchema>;

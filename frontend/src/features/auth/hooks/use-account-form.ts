@@ -1,18 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ParseKeys } from 'i18next';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { ApiError, type ApiErrorCode } from '@/services/api-error';
-import { getErrorMessage } from '@/services/error-message';
+import { deferText, resolveText } from '@/services/deferred-text';
+import { getErrorMessageKey } from '@/services/error-message';
 import { logError } from '@/services/logger';
+
+interface FieldRefusal<Values extends FieldValues> {
+  name: Path<Values>;
+  /** Defaults to the text of the error code. */
+  messageKey?: ParseKeys;
+}
 
 interface AccountFormOptions<Values extends FieldValues> {
   schema: z.ZodType<Values, Values>;
   defaultValues: Values;
   onSubmit: (values: Values) => Promise<unknown>;
   /** The refusals that belong beside a field. Any other failure becomes `formError`. */
-  fieldRefusals?: Partial<Record<ApiErrorCode, { name: Path<Values>; message?: string }>>;
+  fieldRefusals?: Partial<Record<ApiErrorCode, FieldRefusal<Values>>>;
 }
 
 /** A form that is sent to the server at once. It keeps its input after a failure and shows the cause. */
@@ -24,11 +32,11 @@ export function useAccountForm<Values extends FieldValues>(options: AccountFormO
   });
   const { errors, isSubmitting } = form.formState;
 
-  function findFieldRefusal(error: unknown) {
+  function findFieldRefusal(error: unknown): FieldRefusal<Values> | undefined {
     if (!(error instanceof ApiError)) return undefined;
-    const invalidName = Object.keys(error.fields).find((name) => name in options.defaultValues);
-    const invalidField = invalidName && { name: invalidName as Path<Values>, message: t('auth.errors.invalidValue') };
-    return options.fieldRefusals?.[error.code] ?? (error.code === 'validation_failed' ? invalidField : undefined);
+    if (error.code !== 'validation_failed') return options.fieldRefusals?.[error.code];
+    const name = Object.keys(error.fields).find((fieldName) => fieldName in options.defaultValues);
+    return name ? { name: name as Path<Values>, messageKey: 'auth.errors.invalidValue' } : undefined;
   }
 
   const handleSubmit = form.handleSubmit(async (values) => {
@@ -37,18 +45,16 @@ export function useAccountForm<Values extends FieldValues>(options: AccountFormO
     } catch (error) {
       logError('submit account form', error);
       const refusal = findFieldRefusal(error);
-      if (refusal) {
-        form.setError(refusal.name, { message: refusal.message ?? getErrorMessage(error) }, { shouldFocus: true });
-      } else {
-        form.setError('root', { message: getErrorMessage(error) });
-      }
+      const message = deferText(refusal?.messageKey ?? getErrorMessageKey(error));
+      if (refusal) form.setError(refusal.name, { message }, { shouldFocus: true });
+      else form.setError('root', { message });
     }
   });
 
   return {
     form,
     isSubmitting,
-    formError: errors.root?.message,
+    formError: errors.root?.message && resolveText(errors.root.message, t),
     /** The Return key stays active while the button is disabled. */
     submit() {
       if (!isSubmitting) void handleSubmit();

@@ -19,7 +19,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     onSubmit: savePassword,
-    fieldRefusals: { invalid_credentials: { name: 'currentPassword', message: t('auth.errors.wrongPassword') } },
+    fieldRefusals: { invalid_credentials: { name: 'currentPassword', messageKey: 'auth.errors.wrongPassword' } },
   });
   const { form, submit } = submission;
   const allowRemoval = useDiscardGuard(form.formState.isDirty);

@@ -40,7 +40,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const submission = useAccountForm({
     schema: accountDeletionSchema,
     defaultValues: { password: '', word: '' },
-    fieldRefusals: { invalid_credentials: { name: 'password', message: t('auth.errors.wrongPassword') } },
+    fieldRefusals: { invalid_credentials: { name: 'password', messageKey: 'auth.errors.wrongPassword' } },
     async onSubmit({ password }) {
       await deleteCurrentAccount(password);
       showToast({ message: t('profile.deletion.done') });
