@@ -920,6 +920,13 @@ components:
         expired: { type: boolean, description: 'True when most zones of the source have expired.' }
         dataDate: { type: string, format: date-time }
         attribution: { type: string }
+        translations:
+          type: object
+          x-go-type-skip-optional-pointer: true
+          additionalProperties: { type: object, additionalProperties: { type: string } }
+          description: >-
+            By language code, a table from English text to its translation, for the name and attribution of the source and
+            the name, authority and notes of its zones. `{}` in a key and its value stands for text that stays unchanged.
 
     ZoneSourceList:
       type: object
@@ -1053,6 +1060,7 @@ components:
         id: { type: string, format: uuid }
         name: { type: string }
         description: { type: string }
+        descriptionTranslations: { type: object, x-go-type-skip-optional-pointer: true, additionalProperties: { type: string }, description: 'The description by language code. Only the shipped catalogue has it.' }
         lat: { type: number, format: double }
         lng: { type: number, format: double }
         countryCode: { type: string, nullable: true }

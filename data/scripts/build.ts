@@ -12,6 +12,7 @@ import { dataDirectory, outputDirectory, resolvePackageFile } from './paths';
 const COMMITTED_DATA = [
   'spots',
   'no-fly-areas',
+  'zone-translations.csv',
   'country-rules.json',
   'drone-models.csv',
   'airport-distances.csv',

@@ -19,6 +19,9 @@ const (
 	SourceReviewer  SourceKind = "reviewer"
 )
 
+// Translations maps a language code and an English text to its translation.
+type Translations map[string]map[string]string
+
 // Source is a row of the zone_sources table.
 type Source struct {
 	ID   string
@@ -35,6 +38,8 @@ type Source struct {
 	ExpiresAt   *time.Time
 	DataDate    time.Time
 	Attribution string
+	// Translations covers the text of the source and of its zones. Text that a reviewer changes no longer matches it.
+	Translations Translations `gorm:"serializer:json"`
 }
 
 // TableName implements schema.Tabler.

@@ -72,6 +72,7 @@ func (h *handler) ListZoneSources(ctx context.Context, _ openapi.ListZoneSources
 			Expired:      source.IsExpired(h.Now()),
 			DataDate:     source.DataDate,
 			Attribution:  source.Attribution,
+			Translations: source.Translations,
 		}
 	})}, nil
 }

@@ -27,6 +27,8 @@ type catalogueRow struct {
 	Kind        string  `csv:"kind"`
 	Styles      string  `csv:"styles"`
 	Description string  `csv:"description"`
+	French      string  `csv:"description_fr"`
+	German      string  `csv:"description_de"`
 }
 
 func (r catalogueRow) point() orb.Point { return orb.Point{r.Lng, r.Lat} }
@@ -64,6 +66,12 @@ func TestCatalogueFieldsAreWithinLimits(t *testing.T) {
 		assert.Regexp(t, "^"+strings.ToLower(row.Country)+"(-[a-z0-9]+)+$", row.ID)
 		assert.NotEqual(t, spot.KindOther, row.Kind, row.ID)
 		assert.NotEmpty(t, row.Description, row.ID)
+	}
+}
+
+func TestCatalogueDescribesEverySpotInFrenchAndGerman(t *testing.T) {
+	for _, row := range readCatalogue(t) {
+		assert.NotContains(t, []string{row.French, row.German}, "", row.ID)
 	}
 }
 

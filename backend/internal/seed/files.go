@@ -22,6 +22,7 @@ const (
 	airportDistancesFile = "airport-distances.csv"
 	dataDatesFile        = "data-dates.json"
 	noFlyAreaFiles       = "no-fly-areas/*.json"
+	zoneTranslationsFile = "zone-translations.csv"
 	spotFiles            = "spots/*.csv"
 	droneModelsFile      = "drone-models.csv"
 )

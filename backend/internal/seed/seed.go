@@ -34,9 +34,9 @@ var steps = []step{
 	{"countries", []string{countriesFile}, loader.loadCountries},
 	{"places", []string{countriesFile, placesFile, regionsFile}, loader.loadPlaces},
 	{"country rules", []string{rulesFile}, loader.loadCountryRules},
-	{"territory zones", []string{countriesFile, rulesFile}, loader.loadTerritoryZones},
-	{"airport zones", []string{airportsFile, runwaysFile, airportDistancesFile, dataDatesFile}, loader.loadAirportZones},
-	{"no-fly areas", []string{noFlyAreaFiles, dataDatesFile}, loader.loadNoFlyAreas},
+	{"territory zones", []string{countriesFile, rulesFile, zoneTranslationsFile}, loader.loadTerritoryZones},
+	{"airport zones", []string{airportsFile, runwaysFile, airportDistancesFile, dataDatesFile, zoneTranslationsFile}, loader.loadAirportZones},
+	{"no-fly areas", []string{noFlyAreaFiles, dataDatesFile, zoneTranslationsFile}, loader.loadNoFlyAreas},
 	{"spots", []string{countriesFile, spotFiles}, loader.loadSpots},
 	{"drone models", []string{droneModelsFile}, loader.loadDroneModels},
 }

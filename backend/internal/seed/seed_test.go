@@ -40,6 +40,7 @@ DATELINE,small_airport,Date line,-16,179.999,FJ
 	"airport-distances.csv":   "country_code,airport_distance_m,airfield_distance_m\nZA,10000,0\n",
 	"data-dates.json":         `{"airports":"2026-02-16","noFlyAreas":"2027-01-01"}`,
 	"no-fly-areas/parks.json": `[{"id":"park","name":"Park","type":"nature","category":"park","polygon":[[6,44],[7,44],[7,45]]}]`,
+	"zone-translations.csv":   "source,en,fr,de\nno-fly-areas,Park,Parc,Naturpark\nterritories,Morocco,Maroc,Marokko\n",
 	"spots/europe.csv":        "id,name,lat,lng,kind,styles,description\nfr-lake,Lake,46,5,lake,fun,Original\nfr-hill,Hill,47,5,mountain,fpv,Steep\n",
 	"drone-models.csv":        "id,maker,name,weight_g,class,weight_basis,has_camera\nmini,Maker,Mini,249,C0,takeoff,true\nmaxi,Maker,Maxi,900,,dry,false\n",
 }

@@ -66,6 +66,10 @@ func TestShippedData(t *testing.T) {
 			assert.Equal(t, &row.Country, countryCode, row.ID)
 		}
 	})
+	t.Run("every source name and zone note has a translation", func(t *testing.T) {
+		assert.Empty(t, listUntranslatedTexts(t, env, "fr"))
+		assert.Empty(t, listUntranslatedTexts(t, env, "de"))
+	})
 	t.Run("search finds a place by its local name", func(t *testing.T) {
 		results := testenv.GetJSON[openapi.SearchResultList](env.ForSubtest(t), "/search?q=m%C3%BCnchen").Items
 		assert.Equal(t, "Munich", results[0].Name)
@@ -74,6 +78,15 @@ func TestShippedData(t *testing.T) {
 		bounds := testenv.GetJSON[openapi.SearchResultList](env.ForSubtest(t), "/search?q=fiji").Items[0].Bounds
 		assert.Greater(t, bounds.West, bounds.East)
 	})
+}
+
+func listUntranslatedTexts(t *testing.T, env *testenv.Env, language string) (texts []string) {
+	t.Helper()
+	require.NoError(t, env.DB.Raw(`
+		SELECT text FROM zone_sources, LATERAL (SELECT notes FROM zones WHERE source_id = zone_sources.id UNION SELECT name) AS texts (text)
+		WHERE NOT EXISTS (SELECT FROM jsonb_object_keys(translations -> ?) AS english WHERE text LIKE replace(english, '{}', '%'))`,
+		language).Scan(&texts).Error)
+	return texts
 }
 
 func listMisplacedBorderPoints(t *testing.T, env *testenv.Env) []string {

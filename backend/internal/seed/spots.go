@@ -25,13 +25,17 @@ func (l loader) loadSpots() (string, error) {
 	if err != nil {
 		return "", err
 	}
+	translationsByKey, err := l.readDescriptionTranslations()
+	if err != nil {
+		return "", err
+	}
 	entries := make([]spot.CatalogueEntry, len(records))
 	ids := make(database.UUIDArray, len(records))
 	seenKeys := map[string]bool{}
 	for index, record := range records {
 		entry := spot.CatalogueEntry{
-			Key: record.ID, Name: record.Name, Description: record.Description, Point: orb.Point{record.Lng, record.Lat},
-			Kind: record.Kind, Styles: strings.Split(record.Styles, "|"),
+			Key: record.ID, Name: record.Name, Description: record.Description, DescriptionTranslations: translationsByKey[record.ID],
+			Point: orb.Point{record.Lng, record.Lat}, Kind: record.Kind, Styles: strings.Split(record.Styles, "|"),
 		}
 		if err := entry.Validate(); err != nil {
 			return "", fmt.Errorf("spot %q: %w", record.ID, err)

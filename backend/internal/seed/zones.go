@@ -20,7 +20,11 @@ func buildDrafts(key string, content airspace.ZoneContent, polygons []orb.Polygo
 }
 
 func (l loader) replaceEstimatedZones(source airspace.Source, drafts []airspace.ZoneDraft) (string, error) {
-	source.Kind = airspace.SourceEstimated
+	translations, err := l.readSourceTranslations(source.ID)
+	if err != nil {
+		return "", err
+	}
+	source.Kind, source.Translations = airspace.SourceEstimated, translations
 	changes, err := airspace.ReplaceSourceZones(l.tx, source, drafts, l.now)
 	if err != nil {
 		return "", err

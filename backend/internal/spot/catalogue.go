@@ -28,9 +28,11 @@ type CatalogueEntry struct {
 	Key         string
 	Name        string
 	Description string
-	Point       orb.Point
-	Kind        string
-	Styles      []string
+	// DescriptionTranslations is keyed by language code.
+	DescriptionTranslations map[string]string
+	Point                   orb.Point
+	Kind                    string
+	Styles                  []string
 }
 
 // ID returns the stable spot id of the entry.
@@ -78,11 +80,12 @@ func UpsertCatalogue(db *gorm.DB, entries []CatalogueEntry, seeded bool, now tim
 	for index, entry := range entries {
 		spots[index] = Spot{
 			ID: entry.ID(), Origin: OriginCatalogue, Seeded: seeded, Name: entry.Name, Description: entry.Description,
-			Lat: entry.Point.Lat(), Lng: entry.Point.Lon(), CountryCode: countryCodes[index], Kind: entry.Kind,
-			Styles: append([]string{}, entry.Styles...), Status: Approved, Version: 1, CreatedAt: now, UpdatedAt: now, SubmittedAt: now,
+			DescriptionTranslations: entry.DescriptionTranslations, Lat: entry.Point.Lat(), Lng: entry.Point.Lon(),
+			CountryCode: countryCodes[index], Kind: entry.Kind, Styles: append([]string{}, entry.Styles...),
+			Status: Approved, Version: 1, CreatedAt: now, UpdatedAt: now, SubmittedAt: now,
 		}
 	}
-	contentColumns := []string{"name", "description", "lat", "lng", "country_code", "kind", "styles"}
+	contentColumns := []string{"name", "description", "description_translations", "lat", "lng", "country_code", "kind", "styles"}
 	upsert := database.BuildVersionedUpsert("spots", "id", contentColumns)
 	// A client chooses the id of its submission, and could have chosen the id of a later catalogue spot.
 	upsert.Where.Exprs = append(upsert.Where.Exprs, gorm.Expr("spots.origin = ?", OriginCatalogue))

@@ -55,11 +55,13 @@ type Spot struct {
 	Seeded      bool
 	Name        string
 	Description string
-	Lat         float64
-	Lng         float64
-	CountryCode *string
-	Kind        string
-	Styles      pq.StringArray `gorm:"type:text[]"`
+	// DescriptionTranslations is keyed by language code.
+	DescriptionTranslations map[string]string `gorm:"serializer:json"`
+	Lat                     float64
+	Lng                     float64
+	CountryCode             *string
+	Kind                    string
+	Styles                  pq.StringArray `gorm:"type:text[]"`
 	// PhotoIDs are in display order.
 	PhotoIDs     database.UUIDArray `gorm:"column:photo_ids;type:uuid[]"`
 	Status       Status

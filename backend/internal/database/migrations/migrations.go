@@ -19,4 +19,5 @@ var ByVersion = map[int64]func(tx *gorm.DB) error{
 	14: createReviewTables,
 	30: createZoneFeedTable,
 	40: createMapChangeLog,
+	50: addTranslationColumns,
 }
