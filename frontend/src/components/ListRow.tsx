@@ -17,7 +17,9 @@ interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-c
   tone?: Tone;
   /** Muted text before the trailing icon. */
   value?: string;
-  /** A badge or a control before the trailing icon. */
+  /** Stands beside the text, and moves below it when both do not fit. */
+  badge?: ReactNode;
+  /** A control or a short badge before the trailing icon. */
   accessory?: ReactNode;
   /** Defaults to a chevron on a row with `onPress`. */
   trailingIcon?: LucideIcon | null;
@@ -29,6 +31,7 @@ export function ListRow({
   icon,
   tone,
   value,
+  badge,
   accessory,
   trailingIcon,
   ...touchableProps
@@ -40,13 +43,16 @@ export function ListRow({
   return (
     <Container style={tw`min-h-14 flex-row items-center gap-3 px-3.5 py-2.5`} {...touchableProps}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={tw`flex-1`}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="secondary" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
+      <View style={tw`flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1`}>
+        <View style={tw`max-w-full`}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
       </View>
       {value ? (
         <Text variant="secondary" color="textMuted" numberOfLines={2} style={tw`max-w-2/5 text-right`}>

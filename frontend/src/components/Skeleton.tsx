@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { useTheme } from '@/hooks/use-theme';
@@ -18,12 +18,17 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
   return <Animated.View style={[tw`rounded-field bg-border`, style, pulseStyle]} />;
 }
 
+/** Presents the skeletons inside it to a screen reader as one loading indicator. */
+export function SkeletonGroup(props: ViewProps) {
+  const { t } = useTranslation();
+  return <View accessible role="progressbar" aria-label={t('common.loading')} {...props} />;
+}
+
 /** The loading state of a list of cards. */
 export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={tw`gap-3`}>
+    <SkeletonGroup style={tw`gap-3`}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={tw`flex-row items-center gap-3 p-2.5`}>
           <Skeleton style={tw`h-19 w-22`} />
@@ -34,6 +39,6 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -1,4 +1,4 @@
-import type { CountryRule, Zone } from '@/services/api-schema.gen';
+import type { CountryRule, Zone, ZoneSummary } from '@/services/api-schema.gen';
 
 import type { CheckedPoint } from './checked-point';
 import { isValidPoint, listContainingZones } from './containment';
@@ -15,7 +15,7 @@ const MAX_ACCURACY_M = 10_000;
 /** Near a pole, a short distance spans every column of the grid. */
 const MAX_CELL_COUNT = 32;
 
-export type PointWithAccuracy = Pick<CheckedPoint, 'lat' | 'lng' | 'accuracyM'>;
+export type PointWithAccuracy = Pick<CheckedPoint, 'lat' | 'lng' | 'accuracyM' | 'spotZones'>;
 
 export interface PointCheckInput extends Pick<VerdictInput, 'evaluatedAtMs' | 'nowMs'> {
   point: PointWithAccuracy;
@@ -47,6 +47,10 @@ export function listCellsForCheck(point: PointWithAccuracy, radiusM = getSearchR
   return cells.length <= MAX_CELL_COUNT ? cells : [getCellAt(point)];
 }
 
+function listLoadedCells(point: PointWithAccuracy, cells: PointCheckInput['cells']): IndexedCell[] {
+  return listCellsForCheck(point).flatMap((cell) => cells.get(getCellKey(cell)) ?? []);
+}
+
 function areCellsCurrent({ point, cells, nowMs }: PointCheckInput, radiusM: number, countryCode: string | null) {
   const isPublishedIn = (cell: IndexedCell | undefined) => cell?.publishedCountryCodes.includes(countryCode ?? '');
   const isPublished = isPublishedIn(cells.get(getCellKey(getCellAt(point))));
@@ -56,63 +60,83 @@ function areCellsCurrent({ point, cells, nowMs }: PointCheckInput, radiusM: numb
   });
 }
 
-function listRestrictingZonesAround({ point, cells, evaluatedAtMs }: PointCheckInput, containingZones: Zone[]) {
-  const radiusM = getSearchRadiusM(point);
-  const loadedCells = listCellsForCheck(point).flatMap((cell) => cells.get(getCellKey(cell)) ?? []);
-  const zones = searchZones(loadedCells, getBoundsAround(point, radiusM)).filter(
-    (zone) =>
-      zone.type !== 'advisory' &&
-      isZoneActive(zone, evaluatedAtMs) &&
-      !containingZones.some(({ id }) => id === zone.id),
-  );
-  return listZonesWithin(zones, point, radiusM);
+/**
+ * Lists the zones at the point. A zone can extend into a neighbouring cell, so a cell that was fetched after `ownCell`,
+ * or any cell without `ownCell`, can hold a zone that `ownCell` lacks.
+ */
+function listZonesAtPoint({ point, cells }: PointCheckInput, ownCell: IndexedCell | undefined): Zone[] {
+  const sourceCells = ownCell
+    ? [ownCell, ...listLoadedCells(point, cells).filter(({ fetchedAtMs }) => fetchedAtMs > ownCell.fetchedAtMs)]
+    : [...cells.values()];
+  return listContainingZones(searchZones(sourceCells, getBoundsAround(point, 0)), point);
 }
 
-function isPositionAmbiguous(input: PointCheckInput, zonesAround: NearbyZone[], countryCode: string | null): boolean {
+/** Adds the zones of a spot at the point, with their coverage, unless `ownCell` was fetched after them. */
+function collectZones(input: PointCheckInput): Pick<VerdictInput, 'zones' | 'coverage'> {
+  const { spotZones } = input.point;
+  const ownCell = input.cells.get(getCellKey(getCellAt(input.point)));
+  const cellZones = listZonesAtPoint(input, ownCell);
+  const isCellLater = ownCell && ownCell.fetchedAtMs >= (spotZones?.coverage?.fetchedAtMs ?? -Infinity);
+  if (!spotZones || isCellLater) return { zones: cellZones, coverage: ownCell ?? null };
+  const otherZones = cellZones.filter((zone) => !spotZones.zones.some(({ id }) => id === zone.id));
+  return { zones: [...spotZones.zones, ...otherZones], coverage: spotZones.coverage };
+}
+
+/** Lists the zones within the search radius, active or not, apart from `containingZones`. */
+function listZonesAround({ point, cells }: PointCheckInput, containingZones: readonly ZoneSummary[]): NearbyZone[] {
+  const radiusM = getSearchRadiusM(point);
+  const zones = searchZones(listLoadedCells(point, cells), getBoundsAround(point, radiusM));
+  const otherZones = zones.filter((zone) => !containingZones.some(({ id }) => id === zone.id));
+  return listZonesWithin(otherZones, point, radiusM);
+}
+
+function isPositionAmbiguous(input: PointCheckInput, countryCode: string | null): boolean {
   const { accuracyM } = input.point;
   if (!accuracyM) return false;
   return (
     accuracyM > MAX_ACCURACY_M ||
-    zonesAround.some(({ distanceM }) => distanceM <= accuracyM) ||
     !areCellsCurrent(input, accuracyM, countryCode) ||
     listNeighbourCountryCodes(input.point, accuracyM).length > 0
   );
 }
 
 function createInvalidPointCheck({ evaluatedAtMs, nowMs }: PointCheckInput): PointCheck {
-  const place = { countryCode: null, rule: undefined };
-  const verdictInput = { ...place, zones: [], coverage: null, evaluatedAtMs, nowMs };
+  const country = { countryCode: null, rule: undefined };
+  const verdictInput = { ...country, zones: [], coverage: null, evaluatedAtMs, nowMs };
   const verdict = computeVerdict(verdictInput);
-  return { ...place, verdict, verdictInput, nearbyZones: [], areNearbyZonesComplete: false };
+  return { ...country, verdict, verdictInput, nearbyZones: [], areNearbyZonesComplete: false };
 }
 
 /** Checks a point against exact geometry. It reads only `input`, so it gives the same result online and offline. */
 export function checkPoint(input: PointCheckInput): PointCheck {
-  const { point, cells, rules, evaluatedAtMs, nowMs } = input;
+  const { point, rules, evaluatedAtMs, nowMs } = input;
   if (!isValidPoint(point)) return createInvalidPointCheck(input);
 
-  const ownCell = cells.get(getCellKey(getCellAt(point)));
-  // Without the point's own cell, a zone of another cell can still extend to the point.
-  const candidates = searchZones(ownCell ? [ownCell] : [...cells.values()], getBoundsAround(point, 0));
-  const zones = listContainingZones(candidates, point);
-  const zonesAround = listRestrictingZonesAround(input, zones);
+  const { zones, coverage } = collectZones(input);
+  const zonesAround = listZonesAround(input, zones);
   const countryCode = getCountryCode(point);
   const rule = rules.find((candidate) => candidate.countryCode === countryCode);
   const verdictInput = {
     zones,
-    coverage: ownCell ?? null,
+    coverage,
     countryCode,
     rule,
     evaluatedAtMs,
     nowMs,
-    isPositionAmbiguous: isPositionAmbiguous(input, zonesAround, countryCode),
+    zonesWithinAccuracy: zonesAround
+      .filter(({ distanceM }) => distanceM <= (point.accuracyM ?? 0))
+      .map(({ zone }) => zone),
+    isPositionAmbiguous: isPositionAmbiguous(input, countryCode),
   };
   return {
     verdict: computeVerdict(verdictInput),
     verdictInput,
     countryCode,
     rule,
-    nearbyZones: zonesAround.filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M),
+    nearbyZones: zonesAround.filter(
+      ({ zone, distanceM }) =>
+        distanceM <= NEARBY_RADIUS_M && zone.type !== 'advisory' && isZoneActive(zone, evaluatedAtMs),
+    ),
     areNearbyZonesComplete: areCellsCurrent(input, NEARBY_RADIUS_M, countryCode),
   };
 }

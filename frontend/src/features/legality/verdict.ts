@@ -30,7 +30,9 @@ export interface VerdictInput {
   evaluatedAtMs: number;
   /** The age of `coverage` is measured from it. */
   nowMs: number;
-  /** True when the accuracy radius of the point reaches a place whose verdict may differ. */
+  /** The other zones that the accuracy radius of the point reaches, active or not. */
+  zonesWithinAccuracy?: readonly ZoneSummary[];
+  /** True when the accuracy radius of the point reaches another country or an area whose zones are unknown. */
   isPositionAmbiguous?: boolean;
 }
 
@@ -102,7 +104,7 @@ function listStrictestParts(zones: readonly ZoneSummary[]): ZoneSummary[] {
 }
 
 /** Returns why a point outside all restricting zones cannot be called allowed, or null when it can. */
-function findUnknownReason(input: VerdictInput): UnknownReason | null {
+function findUnknownReason(input: VerdictInput, reachedZones: readonly ZoneSummary[]): UnknownReason | null {
   const { coverage, countryCode, rule } = input;
   if (!coverage) return 'noZoneData';
   if (!isCoverageCurrent(coverage, input.nowMs)) return 'outdatedZoneData';
@@ -112,7 +114,8 @@ function findUnknownReason(input: VerdictInput): UnknownReason | null {
   if (!rule.published) return 'unpublishedRule';
   // Zones that were fetched before the country was published lack its official zones.
   if (!coverage.publishedCountryCodes.includes(countryCode)) return 'outdatedZoneData';
-  return input.isPositionAmbiguous ? 'inaccuratePosition' : null;
+  const reachesRestriction = reachedZones.some(({ type }) => type !== 'advisory');
+  return input.isPositionAmbiguous || reachesRestriction ? 'inaccuratePosition' : null;
 }
 
 function findAltitudeLimitM(zones: readonly ZoneSummary[], rule: CountryRule | undefined): number | null {
@@ -124,14 +127,16 @@ function findAltitudeLimitM(zones: readonly ZoneSummary[], rule: CountryRule | u
 /** The only implementation of the verdict rule. Pins, rows, the spot detail and the check all call it. */
 export function computeVerdict(input: VerdictInput): Verdict {
   const activeZones = input.zones.filter((zone) => isZoneActive(zone, input.evaluatedAtMs));
+  const reachedZones = input.zonesWithinAccuracy?.filter((zone) => isZoneActive(zone, input.evaluatedAtMs)) ?? [];
   const zoneStatuses = activeZones.map((zone) => getZoneStatus(zone.type));
   const zoneStatus = (['prohibited', 'restricted'] as const).find((status) => zoneStatuses.includes(status));
-  const unknownReason = zoneStatus ? null : findUnknownReason(input);
+  const unknownReason = zoneStatus ? null : findUnknownReason(input, reachedZones);
   return {
     status: zoneStatus ?? (unknownReason ? 'unknown' : 'allowed'),
     zones: listStrictestParts(activeZones),
     upcomingZones: listStrictestParts(input.zones.filter((zone) => startsAfter(zone, input.evaluatedAtMs))),
-    maxAltitudeM: zoneStatus === 'prohibited' ? null : findAltitudeLimitM(activeZones, input.rule),
+    maxAltitudeM:
+      zoneStatus === 'prohibited' ? null : findAltitudeLimitM([...activeZones, ...reachedZones], input.rule),
     unknownReason,
     fetchedAtMs: input.coverage?.fetchedAtMs ?? null,
   };

@@ -1,5 +1,6 @@
 import type { FileStore } from '@/adapters/files/file-store';
 import { reloadZoneCells } from '@/features/legality/services/zone-cell-query';
+import { DAY_MS } from '@/features/legality/time-units';
 import { ApiError } from '@/services/api-error';
 import { logError, runInBackground } from '@/services/logger';
 import { queryClient } from '@/services/query-client';
@@ -8,7 +9,18 @@ import { getServerTimeMs } from '@/services/server-clock';
 
 import { downloadCopy, type RegionDependencies } from './download-copy';
 import { deleteUnusedFiles } from './region-files';
-import { findRegion, saveRegions, updateRegion, useRegionStore, useTransferStore, type Region } from './store';
+import {
+  findRegion,
+  saveRegions,
+  updateRegion,
+  useRegionStore,
+  useTransferStore,
+  type Region,
+  type RegionCopy,
+} from './store';
+
+/** An older unfinished copy is downloaded anew, because its first tiles would soon be outdated. */
+const MAX_RESUME_AGE_MS = 7 * DAY_MS;
 
 /** Regions share their thumbnails, so a cleanup must never run beside a download. */
 const runExclusively = createSerialExecutor();
@@ -18,11 +30,17 @@ function reloadRegionReaders(): void {
   runInBackground('reload offline spots', queryClient.invalidateQueries({ queryKey: ['spots', 'offline'] }));
 }
 
+function resumeOrCreateCopy({ partial }: Region, createId: () => string): RegionCopy {
+  const nowMs = getServerTimeMs();
+  if (partial && nowMs - partial.startedAtMs <= MAX_RESUME_AGE_MS) return partial;
+  return { directoryName: createId(), startedAtMs: nowMs };
+}
+
 async function transferRegion(dependencies: RegionDependencies, regionId: string, abortController: AbortController) {
   const { signal } = abortController;
   const region = findRegion(regionId);
   if (!region || signal.aborted) return;
-  const copy = region.partial ?? { directoryName: dependencies.createId(), startedAtMs: getServerTimeMs() };
+  const copy = resumeOrCreateCopy(region, dependencies.createId);
   await updateRegion(regionId, { partial: copy });
 
   function onProgress(fraction: number) {

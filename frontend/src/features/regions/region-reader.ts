@@ -14,12 +14,11 @@ import { getTileBounds } from './tile';
 /** The 16 cells of a tile are usually read together, and then share one parse of its file. */
 const PARSED_TILE_LIFETIME_MS = 10_000;
 
-/** Lists the complete copies that intersect `bounds`, newest first. */
+/** Lists the complete copies that intersect `bounds`. */
 function listCopies(bounds: Bounds): CompleteRegionCopy[] {
   return useRegionStore
     .getState()
-    .regions.flatMap(({ current }) => (current && doBoundsIntersect(current.bounds, bounds) ? [current] : []))
-    .sort((first, second) => second.startedAtMs - first.startedAtMs);
+    .regions.flatMap(({ current }) => (current && doBoundsIntersect(current.bounds, bounds) ? [current] : []));
 }
 
 function readAirspace(files: FileStore, path: string): Promise<CellData | null> {
@@ -31,19 +30,20 @@ function readAirspace(files: FileStore, path: string): Promise<CellData | null> 
   });
 }
 
-/** Returns the zones of `cell` from the newest region that holds its tile, or null outside every region. */
+/** Returns the zones of `cell` from the last fetched copy of its tile, or null outside every region. */
 export async function readRegionCell(files: FileStore, cell: GridCell): Promise<CellData | null> {
   const cellBounds = getCellBounds(cell);
   const tile = { west: Math.floor(cellBounds.west), south: Math.floor(cellBounds.south) };
-  for (const copy of listCopies(cellBounds)) {
-    const airspace = await readAirspace(files, getAirspacePath(copy, tile));
-    if (!airspace) continue;
-    const zones = airspace.zones.filter(({ geometry }) =>
-      doBoundsIntersect(getRingBounds(geometry.coordinates[0] ?? []), cellBounds),
-    );
-    return { ...airspace, zones };
-  }
-  return null;
+  const paths = listCopies(cellBounds).map((copy) => getAirspacePath(copy, tile));
+  // A resumed download can hold later tiles than a copy that started after it.
+  const [airspace] = (await Promise.all(paths.map((path) => readAirspace(files, path))))
+    .filter((candidate) => candidate !== null)
+    .sort((first, second) => second.fetchedAtMs - first.fetchedAtMs);
+  if (!airspace) return null;
+  const zones = airspace.zones.filter(({ geometry }) =>
+    doBoundsIntersect(getRingBounds(geometry.coordinates[0] ?? []), cellBounds),
+  );
+  return { ...airspace, zones };
 }
 
 async function readAllContents(files: FileStore, bounds: Bounds) {

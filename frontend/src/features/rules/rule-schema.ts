@@ -36,5 +36,6 @@ export const zoneSourcesSchema: z.ZodType<ZoneSource[]> = z.array(
     expired: z.boolean(),
     dataDate: timestampSchema,
     attribution: z.string(),
+    translations: z.record(z.string(), z.record(z.string(), z.string())).optional(),
   }),
 );

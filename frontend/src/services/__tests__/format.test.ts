@@ -15,6 +15,14 @@ it.each([
   expect(createFormatter(language, units).formatDistance(distanceM)).toBe(expected);
 });
 
+it.each([
+  ['metric', 999.9, '999 m'],
+  ['metric', 1390, '1.3 km'],
+  ['imperial', 450, '0.2 mi'],
+] as const)('rounds a clearance in %s units down: %d m is %s', (units, distanceM, expected) => {
+  expect(createFormatter('en', units).formatClearance(distanceM)).toBe(expected);
+});
+
 it('formats a calendar date without shifting the day', () => {
   expect(createFormatter('en', 'metric').formatCalendarDate('2027-03-01')).toBe('1 Mar 2027');
 });

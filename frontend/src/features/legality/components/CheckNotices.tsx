@@ -13,10 +13,13 @@ import { hasErrorCode } from '@/services/api-error';
 
 import { listNeighbourCountryCodes } from '../country';
 import { useCountryName } from '../hooks/use-country-name';
-import { retryCheck, type PointCheckState } from '../hooks/use-point-check';
+import { CHECK_REFETCH_INTERVAL_MS, type PointCheckState } from '../hooks/use-point-check';
 import { NEARBY_RADIUS_M, type PointCheck } from '../point-check';
+import { retryCheck } from '../services/retry-check';
 import { DAY_MS } from '../time-units';
 
+/** Older data is labelled even while its download is still running. A routine refetch stays below this age. */
+const MAX_UNLABELLED_AGE_MS = 2 * CHECK_REFETCH_INTERVAL_MS;
 const STALE_WARNING_AGE_MS = DAY_MS;
 
 interface CheckNoticesProps extends PointCheckState {
@@ -31,8 +34,10 @@ function SavedDataNotice({ check, error, isFetching }: CheckNoticesProps) {
   const { fetchedAtMs } = check.verdict;
   if (fetchedAtMs === null) return null;
 
-  const isStale = check.verdictInput.nowMs - fetchedAtMs > STALE_WARNING_AGE_MS;
-  if (isOnline && !error && !isStale) return null;
+  const ageMs = check.verdictInput.nowMs - fetchedAtMs;
+  if (isOnline && !error && ageMs <= MAX_UNLABELLED_AGE_MS) return null;
+
+  const isStale = ageMs > STALE_WARNING_AGE_MS;
   // A phone with a weak signal reports a connection, although no request gets through.
   const isReachable = isOnline && !hasErrorCode(error, 'network');
   const onlineKey = isFetching ? 'legality.updating' : 'legality.updateFailed';

@@ -5,9 +5,12 @@ import { ListRow } from '@/components/ListRow';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { ZoneSource } from '@/services/api-schema.gen';
 
+import { useSourceTranslation } from '../hooks/use-source-translation';
+
 export function SourceRow({ source }: { source: ZoneSource }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const { name } = useSourceTranslation().translateSource(source);
   const details = [
     t(`legality.source.${source.kind}`),
     t('legality.source.dataDate', { date: formatDate(source.dataDate, 'UTC') }),
@@ -18,7 +21,7 @@ export function SourceRow({ source }: { source: ZoneSource }) {
     <ListRow
       icon={DatabaseIcon}
       tone={source.expired ? 'restricted' : 'unknown'}
-      title={source.name}
+      title={name}
       subtitle={details.filter(Boolean).join(' · ')}
     />
   );

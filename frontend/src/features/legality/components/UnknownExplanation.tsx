@@ -10,9 +10,9 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 import { getErrorMessage } from '@/services/error-message';
 
-import { retryCheck } from '../hooks/use-point-check';
 import type { PointCheck } from '../point-check';
 import { openWebPage } from '../services/open-web-page';
+import { retryCheck } from '../services/retry-check';
 
 /** Says why the verdict is unknown, and offers the action that can settle it. */
 export function UnknownExplanation({ check, error }: { check: PointCheck; error: Error | null }) {
@@ -23,15 +23,15 @@ export function UnknownExplanation({ check, error }: { check: PointCheck; error:
   if (!unknownReason) return null;
 
   const officialMapUrl = check.rule?.officialMapUrl;
-  const isDataMissing =
-    unknownReason === 'noZoneData' ||
-    unknownReason === 'outdatedZoneData' ||
-    (unknownReason === 'noCountryRule' && error);
+  const areRulesMissing = unknownReason === 'noCountryRule' && error !== null;
+  const isDataMissing = areRulesMissing || unknownReason === 'noZoneData' || unknownReason === 'outdatedZoneData';
   const cause = isOnline ? error && getErrorMessage(error) : t('legality.unknown.offlineCause');
   return (
     <ListSection title={t('legality.unknown.title')}>
       <View style={tw`gap-3 p-3.5`}>
-        <Text>{t(`legality.unknown.${unknownReason}.message`)}</Text>
+        <Text>
+          {t(areRulesMissing ? 'legality.unknown.rulesNotLoadedMessage' : `legality.unknown.${unknownReason}.message`)}
+        </Text>
         {isDataMissing && cause ? (
           <Text variant="secondary" color="textMuted">
             {cause}

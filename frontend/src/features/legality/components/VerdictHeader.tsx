@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { ON_VERDICT_FILL, VERDICT_FILLS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -49,12 +49,7 @@ export function VerdictHeaderSkeleton() {
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('legality.checking')}
-      style={tw`flex-1 flex-row items-center gap-3`}
-    >
+    <SkeletonGroup aria-label={t('legality.checking')} style={tw`flex-1 flex-row items-center gap-3`}>
       <Skeleton style={tw`h-14 w-14 rounded-card`} />
       <View style={tw`flex-1 gap-1`}>
         <Skeleton style={tw`my-1 h-7 w-3/5`} />
@@ -62,6 +57,6 @@ export function VerdictHeaderSkeleton() {
           {t('legality.checking')}
         </Text>
       </View>
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -6,6 +6,7 @@ import { useZoneSources } from '@/features/rules/hooks/use-zone-sources';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { Zone, ZoneSummary } from '@/services/api-schema.gen';
 
+import { useSourceTranslation } from '../hooks/use-source-translation';
 import { getZoneIcon } from '../icons';
 import { getZoneStatus } from '../verdict';
 
@@ -38,6 +39,7 @@ export function ZoneRow({ zone, timeZone, isUpcoming, position, showsNotes }: Zo
   const navigation = useNavigation();
   const { formatAltitude, formatDateTime } = useFormatter();
   const isEstimated = useZoneSources().some(({ id, kind }) => id === zone.sourceId && kind === 'estimated');
+  const { name, authority, notes } = useSourceTranslation().translateZone(zone);
   const { type, maxAltitudeM, floor, validFrom, validTo } = zone;
 
   const details = [
@@ -47,15 +49,15 @@ export function ZoneRow({ zone, timeZone, isUpcoming, position, showsNotes }: Zo
     floor && t('legality.zone.hasFloor'),
     isUpcoming && validFrom && t('legality.zone.from', { date: formatDateTime(validFrom, timeZone) }),
     !isUpcoming && validTo && t('legality.zone.until', { date: formatDateTime(validTo, timeZone) }),
-    zone.authority,
+    authority,
     isEstimated && t('legality.zone.approximate'),
   ];
-  const lines = [details.filter(Boolean).join('\u00a0· '), showsNotes && shortenNotes(zone.notes)];
+  const lines = [details.filter(Boolean).join('\u00a0· '), showsNotes && shortenNotes(notes)];
   return (
     <ListRow
       icon={getZoneIcon(zone)}
       tone={getZoneStatus(type)}
-      title={zone.name}
+      title={name}
       subtitle={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('ZoneDetail', { zone: omitGeometry(zone), timeZone })}
     />

@@ -28,3 +28,8 @@ function subscribe(onChange: () => void): () => void {
 export function useCurrentTimeMs(): number {
   return useSyncExternalStore(subscribe, getCurrentMinuteMs);
 }
+
+/** Returns `plannedAtMs` while it is in the future, else now. The server omits expired zones, so no past time is valid. */
+export function useEvaluationTimeMs(plannedAtMs?: number | null): number {
+  return Math.max(useCurrentTimeMs(), plannedAtMs ?? 0);
+}

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 
 import type { MapViewport } from '@/adapters/map/map-adapter';
-import { usePlannedTimeStore } from '@/features/planning/store';
 
-import { listCellsInBounds, type GridCell } from '../grid';
+import { getCellKey, listCellsInBounds, type GridCell } from '../grid';
 import { isZoneActive } from '../verdict';
 import { drawZones, type ZoneDrawing } from '../zone-drawing';
 import { searchZones } from '../zone-index';
-import { useCurrentTimeMs } from './use-current-time';
+import { useEvaluationTimeMs } from './use-current-time';
 import { useZoneCells } from './use-zone-cells';
 
 const MIN_ZOOM = 8;
@@ -19,27 +18,28 @@ type Viewport = Pick<MapViewport, 'bounds' | 'zoom'>;
 export interface ViewportZones extends ZoneDrawing {
   /** True when the viewport is too large for its zones to be loaded. */
   isZoomedOut: boolean;
+  /** True while a cell of the viewport has neither data nor an error. */
+  isLoading: boolean;
   /** True when a cell of the viewport failed to load and is not saved. */
   isIncomplete: boolean;
 }
 
-function listViewportCells(viewport: Viewport | null): GridCell[] {
+export function listViewportCells(viewport: Viewport | null): GridCell[] {
   const cells = viewport && viewport.zoom >= MIN_ZOOM ? listCellsInBounds(viewport.bounds) : [];
   return cells.length <= MAX_CELL_COUNT ? cells : [];
 }
 
 /**
  * Loads the cells of `viewport`, which also saves them for offline checks, and outlines the zones that are active now,
- * or at the planned time of an open check.
+ * or at `plannedAtMs`.
  */
 export function useViewportZones(
   viewport: Viewport | null,
-  { excludedZoneId }: { excludedZoneId?: string } = {},
+  { excludedZoneId, plannedAtMs }: { excludedZoneId?: string; plannedAtMs?: number | null } = {},
 ): ViewportZones {
   const gridCells = useMemo(() => listViewportCells(viewport), [viewport]);
   const { cells, errors } = useZoneCells(gridCells);
-  const plannedAtMs = usePlannedTimeStore((state) => state.plannedAtMs);
-  const timeMs = Math.max(useCurrentTimeMs(), plannedAtMs ?? 0);
+  const timeMs = useEvaluationTimeMs(plannedAtMs);
   const drawing = useMemo(() => {
     if (!viewport) return { polygons: [], hasOmittedZones: false };
     const zones = searchZones([...cells.values()], viewport.bounds);
@@ -51,6 +51,7 @@ export function useViewportZones(
   return {
     ...drawing,
     isZoomedOut: viewport !== null && gridCells.length === 0,
+    isLoading: gridCells.map(getCellKey).some((key) => !cells.has(key) && !errors.has(key)),
     isIncomplete: [...errors.keys()].some((key) => !cells.has(key)),
   };
 }

@@ -16,7 +16,7 @@ export interface ZoneCells {
 }
 
 /** Loads `gridCells` from the files and the server. The result is stable while `gridCells` and their data are. */
-export function useZoneCells(gridCells: readonly GridCell[]): ZoneCells {
+export function useZoneCells(gridCells: readonly GridCell[], options: { refetchInterval?: number } = {}): ZoneCells {
   const { files } = useDependencies();
   const combine = useCallback(
     (results: UseQueryResult<IndexedCell>[]) => {
@@ -31,5 +31,5 @@ export function useZoneCells(gridCells: readonly GridCell[]): ZoneCells {
     },
     [gridCells],
   );
-  return useQueries({ queries: gridCells.map((cell) => zoneCellQuery(files, cell)), combine });
+  return useQueries({ queries: gridCells.map((cell) => ({ ...zoneCellQuery(files, cell), ...options })), combine });
 }

@@ -23,6 +23,7 @@ import type { ZoneSummary } from '@/services/api-schema.gen';
 
 import { LinkRow } from '../components/LinkRow';
 import { SourceRow } from '../components/SourceRow';
+import { useSourceTranslation } from '../hooks/use-source-translation';
 import { getZoneIcon } from '../icons';
 import { getZoneStatus } from '../verdict';
 
@@ -77,29 +78,31 @@ export function ZoneDetailScreen({ route }: RootScreenProps<'ZoneDetail'>) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const source = useZoneSources().find(({ id }) => id === zone.sourceId);
+  const { translateZone, translateSource } = useSourceTranslation();
+  const { name, authority, notes } = translateZone(zone);
   return (
     <StackScreen title={t('legality.zone.title')} action={<EditZoneButton zoneId={zone.id} />}>
       <ScreenScrollView>
         <View style={tw`gap-2`}>
           <Badge label={t(`legality.zoneType.${zone.type}`)} tone={getZoneStatus(zone.type)} icon={getZoneIcon(zone)} />
           <Text role="heading" variant="title" selectable>
-            {zone.name}
+            {name}
           </Text>
           <Text color="textMuted">{t(`legality.zoneMeaning.${zone.type}`)}</Text>
         </View>
         {source?.kind === 'estimated' && (
           <Banner icon={CircleDashedIcon} tone="restricted" message={t('legality.zone.approximateNote')} />
         )}
-        <TextSection title={t('legality.zone.notes')} text={zone.notes} />
+        <TextSection title={t('legality.zone.notes')} text={notes} />
         <TextSection title={t('legality.zone.conditions')} text={zone.conditions} />
         <ZoneLimits zone={zone} timeZone={timeZone} />
-        {zone.authority || zone.authorityUrl ? (
+        {authority || zone.authorityUrl ? (
           <ListSection title={t('rules.authority')}>
-            <LinkRow icon={LandmarkIcon} title={zone.authority || t('rules.authority')} url={zone.authorityUrl} />
+            <LinkRow icon={LandmarkIcon} title={authority || t('rules.authority')} url={zone.authorityUrl} />
           </ListSection>
         ) : null}
         {source && (
-          <ListSection title={t('legality.zone.source')} footer={source.attribution}>
+          <ListSection title={t('legality.zone.source')} footer={translateSource(source).attribution}>
             <SourceRow source={source} />
           </ListSection>
         )}

@@ -22,7 +22,7 @@ export async function readSavedJson<Data>(files: FileStore, path: string, schema
 
 interface SavedResponse<Data> {
   readSaved: () => Promise<Data | null>;
-  download: () => Promise<Data>;
+  download: (context: QueryFunctionContext) => Promise<Data>;
   save: (data: Data) => Promise<void>;
 }
 
@@ -31,12 +31,13 @@ interface SavedResponse<Data> {
  * After a failed download the query has both the saved data and the error.
  */
 export function createSavedQueryFunction<Data>({ readSaved, download, save }: SavedResponse<Data>) {
-  return async ({ client, queryKey }: QueryFunctionContext): Promise<Data> => {
+  return async (context: QueryFunctionContext): Promise<Data> => {
+    const { client, queryKey } = context;
     const savedData = client.getQueryData(queryKey) === undefined ? await readSaved() : null;
     if (savedData && client.getQueryData(queryKey) === undefined) {
       client.setQueryData(queryKey, savedData, { updatedAt: 0 });
     }
-    const data = await download();
+    const data = await download(context);
     // Saving first guarantees that whatever the pilot has seen is also there offline.
     await save(data).catch((error: unknown) => logFileError('save response', error));
     return data;

@@ -1,4 +1,4 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryFilters } from '@tanstack/react-query';
 
 import type { FileStore } from '@/adapters/files/file-store';
 import type { Bounds } from '@/services/api-schema.gen';
@@ -21,7 +21,8 @@ export function zoneCellQuery(files: FileStore, cell: GridCell) {
         const data = await readSavedCell(files, cell);
         return data && indexCell(data);
       },
-      download: async () => indexCell(await fetchCell(cell)),
+      // Without the signal, a superseded response could be saved over the one that replaced it.
+      download: async ({ signal }) => indexCell(await fetchCell(cell, signal)),
       save: (data) => saveCell(files, cell, data),
     }),
     structuralSharing: false,
@@ -30,11 +31,13 @@ export function zoneCellQuery(files: FileStore, cell: GridCell) {
 }
 
 /** Marks the cells that intersect `bounds`, or all cells, to be fetched again. They keep their zones until then. */
-export function invalidateZoneCells(bounds?: Bounds): Promise<void> {
-  return queryClient.invalidateQueries({
+export async function invalidateZoneCells(bounds?: Bounds): Promise<void> {
+  const filters: QueryFilters = {
     queryKey: [QUERY_KEY_PREFIX],
     predicate: ({ queryKey }) => !bounds || doBoundsIntersect(bounds, getCellBounds(queryKey[1] as GridCell)),
-  });
+  };
+  // An invalidation alone keeps a cell's first request, whose response can predate the change.
+  await Promise.all([queryClient.cancelQueries(filters), queryClient.invalidateQueries(filters)]);
 }
 
 /** Drops the cells in memory, so that they are read from the files again. */

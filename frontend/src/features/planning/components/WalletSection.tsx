@@ -44,7 +44,7 @@ export function WalletSection({ atMs, timeZone }: { atMs: number; timeZone: stri
       {DOCUMENTS.map(({ type, icon }) => {
         const status = getWalletStatus(licences, type, date);
         const badge = <Badge label={t(`planning.papers.status.${status}`)} tone={STATUS_TONES[status]} />;
-        return <ListRow key={type} icon={icon} title={t(`licences.types.${type}`)} accessory={badge} />;
+        return <ListRow key={type} icon={icon} title={t(`licences.types.${type}`)} badge={badge} />;
       })}
     </ListSection>
   );

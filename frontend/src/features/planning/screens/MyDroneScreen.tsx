@@ -4,11 +4,10 @@ import DroneIcon from 'lucide-react-native/icons/drone';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { FormTextField } from '@/components/FormTextField';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
@@ -18,7 +17,6 @@ import { Text } from '@/components/Text';
 import { useDrones } from '@/features/fleet/hooks/use-drones';
 import { weightSchema } from '@/features/fleet/weight-schema';
 import { useFormatter } from '@/hooks/use-formatter';
-import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 
 import { useChosenDrone } from '../hooks/use-chosen-drone';
@@ -26,7 +24,9 @@ import { setDroneChoice, type DroneChoice } from '../store';
 
 const weightFormSchema = z.object({ weightG: weightSchema });
 
-const getCameraKey = (hasCamera: boolean) => (hasCamera ? 'planning.drone.withCamera' : 'planning.drone.withoutCamera');
+const CAMERA_OPTIONS = ['withCamera', 'withoutCamera'] as const;
+
+const getCameraOption = (hasCamera: boolean) => (hasCamera ? 'withCamera' : 'withoutCamera');
 
 function FleetChoices({ onChoose }: { onChoose: (choice: DroneChoice) => void }) {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ function FleetChoices({ onChoose }: { onChoose: (choice: DroneChoice) => void })
           aria-checked={id === chosenId}
           icon={DroneIcon}
           title={nickname}
-          subtitle={`${formatWeight(weightG)} · ${t(getCameraKey(hasCamera))}`}
+          subtitle={`${formatWeight(weightG)} · ${t(`planning.drone.${getCameraOption(hasCamera)}`)}`}
           trailingIcon={id === chosenId ? CheckIcon : null}
           onPress={() => onChoose({ type: 'fleet', droneId: id })}
         />
@@ -53,7 +53,6 @@ function FleetChoices({ onChoose }: { onChoose: (choice: DroneChoice) => void })
 }
 
 export function MyDroneScreen({ navigation }: RootScreenProps<'MyDrone'>) {
-  const { tw } = useTheme();
   const { t } = useTranslation();
   const chosenDrone = useChosenDrone();
   const typedDrone = chosenDrone?.id === null ? chosenDrone : null;
@@ -87,17 +86,12 @@ export function MyDroneScreen({ navigation }: RootScreenProps<'MyDrone'>) {
           returnKeyType="done"
           onSubmitEditing={() => submitWeight()}
         />
-        <View role="radiogroup" style={tw`-mt-2 flex-row flex-wrap gap-x-2`}>
-          {[true, false].map((option) => (
-            <Chip
-              key={String(option)}
-              role="radio"
-              label={t(getCameraKey(option))}
-              isSelected={hasCamera === option}
-              onPress={() => setHasCamera(option)}
-            />
-          ))}
-        </View>
+        <ChoiceChips
+          values={CAMERA_OPTIONS}
+          selected={getCameraOption(hasCamera)}
+          getLabel={(option) => t(`planning.drone.${option}`)}
+          onSelect={(option) => setHasCamera(option === 'withCamera')}
+        />
       </ScreenScrollView>
     </StackScreen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { MapViewHandle } from '@/adapters/map/map-adapter';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
 import { WORLD_CAMERA } from '@/features/map/camera';
@@ -22,6 +23,17 @@ const MAP_MARGIN = 16;
 function createRectangle({ west, south, east, north }: Bounds): number[][] {
   const southWest = [west, south];
   return [southWest, [east, south], [east, north], [west, north], southWest];
+}
+
+export function RegionPlanSkeleton() {
+  const { tw } = useTheme();
+  return (
+    <SkeletonGroup style={tw`gap-4`}>
+      <Skeleton style={tw`h-64 rounded-card`} />
+      <Skeleton style={tw`h-19 rounded-card`} />
+      <Skeleton style={tw`h-4 w-4/5`} />
+    </SkeletonGroup>
+  );
 }
 
 export function RegionPlanSummary({ plan }: { plan: RegionPlan }) {

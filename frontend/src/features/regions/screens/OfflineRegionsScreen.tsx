@@ -37,6 +37,7 @@ export function OfflineRegionsScreen({ navigation }: RootScreenProps<'OfflineReg
           </EmptyState>
         ) : (
           <>
+            {!hasPlus && <Banner icon={SparklesIcon} tone="accent" message={t('regions.withoutPlus')} />}
             {regions.map((region) => (
               <RegionCard key={region.id} region={region} />
             ))}

@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { ListSkeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { useDependencies } from '@/hooks/use-dependencies';
 import type { RootScreenProps } from '@/navigation/route-params';
@@ -14,7 +13,7 @@ import { hasErrorCode } from '@/services/api-error';
 import { getErrorMessage } from '@/services/error-message';
 import { showErrorToast } from '@/services/toast';
 
-import { RegionPlanSummary } from '../components/RegionPlanSummary';
+import { RegionPlanSkeleton, RegionPlanSummary } from '../components/RegionPlanSummary';
 import { useRegionPlan } from '../hooks/use-region-plan';
 import { useRegionText } from '../hooks/use-region-text';
 import { addRegion, downloadRegion } from '../region-actions';
@@ -33,7 +32,7 @@ export function RegionPreviewScreen({ navigation, route }: RootScreenProps<'Regi
 
   function renderContent() {
     if (plan) return <RegionPlanSummary plan={plan} />;
-    if (!error) return <ListSkeleton rowCount={2} />;
+    if (!error) return <RegionPlanSkeleton />;
     if (!hasErrorCode(error, 'region_too_large')) return <ErrorState error={error} onRetry={refetch} />;
     return (
       <EmptyState icon={ZoomInIcon} title={t('regions.tooLarge')} message={getErrorMessage(error)}>

@@ -5,7 +5,7 @@ import type { Tone } from '@/constants/theme';
 import type { Regime } from '@/services/api-schema.gen';
 
 /** An open country is not green: that colour is reserved for a checked point. */
-export const REGIME_TONES: Record<Regime, Tone> = {
+const REGIME_TONES: Record<Regime, Tone> = {
   open: 'accent',
   permit: 'restricted',
   visitors_barred: 'restricted',

@@ -11,7 +11,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { ListSkeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { LinkRow } from '@/features/legality/components/LinkRow';
@@ -73,6 +73,18 @@ function RuleDetails({ rule }: { rule: CountryRule }) {
   );
 }
 
+function RuleSkeleton() {
+  const { tw } = useTheme();
+  return (
+    <SkeletonGroup style={tw`gap-3`}>
+      <Skeleton style={tw`h-9 w-3/5`} />
+      <Skeleton style={tw`h-6 w-28`} />
+      <Skeleton style={tw`h-4 w-4/5`} />
+      <Skeleton style={tw`mt-4 h-64 rounded-card`} />
+    </SkeletonGroup>
+  );
+}
+
 export function CountryRuleScreen({ route }: RootScreenProps<'CountryRule'>) {
   const { countryCode } = route.params;
   const { t } = useTranslation();
@@ -80,7 +92,7 @@ export function CountryRuleScreen({ route }: RootScreenProps<'CountryRule'>) {
   const { data: rules, error, refetch } = useCountryRules();
 
   function renderContent() {
-    if (!rules) return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />;
+    if (!rules) return error ? <ErrorState error={error} onRetry={refetch} /> : <RuleSkeleton />;
     const rule = rules.find((candidate) => candidate.countryCode === countryCode);
     if (rule) return <RuleDetails rule={rule} />;
     return <EmptyState icon={BookXIcon} title={getCountryName(countryCode)} message={t('rules.noRuleMessage')} />;

@@ -3,9 +3,9 @@ import { z } from 'zod';
 
 import type { FileStore } from '@/adapters/files/file-store';
 import { createSavedQueryFunction, readSavedJson } from '@/features/legality/services/saved-response';
-import { HOUR_MS } from '@/features/legality/time-units';
 import { getValidated } from '@/features/legality/services/validated-request';
 import { invalidateZoneCells } from '@/features/legality/services/zone-cell-query';
+import { MINUTE_MS } from '@/features/legality/time-units';
 import { queryClient } from '@/services/query-client';
 
 import { countryRulesSchema, zoneSourcesSchema } from '../rule-schema';
@@ -13,7 +13,7 @@ import { countryRulesSchema, zoneSourcesSchema } from '../rule-schema';
 const QUERY_KEY_PREFIX = 'airspace-reference';
 
 /** A withdrawn rule takes effect without this query, through the `publishedCountryCodes` of zones and spots. */
-const STALE_TIME_MS = HOUR_MS / 4;
+const STALE_TIME_MS = 15 * MINUTE_MS;
 
 function createListQuery<Item>(files: FileStore, resource: string, schema: z.ZodType<Item[]>) {
   const filePath = `airspace/${resource}.json`;
