@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { listContainingZones } from '@/features/legality/containment';
 import { getCellAt, getCellBounds } from '@/features/legality/grid';
-import { parseZoneList } from '@/features/legality/zone-schema';
+import { zoneListSchema } from '@/features/legality/zone-schema';
 
 import { buildServer, runServerCommand, startServer } from '../scripts/dev-server';
 import { BACKEND_DIRECTORY, TEST_API_PORT } from '../scripts/environment';
@@ -60,7 +60,7 @@ async function fetchCell(point: ExpectedPoint) {
   const { west, south, east, north } = getCellBounds(getCellAt(point));
   const response = await fetch(`http://127.0.0.1:${API_PORT}/zones?bbox=${west},${south},${east},${north}`);
   if (!response.ok) throw new Error(`GET ${response.url} returned ${response.status}`);
-  return parseZoneList(await response.json());
+  return zoneListSchema.parse(await response.json());
 }
 
 async function comparePoints(sample: Sample, points: ExpectedPoint[], expectsPublication: boolean): Promise<string[]> {

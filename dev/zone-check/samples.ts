@@ -5,15 +5,16 @@ export interface Sample {
   fileName: string;
   countryCode: string;
   mapping?: string;
+  /** The file is an excerpt, or holds one kind of zone. The importer must find that out without `--partial`. */
   isPartial?: boolean;
 }
 
 export const SAMPLES: readonly Sample[] = [
-  { fileName: 'ed269-switzerland-foca-excerpt.json', countryCode: 'CH' },
+  { fileName: 'ed269-switzerland-foca-excerpt.json', countryCode: 'CH', isPartial: true },
   { fileName: 'geojson-germany-dipul-control-zones.geojson', countryCode: 'DE', mapping: 'de-dipul', isPartial: true },
   { fileName: 'ed269-estonia-eans.json', countryCode: 'EE' },
-  { fileName: 'ed269-finland-traficom-excerpt.json', countryCode: 'FI' },
-  { fileName: 'ed269-france-sia-excerpt.json', countryCode: 'FR' },
+  { fileName: 'ed269-finland-traficom-excerpt.json', countryCode: 'FI', isPartial: true },
+  { fileName: 'ed269-france-sia-excerpt.json', countryCode: 'FR', isPartial: true },
   { fileName: 'ed318-ireland-iaa.geojson', countryCode: 'IE' },
   { fileName: 'ed269-luxembourg-dac.json', countryCode: 'LU' },
   { fileName: 'ed269-norway-luftfartstilsynet.json', countryCode: 'NO' },

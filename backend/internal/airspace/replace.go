@@ -53,9 +53,7 @@ func ReplaceSourceZones(db *gorm.DB, source Source, drafts []ZoneDraft, now time
 		if err := UpsertSource(tx, source); err != nil {
 			return err
 		}
-		var stored []Zone
-		err := tx.Select("id", "content_hash", "version", "reviewed_at").Where("source_id = ?", source.ID).
-			Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Find(&stored).Error
+		stored, err := lockSourceZones(tx, source.ID)
 		if err != nil {
 			return err
 		}

@@ -100,3 +100,13 @@ func TestReplaceRefusesDuplicateKeys(t *testing.T) {
 
 	assert.ErrorContains(t, err, `two zones with key "zone"`)
 }
+
+// A different hash would make the next import read every zone that a reviewer changed as revised by its source.
+func TestContentHashEqualsThatOfFirstRelease(t *testing.T) {
+	env := testenv.New(t)
+	env.ReplaceZones(source, testenv.NewZoneDraft("Airport", testenv.NewRectangle(6.5, 45.5, 7.5, 46.5)))
+
+	var hash string
+	require.NoError(t, env.DB.Raw("SELECT encode(content_hash, 'hex') FROM zones").Scan(&hash).Error)
+	assert.Equal(t, "db526c5ab0ee13ac28dc1ca5216cb920597ce771bd113ed62773c82ea2a766d7", hash)
+}

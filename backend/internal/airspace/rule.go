@@ -62,6 +62,26 @@ func ListCountryRules(db *gorm.DB, now time.Time) ([]CountryRule, error) {
 	return findRules(db, db.Model(&CountryRule{}), now)
 }
 
+// FindCountryRule returns the rule of a country with its publication state at now, or nil.
+func FindCountryRule(db *gorm.DB, countryCode string, now time.Time) (*CountryRule, error) {
+	rules, err := findRules(db, db.Where("country_code = ?", countryCode), now)
+	if len(rules) == 0 {
+		return nil, err
+	}
+	return &rules[0], nil
+}
+
+// RevokePublication removes a reviewer's decision to publish the rule of a country, so that its zone sources decide
+// again. It increments the version, which refuses an edit that was opened while the rule was published.
+func RevokePublication(db *gorm.DB, countryCode string, now time.Time) error {
+	err := db.Exec(`UPDATE country_rules SET publication_override = nullif(publication_override, true), version = version + 1, updated_at = ?
+		WHERE country_code = ?`, now, countryCode).Error
+	if err != nil {
+		return fmt.Errorf("revoke publication of %s: %w", countryCode, err)
+	}
+	return nil
+}
+
 // ListPublishedCountryCodes returns the countries whose rule is published at now, in order. Call it in the
 // database.ReadSnapshot that reads the zones of the same response.
 func ListPublishedCountryCodes(db *gorm.DB, now time.Time) ([]string, error) {

@@ -79,7 +79,8 @@ func (flags *zoneSourceFlags) addTo(command *cobra.Command) {
 	set.StringVar(&flags.mapping, "mapping", "", "field mapping for plain GeoJSON: de-dipul, ro-romatsa, us-faa-uasfm or a .json file")
 	set.StringVar(&flags.name, "name", "", "name of the source that pilots see")
 	set.StringVar(&flags.attribution, "attribution", "", "credit that the licence of the data requires")
-	set.BoolVar(&flags.isPartial, "partial", false, "the source lacks some kinds of zone and publishes no rule; kept until --partial=false")
+	set.BoolVar(&flags.isPartial, "partial", false,
+		"the source lacks some zones and publishes no rule; kept until --partial=false, which also skips the test for an excerpt")
 	cobra.CheckErr(command.MarkFlagRequired("source"))
 	cobra.CheckErr(command.MarkFlagRequired("country"))
 }

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"fmt"
 	"reflect"
-	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -47,6 +46,9 @@ func PutCountryRule(db *gorm.DB, edit RuleEdit, now time.Time) (rule airspace.Co
 			return err
 		}
 		edit.applyTo(&rule, now)
+		if isWithdrawn := rule.PublicationOverride != nil && !*rule.PublicationOverride; isWithdrawn && edit.Published {
+			rule.PublicationOverride = nil
+		}
 		if rule, err = saveCountryRule(tx, rule, now); err != nil || rule.Published == edit.Published {
 			return err
 		}
@@ -55,7 +57,7 @@ func PutCountryRule(db *gorm.DB, edit RuleEdit, now time.Time) (rule airspace.Co
 		if rule, err = saveCountryRule(tx, rule, now); err != nil || rule.Published == edit.Published {
 			return err
 		}
-		return newNotPublishableError(rule)
+		return newNotPublishableError(rule, now)
 	})
 	return rule, err
 }
@@ -84,10 +86,12 @@ func (e RuleEdit) applyTo(rule *airspace.CountryRule, now time.Time) {
 	rule.UpdatedAt = now
 }
 
-func newNotPublishableError(rule airspace.CountryRule) error {
-	cause := "most of its official zones have expired"
+func newNotPublishableError(rule airspace.CountryRule, now time.Time) error {
+	cause := "one of its official sources is incomplete"
 	if !rule.IsPublishable() {
 		cause = "it needs the regime open and a default altitude"
+	} else if rule.PublishedUntil != nil && rule.PublishedUntil.Before(now) {
+		cause = "most of its official zones have expired"
 	}
 	return apperror.New(apperror.RuleNotPublishable, "the rule of %s cannot be published: %s", rule.CountryCode, cause)
 }
@@ -101,13 +105,12 @@ func saveCountryRule(tx *gorm.DB, rule airspace.CountryRule, now time.Time) (air
 }
 
 func getCountryRule(tx *gorm.DB, countryCode string, now time.Time) (airspace.CountryRule, error) {
-	rules, err := airspace.ListCountryRules(tx, now)
+	rule, err := airspace.FindCountryRule(tx, countryCode, now)
 	if err != nil {
 		return airspace.CountryRule{}, err
 	}
-	index := slices.IndexFunc(rules, func(rule airspace.CountryRule) bool { return rule.CountryCode == countryCode })
-	if index < 0 {
+	if rule == nil {
 		return airspace.CountryRule{}, apperror.New(apperror.NotFound, "country %s has no rule", countryCode)
 	}
-	return rules[index], nil
+	return *rule, nil
 }

@@ -57,6 +57,31 @@ func TestContentEditLeavesPublicationToImports(t *testing.T) {
 	assert.True(t, getPublicRule(env).Published)
 }
 
+func TestReversedWithdrawalLeavesPublicationToImports(t *testing.T) {
+	env := testenv.New(t)
+	env.CreateCountryRule("CH", func(rule *airspace.CountryRule) { rule.PublicationOverride = new(false) })
+	source := testenv.NewOfficialSource("ch", "CH")
+	env.ReplaceZones(source)
+	putRule(env, publishRule).RequireStatus(http.StatusOK)
+
+	source.Partial, source.PublishesRules = true, false
+	env.ReplaceZones(source)
+
+	assert.False(t, getPublicRule(env).Published)
+}
+
+func TestRefusedPublicationNamesIncompleteSource(t *testing.T) {
+	env := testenv.New(t)
+	env.CreateCountryRule("CH")
+	source := testenv.NewOfficialSource("ch", "CH")
+	source.PublishesRules = false
+	env.ReplaceZones(source)
+
+	refusal := putRule(env, publishRule).RequireError(http.StatusConflict, apperror.RuleNotPublishable)
+
+	assert.Contains(t, refusal.Message, "incomplete")
+}
+
 func TestRuleThatNeedsPermitCannotBePublished(t *testing.T) {
 	env := testenv.New(t)
 	env.CreateCountryRule("CH", func(rule *airspace.CountryRule) { rule.Regime = airspace.RegimePermit })

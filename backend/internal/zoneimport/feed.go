@@ -38,8 +38,15 @@ func RegisterFeed(db *gorm.DB, settings SourceSettings, address string) error {
 		if err := lockSource(tx, settings.SourceID); err != nil {
 			return err
 		}
-		if _, err := settings.resolveSource(tx); err != nil {
+		source, err := settings.resolveSource(tx)
+		if err != nil {
 			return err
+		}
+		// The publication ends now, because the download may never succeed.
+		if source.Partial {
+			if err := tx.Model(&source).Updates(map[string]any{"partial": true, "publishes_rules": false}).Error; err != nil {
+				return fmt.Errorf("declare source %q partial: %w", source.ID, err)
+			}
 		}
 		previous, err := findFeed(tx, settings.SourceID)
 		if err != nil {
@@ -95,10 +102,15 @@ func findFeed(db *gorm.DB, sourceID string) (*Feed, error) {
 	return &feeds[0], nil
 }
 
-// clearFeedValidators makes the next refresh download the file, since the stored zones no longer match the validators.
-func clearFeedValidators(tx *gorm.DB, sourceID string) error {
-	if err := tx.Exec("UPDATE zone_feeds SET etag = '', last_modified = '' WHERE source_id = ?", sourceID).Error; err != nil {
-		return fmt.Errorf("clear validators of source %q: %w", sourceID, err)
+// updateFeedAfterImport clears the validators, which no longer match the stored zones. It also stores the declared
+// settings, which the next refresh would otherwise replace with those of the registration.
+func updateFeedAfterImport(tx *gorm.DB, settings SourceSettings) error {
+	err := tx.Exec(`
+		UPDATE zone_feeds SET etag = '', last_modified = '', partial = coalesce(?, partial),
+			name = coalesce(nullif(?, ''), name), attribution = coalesce(nullif(?, ''), attribution)
+		WHERE source_id = ?`, settings.Partial, settings.Name, settings.Attribution, settings.SourceID).Error
+	if err != nil {
+		return fmt.Errorf("update URL settings of source %q: %w", settings.SourceID, err)
 	}
 	return nil
 }

@@ -5,7 +5,6 @@ package zoneimport
 import (
 	"errors"
 	"fmt"
-	"slices"
 	"time"
 
 	"gorm.io/gorm"
@@ -73,20 +72,31 @@ func importDocument(tx *gorm.DB, document *zonefile.Document, options Options, n
 	previousDataDate := source.DataDate
 	source.DataDate = selectDataDate(document.DataDate, options.FileDate, now)
 	source.PublishesRules = !source.Partial && converted.unreadCount == 0
-	changes, err := airspace.ReplaceSourceZones(tx, source, converted.drafts, now)
-	if err != nil {
-		return Report{}, err
-	}
-	if err := clearFeedValidators(tx, source.ID); err != nil {
-		return Report{}, err
-	}
-
 	report := Report{
-		Format: document.Format, IsDryRun: options.DryRun, FeatureCount: len(document.Features), Polygons: changes,
+		Format: document.Format, IsDryRun: options.DryRun, FeatureCount: len(document.Features),
 		Repaired: converted.repaired, Skipped: converted.skipped, UnreadCount: converted.unreadCount,
 		HasStatedDate: document.DataDate != nil, IsOlderEdition: source.DataDate.Before(previousDataDate),
 	}
+	if report.Polygons, err = storeZones(tx, source, converted.drafts, now); err != nil {
+		return Report{}, err
+	}
+	if source.PublishesRules && !options.isDeclaredComplete() {
+		if report.Excerpt, err = withholdExcerpt(tx, source.ID, options.CountryCode); err != nil {
+			return Report{}, err
+		}
+	}
+	if err := updateFeedAfterImport(tx, options.SourceSettings); err != nil {
+		return Report{}, err
+	}
 	return report, report.readOutcome(tx, source.ID, groupsBefore, now)
+}
+
+func storeZones(tx *gorm.DB, source airspace.Source, drafts []airspace.ZoneDraft, now time.Time) (airspace.ZoneChanges, error) {
+	drafts, err := airspace.RekeyRevisedDrafts(tx, source.ID, drafts)
+	if err != nil {
+		return airspace.ZoneChanges{}, err
+	}
+	return airspace.ReplaceSourceZones(tx, source, drafts, now)
 }
 
 // lockSource serializes the writers of one source, so that each checks a file against the zones that it replaces.
@@ -102,7 +112,7 @@ func convertDocument(tx *gorm.DB, document *zonefile.Document, countryCode strin
 	if err := tx.Exec("SET LOCAL statement_timeout = '2min'").Error; err != nil {
 		return nil, fmt.Errorf("set statement timeout: %w", err)
 	}
-	rule, err := findCountryRule(tx, countryCode, now)
+	rule, err := airspace.FindCountryRule(tx, countryCode, now)
 	if err != nil {
 		return nil, err
 	}
@@ -117,16 +127,6 @@ func convertDocument(tx *gorm.DB, document *zonefile.Document, countryCode strin
 		return nil, fmt.Errorf("%w: no zone is usable (%s)", ErrRefused, converted.skipped[0])
 	}
 	return converted, checkLocation(tx, converted.drafts, countryCode)
-}
-
-// findCountryRule returns nil when the country has no rule.
-func findCountryRule(db *gorm.DB, countryCode string, now time.Time) (*airspace.CountryRule, error) {
-	rules, err := airspace.ListCountryRules(db, now)
-	index := slices.IndexFunc(rules, func(rule airspace.CountryRule) bool { return rule.CountryCode == countryCode })
-	if index < 0 {
-		return nil, err
-	}
-	return &rules[index], nil
 }
 
 // selectDataDate never returns a date after now, which would hide the age of the data.

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"hoverspot/internal/zoneimport"
 	"hoverspot/internal/zoneimport/zonefile"
 	fixture "hoverspot/internal/zoneimport/zonefixture"
 )
@@ -91,4 +92,28 @@ func TestMostlyExpiredFilePublishesNothing(t *testing.T) {
 
 	assert.Empty(t, d.listPublishedCountries())
 	assert.Contains(t, report.FormatText(false), "Warning: most zones of the source have expired")
+}
+
+func TestDeleteSourceEndsPublicationByReviewer(t *testing.T) {
+	d := newDeployment(t)
+	d.options.Partial = new(true)
+	d.importZones(buildZones(t, "A1")...)
+	require.NoError(t, d.DB.Exec("UPDATE country_rules SET publication_override = true").Error)
+
+	_, err := zoneimport.DeleteSource(d.DB, "authority", d.Now())
+
+	require.NoError(t, err)
+	assert.Empty(t, d.listPublishedCountries())
+}
+
+func TestDeleteSourceKeepsWithdrawalByReviewer(t *testing.T) {
+	d := newDeployment(t)
+	d.importZones(buildZones(t, "A1")...)
+	require.NoError(t, d.DB.Exec("UPDATE country_rules SET publication_override = false").Error)
+	_, err := zoneimport.DeleteSource(d.DB, "authority", d.Now())
+	require.NoError(t, err)
+
+	d.importZones(buildZones(t, "A1")...)
+
+	assert.Empty(t, d.listPublishedCountries())
 }

@@ -60,12 +60,25 @@ func (r Refresher) EnqueueRefreshes(ctx context.Context) error {
 
 // RunRefreshTask is the task handler. It returns an error, which schedules a retry, unless the failure is permanent.
 func (r Refresher) RunRefreshTask(ctx context.Context, sourceID string) error {
-	_, err := r.Refresh(ctx, sourceID, false)
+	report, err := r.Refresh(ctx, sourceID, false)
+	if report != nil {
+		r.logReport(ctx, *report)
+	}
 	if errors.Is(err, ErrRefused) {
 		r.Logger.WarnContext(ctx, "refresh zone source", "source", sourceID, "error", err)
 		return nil
 	}
 	return err
+}
+
+// logReport raises the level when the report needs an operator, since nobody reads the output of a task.
+func (r Refresher) logReport(ctx context.Context, report Report) {
+	level := slog.LevelInfo
+	isWithheld := !report.Source.Partial && (!report.Source.PublishesRules || report.IsExpired)
+	if isWithheld || report.IsOlderEdition || report.Polygons.Kept > 0 {
+		level = slog.LevelWarn
+	}
+	r.Logger.Log(ctx, level, "refreshed zone source", "source", report.Source.ID, "report", report.FormatText(false))
 }
 
 // Refresh downloads and imports the URL of a source, and records the result in its Feed. The report is nil when the

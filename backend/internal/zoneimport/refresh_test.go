@@ -3,6 +3,7 @@ package zoneimport_test
 import (
 	"bytes"
 	"context"
+	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"sync/atomic"
@@ -130,6 +131,38 @@ func TestRefreshDownloadsAgainAfterManualImport(t *testing.T) {
 	d.importZones(buildZones(t, "A1", "B")...)
 
 	assert.Len(t, d.refresh().Added, 1)
+}
+
+func TestRefreshKeepsSourcePartialAfterManualImport(t *testing.T) {
+	d := newFeedDeployment(t)
+	require.NoError(t, d.DB.Exec("UPDATE zone_feeds SET partial = false").Error)
+	d.options.Partial = new(true)
+	d.importZones(buildZones(t, "A1")...)
+
+	d.refresh()
+
+	assert.Empty(t, d.listPublishedCountries())
+}
+
+func TestRegistrationAsPartialEndsPublicationBeforeDownload(t *testing.T) {
+	d := newDeployment(t)
+	d.importZones(buildZones(t, "A1")...)
+	d.options.Partial = new(true)
+
+	require.NoError(t, zoneimport.RegisterFeed(d.DB, d.options.SourceSettings, "http://127.0.0.1/zones.json"))
+
+	assert.Empty(t, d.listPublishedCountries())
+}
+
+func TestRefreshTaskLogsWithheldPublication(t *testing.T) {
+	d := newFeedDeployment(t)
+	var log bytes.Buffer
+	d.refresher.Logger = slog.New(slog.NewTextHandler(&log, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	d.setHandler(serveFile(`"1"`, publicationTime, fixture.BuildFile(fixture.BuildZone(t, `{}`), buildPolygonZone(t, `[]`))))
+
+	require.NoError(t, d.refresher.RunRefreshTask(t.Context(), "authority"))
+
+	assert.Contains(t, log.String(), "The rule of FR is not published")
 }
 
 func TestRefreshPublishesLiveInvalidation(t *testing.T) {

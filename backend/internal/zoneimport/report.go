@@ -49,6 +49,8 @@ type Report struct {
 	Added, Changed, Removed, Repaired, Skipped []Finding
 	// UnreadCount counts the skipped zones that may restrict flights. Any of them withholds the publication.
 	UnreadCount int
+	// Excerpt is set when the file omits so many airports that it withholds the publication.
+	Excerpt *AirportCoverage
 
 	HasStatedDate  bool
 	IsOlderEdition bool
@@ -89,7 +91,7 @@ func (report *Report) readOutcome(tx *gorm.DB, sourceID string, groupsBefore []z
 		return err
 	}
 	report.compareGroups(groupsBefore, groupsAfter)
-	report.Rule, err = findCountryRule(tx, report.Source.CountryCodes[0], now)
+	report.Rule, err = airspace.FindCountryRule(tx, report.Source.CountryCodes[0], now)
 	return err
 }
 

@@ -49,7 +49,8 @@ func (report Report) listWarnings() []string {
 	}
 	if report.Polygons.Kept > 0 {
 		warnings = append(warnings, fmt.Sprintf(
-			"Warning: the authority changed or removed %d polygons that stay as a reviewer left them.", report.Polygons.Kept))
+			"Warning: the authority changed or removed %d polygons that stay as a reviewer left them. Each new version is stored too.",
+			report.Polygons.Kept))
 	}
 	if report.IsExpired {
 		warnings = append(warnings, "Warning: most zones of the source have expired. Import a current file.")
@@ -79,6 +80,10 @@ func (report Report) explainWithholding() string {
 		return "the source is partial"
 	case report.UnreadCount > 0:
 		return fmt.Sprintf("%d of the skipped zones may restrict flights", report.UnreadCount)
+	case report.Excerpt != nil:
+		return fmt.Sprintf("the file has zones at %d of the %d airports, so it is read as an excerpt "+
+			"(repeat with --partial if it is one, or with --partial=false if it holds every zone)",
+			report.Excerpt.CoveredCount, report.Excerpt.AirportCount)
 	case report.IsExpired:
 		return "most zones have expired"
 	case !report.Rule.IsPublishable():
@@ -111,7 +116,7 @@ func (status SourceStatus) describeZones(now time.Time) string {
 	case source.Partial:
 		coverage = "partial, publishes no rule"
 	case !source.PublishesRules:
-		coverage = "INCOMPLETE, a restricting zone was skipped unread"
+		coverage = "INCOMPLETE, the file is an excerpt or a restricting zone was skipped unread"
 	}
 	return fmt.Sprintf("%d polygons in %s, data of %s, %s",
 		status.PolygonCount, strings.Join(source.CountryCodes, ", "), source.DataDate.UTC().Format(time.DateOnly), coverage)

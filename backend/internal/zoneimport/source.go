@@ -30,6 +30,11 @@ type SourceSettings struct {
 	Partial     *bool
 }
 
+// isDeclaredComplete reports whether the operator states that the file holds every zone, whatever its coverage.
+func (settings SourceSettings) isDeclaredComplete() bool {
+	return settings.Partial != nil && !*settings.Partial
+}
+
 // resolveSource validates the settings and returns the stored source, or a new one, with the settings applied.
 func (settings SourceSettings) resolveSource(db *gorm.DB) (airspace.Source, error) {
 	if !sourceIDPattern.MatchString(settings.SourceID) {
@@ -123,7 +128,7 @@ func findOfficialSource(db *gorm.DB, sourceID string) (*airspace.Source, error) 
 }
 
 // DeleteSource unregisters the URL of an official source and deletes its zones, which ends the publication of its
-// country. Zones that a reviewer edited stay, under a source that is then partial.
+// country by this source or by a reviewer. Zones that a reviewer edited stay, under a partial source.
 func DeleteSource(db *gorm.DB, sourceID string, now time.Time) (changes airspace.ZoneChanges, err error) {
 	err = db.Transaction(func(tx *gorm.DB) error {
 		wasRegistered, err := deleteFeed(tx, sourceID)
@@ -136,6 +141,9 @@ func DeleteSource(db *gorm.DB, sourceID string, now time.Time) (changes airspace
 		}
 		if source == nil {
 			return fmt.Errorf("%w: there is no official source %q", ErrRefused, sourceID)
+		}
+		if err := airspace.RevokePublication(tx, source.CountryCodes[0], now); err != nil {
+			return err
 		}
 		source.Partial, source.PublishesRules = true, false
 		if changes, err = airspace.ReplaceSourceZones(tx, *source, nil, now); err != nil || changes.Kept > 0 {
