@@ -1,6 +1,7 @@
 package account
 
 import (
+	"context"
 	"crypto/rand"
 	"crypto/sha256"
 	"errors"
@@ -17,6 +18,8 @@ const (
 	SessionLifetime = 90 * 24 * time.Hour
 	// sessionRenewalInterval limits the renewal to one write a day.
 	sessionRenewalInterval = 24 * time.Hour
+	// authenticationTimeout also bounds an upload and a live connection, whose requests have no timeout.
+	authenticationTimeout = 10 * time.Second
 )
 
 // Session is a signed-in user. The database holds only the hash of Token.
@@ -56,7 +59,10 @@ func LogIn(db *gorm.DB, email, password string, now time.Time) (session Session,
 }
 
 // Authenticate returns the session of token and renews it.
-func Authenticate(db *gorm.DB, token string, now time.Time) (Session, error) {
+func Authenticate(ctx context.Context, db *gorm.DB, token string, now time.Time) (Session, error) {
+	ctx, cancel := context.WithTimeout(ctx, authenticationTimeout)
+	defer cancel()
+	db = db.WithContext(ctx)
 	var row struct {
 		User
 		ExpiresAt time.Time

@@ -12,7 +12,7 @@ func newWorker(environment Environment, options Options) (*jobs.Worker, error) {
 	if err != nil {
 		return nil, err
 	}
-	worker := jobs.NewWorker(environment.DB, environment.Redis, environment.Config.RedisPrefix, environment.Logger)
+	worker := jobs.NewWorker(environment.DB, environment.Redis, environment.Config.RedisPrefix, environment.Logger, environment.Now)
 	err = tasks.Register(worker, tasks.Dependencies{
 		DB: environment.DB, MailSender: sender, MediaDirectory: environment.Config.MediaDirectory, Now: environment.Now,
 	})

@@ -1,6 +1,7 @@
 package geocoding
 
 import (
+	"errors"
 	"fmt"
 	"net/netip"
 	"os"
@@ -12,28 +13,38 @@ import (
 	"hoverspot/internal/apperror"
 )
 
-// IPLocator finds the country of an IP address in ip-country.mmdb, which it reads on first use.
+// IPLocator finds the country of an IP address in ip-country.mmdb, which it keeps after the first successful read.
 type IPLocator struct {
-	openReader func() (*maxminddb.Reader, error)
+	filePath string
+	mutex    sync.Mutex
+	reader   *maxminddb.Reader
 }
 
 // NewIPLocator returns a locator for the database in dataDirectory.
 func NewIPLocator(dataDirectory string) *IPLocator {
-	return &IPLocator{openReader: sync.OnceValues(func() (*maxminddb.Reader, error) {
-		// The file is read and not memory-mapped, so that an operator can overwrite it while the server runs.
-		content, err := os.ReadFile(filepath.Join(dataDirectory, "ip-country.mmdb"))
-		if err != nil {
-			return nil, err
-		}
-		return maxminddb.OpenBytes(content)
-	})}
+	return &IPLocator{filePath: filepath.Join(dataDirectory, "ip-country.mmdb")}
+}
+
+func (l *IPLocator) openReader() (*maxminddb.Reader, error) {
+	l.mutex.Lock()
+	defer l.mutex.Unlock()
+	if l.reader != nil {
+		return l.reader, nil
+	}
+	// The file is read and not memory-mapped, so that an operator can overwrite it while the server runs.
+	content, err := os.ReadFile(l.filePath)
+	if err != nil {
+		return nil, err
+	}
+	l.reader, err = maxminddb.OpenBytes(content)
+	return l.reader, err
 }
 
 // FindCountryCode returns the country of address, or NotFound.
 func (l *IPLocator) FindCountryCode(address netip.Addr) (string, error) {
 	reader, err := l.openReader()
 	if err != nil {
-		return "", fmt.Errorf("open IP database: %w", err)
+		return "", errors.Join(apperror.New(apperror.Unavailable, "the IP database cannot be read at the moment"), err)
 	}
 	var countryCode string
 	if err := reader.Lookup(address.Unmap()).DecodePath(&countryCode, "country_code"); err != nil {

@@ -36,7 +36,7 @@ func (h *handler) resolveToken(next echo.HandlerFunc) echo.HandlerFunc {
 			return apperror.New(apperror.Unauthenticated, "the Authorization header must use the Bearer scheme")
 		}
 		// An invalid token is refused on public operations too, so that the app never silently becomes a guest.
-		session, err := account.Authenticate(h.DB.WithContext(request.Context()), strings.TrimSpace(token), h.Now())
+		session, err := account.Authenticate(request.Context(), h.DB, strings.TrimSpace(token), h.Now())
 		if err != nil {
 			return err
 		}

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"net/http"
 
@@ -98,7 +99,8 @@ func classifyError(err error) *apperror.Error {
 	if database.HasErrorCode(err, pgerrcode.CharacterNotInRepertoire) || database.HasErrorCode(err, pgerrcode.UntranslatableCharacter) {
 		return apperror.New(apperror.ValidationFailed, "text must be valid UTF-8 without NUL characters")
 	}
-	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) {
+	// database/sql rolls a transaction back at its deadline, and a later statement then fails with ErrTxDone.
+	if database.IsUnavailable(err) || errors.Is(err, context.DeadlineExceeded) || errors.Is(err, sql.ErrTxDone) {
 		return apperror.New(apperror.Unavailable, "the service is temporarily unavailable")
 	}
 	return apperror.New(apperror.Internal, "internal server error")

@@ -5,6 +5,8 @@ import (
 	"net/http"
 	"net/netip"
 	"net/url"
+	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -151,4 +153,14 @@ func TestIPLocationIgnoresHeaderOfUntrustedClient(t *testing.T) {
 	env.CreateCountry("US", geo.Bounds{West: -120, South: 30, East: -80, North: 50})
 
 	env.WithHeader("X-Forwarded-For", unitedStatesAddress).Get("/geo/ip").RequireError(http.StatusNotFound, apperror.NotFound)
+}
+
+func TestIPLocationRecoversWhenItsDatabaseAppears(t *testing.T) {
+	const fileName = "ip-country.mmdb"
+	env := testenv.New(t, func(settings *config.Config) { settings.DataDirectory = t.TempDir() })
+	env.Get("/geo/ip").RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
+
+	require.NoError(t, os.Symlink(testenv.GetRepositoryPath("data/dist/"+fileName), filepath.Join(env.Config.DataDirectory, fileName)))
+
+	env.Get("/geo/ip").RequireError(http.StatusNotFound, apperror.NotFound)
 }

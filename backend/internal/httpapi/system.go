@@ -8,11 +8,16 @@ import (
 	"hoverspot/internal/openapi"
 )
 
-const redisProbeTimeout = 500 * time.Millisecond
+const (
+	databaseProbeTimeout = 3 * time.Second
+	redisProbeTimeout    = 500 * time.Millisecond
+)
 
 // GetHealth stays successful without Redis, because browsing and the check do not need it.
 func (h *handler) GetHealth(ctx context.Context, _ openapi.GetHealthRequestObject) (openapi.GetHealthResponseObject, error) {
-	if err := h.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
+	databaseContext, cancel := context.WithTimeout(ctx, databaseProbeTimeout)
+	defer cancel()
+	if err := h.DB.WithContext(databaseContext).Exec("SELECT 1").Error; err != nil {
 		return nil, fmt.Errorf("probe PostgreSQL: %w", err)
 	}
 	redisContext, cancel := context.WithTimeout(ctx, redisProbeTimeout)

@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,11 +15,12 @@ import (
 )
 
 const (
+	outboxTaskType = "outbox"
+	relayTimeout   = 30 * time.Second
 	relayInterval  = 500 * time.Millisecond
 	relayBatchSize = 200
 	// An unfinished row is relayed again after this delay, in case Redis has lost its task.
 	redeliveryDelay = 30 * time.Second
-	maxRetryCount   = 12
 )
 
 type outboxRow struct {
@@ -46,9 +48,12 @@ func (w *Worker) runRelay(ctx context.Context) {
 	ticker := time.NewTicker(relayInterval)
 	defer ticker.Stop()
 	for {
-		if err := w.relayDueRows(ctx); err != nil && ctx.Err() == nil {
+		// The timeout releases a connection that a network fault has left without a response.
+		relayContext, cancel := context.WithTimeout(ctx, relayTimeout)
+		if err := errors.Join(w.enqueueDueSchedules(relayContext), w.relayDueRows(relayContext)); err != nil && ctx.Err() == nil {
 			w.logger.Warn("relay job outbox", "error", err)
 		}
+		cancel()
 		select {
 		case <-ctx.Done():
 			return
@@ -70,8 +75,9 @@ func (w *Worker) relayDueRows(ctx context.Context) error {
 		}
 		for _, row := range rows {
 			task := asynq.NewTask(outboxTaskType, []byte(row.ID.String()))
+			// The worker ends the retries itself. asynq would archive the task, and its id would then block every redelivery.
 			_, err := w.client.EnqueueContext(ctx, task,
-				asynq.Queue(w.queue), asynq.TaskID(row.ID.String()), asynq.MaxRetry(maxRetryCount))
+				asynq.Queue(w.queue), asynq.TaskID(row.ID.String()), asynq.MaxRetry(math.MaxInt32))
 			if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 				return fmt.Errorf("enqueue outbox row %s: %w", row.ID, err)
 			}
@@ -80,20 +86,22 @@ func (w *Worker) relayDueRows(ctx context.Context) error {
 	})
 }
 
-// processOutboxTask runs the handler of an outbox row. It deletes the row after a success or after the last retry.
-func (w *Worker) processOutboxTask(ctx context.Context, task *asynq.Task) error {
-	db := w.db.WithContext(ctx)
+// findOutboxRow returns nil when an earlier delivery has completed the row.
+func findOutboxRow(db *gorm.DB, id string) (*outboxRow, error) {
 	var row outboxRow
-	err := db.Table("job_outbox").Take(&row, "id = ?", string(task.Payload())).Error
+	err := db.Table("job_outbox").Take(&row, "id = ?", id).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil
+		return nil, nil
 	}
 	if err != nil {
-		return fmt.Errorf("read outbox row %s: %w", task.Payload(), err)
+		return nil, fmt.Errorf("read outbox row %s: %w", id, err)
 	}
-	handlerErr := w.runHandler(ctx, row.TaskType, row.Argument)
-	if retryCount, _ := asynq.GetRetryCount(ctx); handlerErr != nil && retryCount < maxRetryCount {
-		return handlerErr
+	return &row, nil
+}
+
+func deleteOutboxRow(db *gorm.DB, row outboxRow) error {
+	if err := db.Exec(`DELETE FROM job_outbox WHERE id = ?`, row.ID).Error; err != nil {
+		return fmt.Errorf("delete outbox row %s: %w", row.ID, err)
 	}
-	return errors.Join(handlerErr, db.Exec(`DELETE FROM job_outbox WHERE id = ?`, row.ID).Error)
+	return nil
 }

@@ -4,9 +4,11 @@ import (
 	"context"
 	"errors"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -57,17 +59,30 @@ func TestFailedTaskStaysInOutbox(t *testing.T) {
 	assert.Equal(t, []string{"retried"}, drainOutbox(env))
 }
 
-func TestScheduledTaskRuns(t *testing.T) {
-	ctx, stop := context.WithTimeout(t.Context(), time.Minute)
-	defer stop()
-	worker := testenv.New(t).NewWorker()
-	worker.Handle(taskType, func(context.Context, string) error {
-		stop()
+// countAttempts runs a task whose handler fails failureCount times, without the delays between the retries.
+func countAttempts(t *testing.T, register func(*jobs.Worker, string, jobs.Handler), failureCount int) int {
+	env := testenv.New(t)
+	worker, inspector := env.NewWorker(), asynq.NewInspectorFromRedisClient(env.Redis)
+	var attemptCount atomic.Int64
+	register(worker, taskType, func(context.Context, string) error {
+		if attemptCount.Add(1) <= int64(failureCount) {
+			return errors.New("the media directory is not writable")
+		}
 		return nil
 	})
-	require.NoError(t, worker.Schedule("@every 1s", taskType))
+	require.NoError(t, jobs.Enqueue(env.DB, taskType, ""))
+	defer env.RunInBackground(worker.Run)()
+	require.Eventually(t, func() bool {
+		_, err := inspector.RunAllRetryTasks(env.Config.RedisPrefix)
+		return err == nil && env.IsOutboxEmpty()
+	}, time.Minute, 20*time.Millisecond)
+	return int(attemptCount.Load())
+}
 
-	require.NoError(t, worker.Run(ctx))
+func TestFailingTaskIsDroppedAfterLastRetry(t *testing.T) {
+	assert.Equal(t, jobs.MaxRetryCount+1, countAttempts(t, (*jobs.Worker).Handle, jobs.MaxRetryCount+2))
+}
 
-	assert.ErrorIs(t, ctx.Err(), context.Canceled)
+func TestTaskHandledUntilSuccessOutlastsRetryLimit(t *testing.T) {
+	assert.Equal(t, jobs.MaxRetryCount+3, countAttempts(t, (*jobs.Worker).HandleUntilSuccess, jobs.MaxRetryCount+2))
 }

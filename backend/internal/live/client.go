@@ -55,7 +55,7 @@ func (h *Hub) readMessages(ctx context.Context, client *client) error {
 	if err := connection.ReadJSON(&message); err != nil {
 		return fmt.Errorf("read token message: %w", err)
 	}
-	session, err := account.Authenticate(h.db.WithContext(ctx), message.Token, h.now())
+	session, err := account.Authenticate(ctx, h.db, message.Token, h.now())
 	if err != nil {
 		return fmt.Errorf("authenticate token message: %w", err)
 	}

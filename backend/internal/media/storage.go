@@ -6,6 +6,8 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 )
@@ -18,6 +20,8 @@ const (
 	Full      Size = "full"
 	Thumbnail Size = "thumbnail"
 )
+
+var sizes = []Size{Full, Thumbnail}
 
 // storage keeps files under random keys, so no client value reaches a path.
 type storage struct {
@@ -58,11 +62,36 @@ func syncDirectory(path string) error {
 	return nil
 }
 
+// deleteFiles fails on an empty directory. Subdirectories are never removed, so that is a volume that is not mounted.
 func (s storage) deleteFiles(key uuid.UUID) error {
-	for _, size := range []Size{Full, Thumbnail} {
+	entries, err := os.ReadDir(s.directory)
+	if err != nil {
+		return fmt.Errorf("read media directory: %w", err)
+	}
+	if len(entries) == 0 {
+		return fmt.Errorf("media directory %s is empty: check that it is mounted", s.directory)
+	}
+	for _, size := range sizes {
 		if err := os.Remove(s.getPath(key, size)); err != nil && !errors.Is(err, fs.ErrNotExist) {
 			return fmt.Errorf("delete media file: %w", err)
 		}
 	}
 	return nil
+}
+
+// listKeys returns each key that has a file once. It ignores every path that getPath does not produce.
+func (s storage) listKeys() ([]uuid.UUID, error) {
+	names, err := fs.Glob(os.DirFS(s.directory), "??/*")
+	if err != nil {
+		return nil, fmt.Errorf("list media files: %w", err)
+	}
+	var keys []uuid.UUID
+	for _, name := range names {
+		keyText, size, _ := strings.Cut(filepath.Base(name), ".")
+		key, err := uuid.Parse(keyText)
+		if err == nil && slices.Contains(sizes, Size(size)) && s.getPath(key, Size(size)) == filepath.Join(s.directory, name) {
+			keys = append(keys, key)
+		}
+	}
+	return slices.Compact(keys), nil
 }

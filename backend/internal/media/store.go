@@ -23,7 +23,8 @@ const (
 	QuotaBytes = 1 << 30
 
 	maxConcurrentDecodes = 4
-	// orphanCheckDelay is longer than any upload takes between its first file and its commit.
+	writeTimeout         = 30 * time.Second
+	// orphanCheckDelay exceeds writeTimeout, so an upload holds the lock of its storage key or has ended by then.
 	orphanCheckDelay = 10 * time.Minute
 )
 
@@ -60,6 +61,8 @@ func (s *Store) Save(ctx context.Context, upload Upload, now time.Time) (Media, 
 		ID: upload.ID, OwnerID: &upload.OwnerID, Purpose: upload.Purpose, StorageKey: uuid.New(), ContentType: prepared.contentType,
 		Width: prepared.width, Height: prepared.height, SizeBytes: len(prepared.bytesBySize[Full]), CreatedAt: now,
 	}
+	ctx, cancel := context.WithTimeout(ctx, writeTimeout)
+	defer cancel()
 	db := s.db.WithContext(ctx)
 	// This task precedes the files, so that no failure or crash before the commit can orphan them.
 	if err := jobs.EnqueueAfter(db, orphanCheckDelay, DeleteFilesTask, created.StorageKey.String()); err != nil {
@@ -68,6 +71,9 @@ func (s *Store) Save(ctx context.Context, upload Upload, now time.Time) (Media, 
 	var stored Media
 	err = db.Transaction(func(tx *gorm.DB) (err error) {
 		if stored, err = insertRow(tx, created); err != nil || stored.StorageKey != created.StorageKey {
+			return err
+		}
+		if err := lockStorageKey(tx, created.StorageKey); err != nil {
 			return err
 		}
 		return s.writeFiles(created.StorageKey, prepared)
@@ -153,16 +159,4 @@ func (s *Store) Open(ctx context.Context, id uuid.UUID, size Size, viewer *accou
 		return Download{}, errors.Join(apperror.New(apperror.Unavailable, "the file cannot be read at the moment"), err)
 	}
 	return Download{File: file, ContentType: row.ContentType, IsPublic: isPublic}, nil
-}
-
-// DeleteUnreferencedFiles deletes the files of storageKey unless a row refers to them.
-func (s *Store) DeleteUnreferencedFiles(ctx context.Context, storageKey uuid.UUID) error {
-	var rowCount int64
-	if err := s.db.WithContext(ctx).Model(&Media{}).Where("storage_key = ?", storageKey).Count(&rowCount).Error; err != nil {
-		return fmt.Errorf("count references to storage key %s: %w", storageKey, err)
-	}
-	if rowCount > 0 {
-		return nil
-	}
-	return s.storage.deleteFiles(storageKey)
 }

@@ -21,6 +21,7 @@ const (
 	// CleanupTask deletes expired data.
 	CleanupTask     = "cleanup"
 	cleanupSchedule = "17 * * * *"
+	sweepSchedule   = "47 4 * * *"
 )
 
 // Dependencies are the resources that the tasks use.
@@ -31,7 +32,7 @@ type Dependencies struct {
 	Now            func() time.Time
 }
 
-// Register adds the handlers and the schedule to worker.
+// Register adds the handlers and the schedules to worker.
 func Register(worker *jobs.Worker, d Dependencies) error {
 	worker.Handle(account.ResetMailTask, withUUIDArgument(func(ctx context.Context, userID uuid.UUID) error {
 		return account.SendResetCode(ctx, d.DB, d.MailSender, userID, d.Now())
@@ -39,12 +40,14 @@ func Register(worker *jobs.Worker, d Dependencies) error {
 	worker.Handle(review.DecisionMailTask, func(ctx context.Context, argument string) error {
 		return review.SendDecisionMail(ctx, d.DB, d.MailSender, argument)
 	})
-	worker.Handle(media.DeleteFilesTask, withUUIDArgument(media.NewStore(d.DB, d.MediaDirectory).DeleteUnreferencedFiles))
+	mediaStore := media.NewStore(d.DB, d.MediaDirectory)
+	worker.HandleUntilSuccess(media.DeleteFilesTask, withUUIDArgument(mediaStore.DeleteUnreferencedFiles))
+	worker.Handle(media.SweepTask, func(ctx context.Context, _ string) error { return mediaStore.SweepFiles(ctx) })
 	worker.Handle(CleanupTask, func(ctx context.Context, _ string) error {
 		db := d.DB.WithContext(ctx)
 		return errors.Join(account.DeleteExpiredCredentials(db, d.Now()), media.DeleteUnattached(db, d.Now()))
 	})
-	return worker.Schedule(cleanupSchedule, CleanupTask)
+	return errors.Join(worker.Schedule(cleanupSchedule, CleanupTask), worker.Schedule(sweepSchedule, media.SweepTask))
 }
 
 func withUUIDArgument(handle func(context.Context, uuid.UUID) error) jobs.Handler {

@@ -1,6 +1,8 @@
 package testenv
 
 import (
+	"crypto/rand"
+	"crypto/tls"
 	"io"
 	"mime"
 	"mime/quotedprintable"
@@ -10,27 +12,37 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
 	"hoverspot/internal/mail"
 )
 
-// smtpInbox holds the messages that a loopback SMTP server received.
-type smtpInbox struct {
-	config   mail.SMTPConfig
+// SMTPInbox holds the messages that a loopback SMTP server received.
+type SMTPInbox struct {
+	// Config has the settings that the server accepts.
+	Config   mail.SMTPConfig
 	mutex    sync.Mutex
 	messages []mail.Message
 }
 
-func startSMTPServer(t testing.TB) *smtpInbox {
+// StartSMTPServer starts a server for a value of SMTP_SECURITY. With tlsConfig, it requires authentication over TLS.
+func StartSMTPServer(t testing.TB, security string, tlsConfig *tls.Config) *SMTPInbox {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
-	inbox := &smtpInbox{config: mail.SMTPConfig{
-		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Hoverspot <no-reply@example.com>", Security: "none",
+	inbox := &SMTPInbox{Config: mail.SMTPConfig{
+		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Hoverspot <no-reply@example.com>", Security: security,
 	}}
+	if tlsConfig != nil {
+		inbox.Config.Username, inbox.Config.Password = "hoverspot", rand.Text()
+	}
+	if security == "tls" {
+		listener = tls.NewListener(listener, tlsConfig)
+	}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{inbox: inbox}, nil }))
+	server.TLSConfig = tlsConfig
 	result := make(chan error, 1)
 	go func() { result <- server.Serve(listener) }()
 	t.Cleanup(func() {
@@ -40,20 +52,38 @@ func startSMTPServer(t testing.TB) *smtpInbox {
 	return inbox
 }
 
-func (i *smtpInbox) listMessages() []mail.Message {
+// ListMessages returns the messages in the order of their arrival.
+func (i *SMTPInbox) ListMessages() []mail.Message {
 	i.mutex.Lock()
 	defer i.mutex.Unlock()
 	return slices.Clone(i.messages)
 }
 
 type smtpSession struct {
-	inbox     *smtpInbox
-	recipient string
+	inbox           *SMTPInbox
+	recipient       string
+	isAuthenticated bool
 }
 
-func (s *smtpSession) Reset()                               {}
-func (s *smtpSession) Logout() error                        { return nil }
-func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
+func (s *smtpSession) Reset()                   {}
+func (s *smtpSession) Logout() error            { return nil }
+func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		if s.isAuthenticated = username == s.inbox.Config.Username && password == s.inbox.Config.Password; !s.isAuthenticated {
+			return smtp.ErrAuthFailed
+		}
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
+	if s.inbox.Config.Username != "" && !s.isAuthenticated {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.recipient = recipient

@@ -78,7 +78,7 @@ func (e *Env) StartInstance(replace ...func(*httpapi.Dependencies)) Client {
 		apply(&dependencies)
 	}
 	dependencies.Live = live.NewHub(live.NewPublisher(dependencies.Redis, e.Config.RedisPrefix, e.Logger), dependencies.DB, e.Now)
-	e.t.Cleanup(e.runInBackground(dependencies.Live.Run))
+	e.t.Cleanup(e.RunInBackground(dependencies.Live.Run))
 	router, err := httpapi.NewRouter(dependencies)
 	require.NoError(e.t, err)
 	server := httptest.NewServer(router)

@@ -20,4 +20,6 @@ var ByVersion = map[int64]func(tx *gorm.DB) error{
 	30: createZoneFeedTable,
 	40: createMapChangeLog,
 	50: addTranslationColumns,
+	60: createJobScheduleTable,
+	61: clearFeedValidators,
 }
