@@ -22,4 +22,5 @@ var ByVersion = map[int64]func(tx *gorm.DB) error{
 	50: addTranslationColumns,
 	60: createJobScheduleTable,
 	61: clearFeedValidators,
+	70: addMapRevisionLease,
 }
