@@ -61,8 +61,13 @@ func UpsertSource(db *gorm.DB, source Source) error {
 	return nil
 }
 
-// ListSources returns every source, ordered by id.
+// ListSources returns every source without its translations, which are large, ordered by id.
 func ListSources(db *gorm.DB) ([]Source, error) {
+	return ListTranslatedSources(db.Omit("translations"))
+}
+
+// ListTranslatedSources returns every source, ordered by id.
+func ListTranslatedSources(db *gorm.DB) ([]Source, error) {
 	var sources []Source
 	if err := db.Order("id").Find(&sources).Error; err != nil {
 		return nil, fmt.Errorf("list zone sources: %w", err)

@@ -108,16 +108,11 @@ func ListZonesInBounds(db *gorm.DB, bounds geo.Bounds, now time.Time) ([]Zone, e
 	return zones, nil
 }
 
-// FindNextExpiry returns the next time at which a zone or a source expires, or nil when none will.
-func FindNextExpiry(db *gorm.DB, now time.Time) (*time.Time, error) {
-	var expiry *time.Time
-	err := db.Raw(`SELECT least(
+// SelectNextExpiry is the subquery of the next time at which a zone or a source expires, or NULL when none will.
+func SelectNextExpiry(db *gorm.DB, now time.Time) *gorm.DB {
+	return db.Raw(`SELECT least(
 		(SELECT min(valid_to) FROM zones WHERE valid_to >= ?),
-		(SELECT min(expires_at) FROM zone_sources WHERE expires_at >= ?))`, now, now).Row().Scan(&expiry)
-	if err != nil {
-		return nil, fmt.Errorf("find next zone expiry: %w", err)
-	}
-	return expiry, nil
+		(SELECT min(expires_at) FROM zone_sources WHERE expires_at >= ?))`, now, now)
 }
 
 // ZoneSummaryColumns selects what a client sees of a zone, without the geometry.

@@ -65,12 +65,3 @@ func Close(db *gorm.DB) error {
 func ReadSnapshot(ctx context.Context, db *gorm.DB, read func(tx *gorm.DB) error) error {
 	return db.WithContext(ctx).Transaction(read, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
-
-// ReadMapRevision returns a value that changes with every commit to zones, sources, country rules or approved spots.
-func ReadMapRevision(db *gorm.DB) (string, error) {
-	var revision string
-	if err := db.Raw("SELECT revision FROM map_revision").Row().Scan(&revision); err != nil {
-		return "", fmt.Errorf("read map revision: %w", err)
-	}
-	return revision, nil
-}

@@ -42,23 +42,26 @@ func (h *handler) ListZones(ctx context.Context, request openapi.ListZonesReques
 	if max(bounds.Width(), bounds.Height()) > maxZoneBboxDegrees {
 		return nil, apperror.NewInvalidField("bbox", "must be at most %.0f degrees wide and high", maxZoneBboxDegrees)
 	}
-	var zones []airspace.Zone
-	published, err := h.readMapSnapshot(ctx, func(tx *gorm.DB, now time.Time) (err error) {
-		zones, err = airspace.ListZonesInBounds(tx, bounds, now)
-		return err
+	return h.getMapResponse(ctx, fmt.Sprint("zones ", bounds), func(tx *gorm.DB, now time.Time) (any, error) {
+		return readZoneList(tx, bounds, now)
 	})
+}
+
+func readZoneList(tx *gorm.DB, bounds geo.Bounds, now time.Time) (openapi.ZoneList, error) {
+	zones, err := airspace.ListZonesInBounds(tx, bounds, now)
 	if err != nil {
-		return nil, err
+		return openapi.ZoneList{}, err
 	}
 	items, err := convertZones(zones)
 	if err != nil {
-		return nil, err
+		return openapi.ZoneList{}, err
 	}
-	return openapi.ListZones200JSONResponse{Items: items, Complete: true, PublishedCountryCodes: published}, nil
+	published, err := airspace.ListPublishedCountryCodes(tx, now)
+	return openapi.ZoneList{Items: items, Complete: true, PublishedCountryCodes: published}, err
 }
 
 func (h *handler) ListZoneSources(ctx context.Context, _ openapi.ListZoneSourcesRequestObject) (openapi.ListZoneSourcesResponseObject, error) {
-	sources, err := airspace.ListSources(h.DB.WithContext(ctx))
+	sources, err := airspace.ListTranslatedSources(h.DB.WithContext(ctx))
 	if err != nil {
 		return nil, err
 	}

@@ -4,72 +4,56 @@ import (
 	"bytes"
 	"crypto/sha256"
 	"errors"
+	"io"
 	"sync"
-	"sync/atomic"
 
-	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/klauspost/compress/gzip"
 )
 
-const (
-	minCompressedBytes = 1024
-	// Compression dominates the cost of a map response, and many clients request the same one.
-	maxCachedBodyCount = 8192
-	maxCachedBytes     = 32 << 20
-)
+const minCompressedBytes = 1024
 
-// compressor gzips response bodies. Its cache is keyed by content, so an entry is never stale.
-type compressor struct {
-	cache       *lru.Cache[[sha256.Size]byte, []byte]
-	cachedBytes atomic.Int64
-	writers     sync.Pool
+// responseBody is a body in the form in which it is sent to a client that accepts gzip.
+type responseBody struct {
+	// digest differs for any two different bodies.
+	digest       [sha256.Size]byte
+	data         []byte
+	isCompressed bool
 }
 
-func newCompressor() (*compressor, error) {
-	c := &compressor{}
-	var err error
-	c.cache, err = lru.NewWithEvict(maxCachedBodyCount, func(_ [sha256.Size]byte, compressed []byte) {
-		c.cachedBytes.Add(-int64(cap(compressed)))
-	})
-	return c, err
+func (b responseBody) measureSize() int { return cap(b.data) }
+
+// decompress returns the body for a client that does not accept gzip.
+func (b responseBody) decompress() ([]byte, error) {
+	if !b.isCompressed {
+		return b.data, nil
+	}
+	reader, err := gzip.NewReader(bytes.NewReader(b.data))
+	if err != nil {
+		return nil, err
+	}
+	return io.ReadAll(reader)
 }
 
-func (c *compressor) storeBody(digest [sha256.Size]byte, compressed []byte) {
-	if exists, _ := c.cache.ContainsOrAdd(digest, compressed); !exists {
-		c.cachedBytes.Add(int64(cap(compressed)))
-	}
-	for isRemoved := true; isRemoved && c.cachedBytes.Load() > maxCachedBytes; {
-		_, _, isRemoved = c.cache.RemoveOldest()
-	}
-}
+var gzipWriters sync.Pool
 
-// encodeBody returns body with gzip, unless it is shorter than minCompressedBytes.
-func (c *compressor) encodeBody(body lazyBody) (data []byte, isCompressed bool, err error) {
-	if compressed, found := c.cache.Get(body.digest); found {
-		return compressed, true, nil
+// compressBody applies gzip to data, unless it is shorter than minCompressedBytes.
+func compressBody(data []byte, digest [sha256.Size]byte) (responseBody, error) {
+	if len(data) < minCompressedBytes {
+		return responseBody{digest: digest, data: data}, nil
 	}
-	if data = body.build(); len(data) < minCompressedBytes {
-		return data, false, nil
-	}
-	data, err = c.compressBody(data, body.digest)
-	return data, true, err
-}
-
-func (c *compressor) compressBody(body []byte, digest [sha256.Size]byte) ([]byte, error) {
 	var output bytes.Buffer
-	writer, isPooled := c.writers.Get().(*gzip.Writer)
+	writer, isPooled := gzipWriters.Get().(*gzip.Writer)
 	if !isPooled {
 		var err error
 		if writer, err = gzip.NewWriterLevel(&output, gzip.BestSpeed); err != nil {
-			return nil, err
+			return responseBody{}, err
 		}
 	}
-	defer c.writers.Put(writer)
+	defer gzipWriters.Put(writer)
 	writer.Reset(&output)
-	_, writeError := writer.Write(body)
+	_, writeError := writer.Write(data)
 	if err := errors.Join(writeError, writer.Close()); err != nil {
-		return nil, err
+		return responseBody{}, err
 	}
-	c.storeBody(digest, output.Bytes())
-	return output.Bytes(), nil
+	return responseBody{digest: digest, data: bytes.Clone(output.Bytes()), isCompressed: true}, nil
 }

@@ -6,51 +6,47 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"strconv"
 	"strings"
 
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 )
 
-// lazyBody is a response body that is built only when neither the client nor the gzip cache holds it.
-type lazyBody struct {
-	// digest differs for any two different bodies.
-	digest [sha256.Size]byte
-	build  func() []byte
-}
-
 // bufferedWriter holds back the status and the body of a response.
 type bufferedWriter struct {
 	http.ResponseWriter
 	written bytes.Buffer
-	lazy    *lazyBody
+	// prepared replaces written when the handler has a cached body.
+	prepared *responseBody
 }
 
 func (w *bufferedWriter) WriteHeader(int) {}
 
 func (w *bufferedWriter) Write(data []byte) (int, error) { return w.written.Write(data) }
 
-func (w *bufferedWriter) getBody() lazyBody {
-	if w.lazy != nil {
-		return *w.lazy
+func (w *bufferedWriter) getBody() (responseBody, error) {
+	if w.prepared != nil {
+		return *w.prepared, nil
 	}
-	return lazyBody{digest: sha256.Sum256(w.written.Bytes()), build: w.written.Bytes}
+	return compressBody(w.written.Bytes(), sha256.Sum256(w.written.Bytes()))
 }
 
-// setLazyBody answers a GET request with status 200 and body.
-func setLazyBody(writer http.ResponseWriter, body lazyBody) error {
+// writePreparedJSON answers a GET request with status 200 and body.
+func writePreparedJSON(writer http.ResponseWriter, body responseBody) error {
 	if response, isEcho := writer.(*echo.Response); isEcho {
 		if buffer, isBuffered := response.Writer.(*bufferedWriter); isBuffered {
+			response.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
 			response.WriteHeader(http.StatusOK)
-			buffer.lazy = &body
+			buffer.prepared = &body
 			return nil
 		}
 	}
-	return errors.New("a lazy body requires the ETag middleware")
+	return errors.New("a prepared body requires the ETag middleware")
 }
 
 // newETagAndGzip compresses each GET response, tags it with a hash of its body, and answers a matching request with 304.
-func newETagAndGzip(compressor *compressor, skip middleware.Skipper) echo.MiddlewareFunc {
+func newETagAndGzip(skip middleware.Skipper) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c echo.Context) error {
 			if c.Request().Method != http.MethodGet || skip(c) {
@@ -63,12 +59,16 @@ func newETagAndGzip(compressor *compressor, skip middleware.Skipper) echo.Middle
 			if err := next(c); err != nil {
 				return err
 			}
-			return writeTaggedResponse(c, compressor, buffer.ResponseWriter, buffer.getBody())
+			body, err := buffer.getBody()
+			if err != nil {
+				return fmt.Errorf("compress response: %w", err)
+			}
+			return writeTaggedResponse(c, buffer.ResponseWriter, body)
 		}
 	}
 }
 
-func writeTaggedResponse(c echo.Context, compressor *compressor, writer http.ResponseWriter, body lazyBody) (err error) {
+func writeTaggedResponse(c echo.Context, writer http.ResponseWriter, body responseBody) (err error) {
 	response := c.Response()
 	writer.Header().Add(echo.HeaderVary, echo.HeaderAcceptEncoding)
 	if response.Status == http.StatusOK {
@@ -81,20 +81,18 @@ func writeTaggedResponse(c echo.Context, compressor *compressor, writer http.Res
 			return nil
 		}
 	}
-	var data []byte
-	var isCompressed bool
-	if !strings.Contains(c.Request().Header.Get(echo.HeaderAcceptEncoding), "gzip") {
-		data = body.build()
-	} else if data, isCompressed, err = compressor.encodeBody(body); err != nil {
-		return fmt.Errorf("compress response: %w", err)
-	}
-	if isCompressed {
+	data := body.data
+	if body.isCompressed && strings.Contains(c.Request().Header.Get(echo.HeaderAcceptEncoding), "gzip") {
 		writer.Header().Set(echo.HeaderContentEncoding, "gzip")
+	} else if data, err = body.decompress(); err != nil {
+		return fmt.Errorf("decompress response: %w", err)
 	}
-	writer.WriteHeader(response.Status)
 	if len(data) == 0 {
+		writer.WriteHeader(response.Status)
 		return nil
 	}
+	writer.Header().Set(echo.HeaderContentLength, strconv.Itoa(len(data)))
+	writer.WriteHeader(response.Status)
 	_, err = writer.Write(data)
 	return err
 }

@@ -3,6 +3,7 @@
 package httpapi
 
 import (
+	"crypto/sha256"
 	"log/slog"
 	"time"
 
@@ -12,6 +13,7 @@ import (
 	"hoverspot/internal/config"
 	"hoverspot/internal/geocoding"
 	"hoverspot/internal/live"
+	"hoverspot/internal/mapversion"
 	"hoverspot/internal/media"
 	"hoverspot/internal/ratelimit"
 	"hoverspot/internal/spot"
@@ -35,6 +37,10 @@ type Dependencies struct {
 // handler implements the operations, in one file per feature.
 type handler struct {
 	Dependencies
+	revisions    *mapversion.Tracker
+	mapResponses *sizedCache[string, mapResponse]
+	// spotLists is keyed by content, so an entry is never stale.
+	spotLists  *sizedCache[[sha256.Size]byte, responseBody]
 	spotIndex  *spot.MapIndex
 	ipLocator  *geocoding.IPLocator
 	limiter    *ratelimit.Limiter
@@ -46,9 +52,21 @@ func newHandler(dependencies Dependencies) (*handler, error) {
 	if err != nil {
 		return nil, err
 	}
+	mapResponses, err := newSizedCache[string](mapResponse.measureSize)
+	if err != nil {
+		return nil, err
+	}
+	spotLists, err := newSizedCache[[sha256.Size]byte](responseBody.measureSize)
+	if err != nil {
+		return nil, err
+	}
+	revisions := mapversion.NewTracker(dependencies.DB)
 	return &handler{
 		Dependencies: dependencies,
-		spotIndex:    spot.NewMapIndex(dependencies.DB, dependencies.Now, encodeSpot),
+		revisions:    revisions,
+		mapResponses: mapResponses,
+		spotLists:    spotLists,
+		spotIndex:    spot.NewMapIndex(dependencies.DB, revisions, dependencies.Now, encodeSpot),
 		ipLocator:    geocoding.NewIPLocator(dependencies.Config.DataDirectory),
 		limiter:      limiter,
 		mediaStore:   media.NewStore(dependencies.DB, dependencies.Config.MediaDirectory),

@@ -2,26 +2,38 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
+	"fmt"
 	"time"
 
 	"gorm.io/gorm"
 
+	"hoverspot/internal/airspace"
 	"hoverspot/internal/apperror"
 	"hoverspot/internal/openapi"
 	"hoverspot/internal/region"
 )
 
 func (h *handler) GetRegionPlan(ctx context.Context, request openapi.GetRegionPlanRequestObject) (openapi.GetRegionPlanResponseObject, error) {
-	db := h.DB.WithContext(ctx)
-	tiles, err := listRequestedTiles(db, request.Params)
+	key, err := json.Marshal(request.Params)
 	if err != nil {
 		return nil, err
 	}
-	plan, err := region.BuildPlan(db, tiles, h.Now())
+	return h.getMapResponse(ctx, "plan "+string(key), func(tx *gorm.DB, now time.Time) (any, error) {
+		return readRegionPlan(tx, request.Params, now)
+	})
+}
+
+func readRegionPlan(tx *gorm.DB, parameters openapi.GetRegionPlanParams, now time.Time) (openapi.RegionPlan, error) {
+	tiles, err := listRequestedTiles(tx, parameters)
 	if err != nil {
-		return nil, err
+		return openapi.RegionPlan{}, err
 	}
-	return openapi.GetRegionPlan200JSONResponse{
+	plan, err := region.BuildPlan(tx, tiles, now)
+	if err != nil {
+		return openapi.RegionPlan{}, err
+	}
+	return openapi.RegionPlan{
 		Bounds: convertBounds(plan.Bounds),
 		Tiles: convertAll(plan.Tiles, func(tile region.Tile) openapi.RegionPlanTile {
 			return openapi.RegionPlanTile{West: tile.West, South: tile.South, SizeBytes: tile.SizeBytes}
@@ -49,19 +61,26 @@ func (h *handler) GetRegionTile(ctx context.Context, request openapi.GetRegionTi
 	if err := h.requirePlus(ctx); err != nil {
 		return nil, err
 	}
-	var content region.Content
-	published, err := h.readMapSnapshot(ctx, func(tx *gorm.DB, now time.Time) (err error) {
-		content, err = region.ReadContent(tx, region.Tile{West: request.Params.West, South: request.Params.South}, now)
-		return err
+	tile := region.Tile{West: request.Params.West, South: request.Params.South}
+	return h.getMapResponse(ctx, fmt.Sprint("tile ", tile.Bounds()), func(tx *gorm.DB, now time.Time) (any, error) {
+		return readRegionTile(tx, tile, now)
 	})
+}
+
+func readRegionTile(tx *gorm.DB, tile region.Tile, now time.Time) (openapi.RegionTile, error) {
+	content, err := region.ReadContent(tx, tile, now)
 	if err != nil {
-		return nil, err
+		return openapi.RegionTile{}, err
 	}
 	zones, err := convertZones(content.Zones)
 	if err != nil {
-		return nil, err
+		return openapi.RegionTile{}, err
 	}
-	return openapi.GetRegionTile200JSONResponse{
+	published, err := airspace.ListPublishedCountryCodes(tx, now)
+	if err != nil {
+		return openapi.RegionTile{}, err
+	}
+	return openapi.RegionTile{
 		Zones:                 zones,
 		Spots:                 convertAll(content.Spots, convertSpot),
 		Places:                convertAll(content.Places, convertPlace),

@@ -32,10 +32,6 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	compressor, err := newCompressor()
-	if err != nil {
-		return nil, err
-	}
 	cacheControl, err := newCacheControl(matchPath(livePath, downloadPath))
 	if err != nil {
 		return nil, err
@@ -54,7 +50,7 @@ func NewRouter(dependencies Dependencies) (http.Handler, error) {
 		middleware.BodyLimitWithConfig(middleware.BodyLimitConfig{Limit: uploadBodyLimit}),
 		middleware.ContextTimeoutWithConfig(middleware.ContextTimeoutConfig{Timeout: requestTimeout, Skipper: matchPath(livePath, uploadPath)}),
 		cacheControl,
-		newETagAndGzip(compressor, matchPath(livePath, downloadPath)),
+		newETagAndGzip(matchPath(livePath, downloadPath)),
 		storeClientIP,
 		storeUpgradeRequest,
 		setRetryAfter,

@@ -10,8 +10,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/labstack/echo/v4"
-
 	"hoverspot/internal/openapi"
 	"hoverspot/internal/spot"
 )
@@ -29,30 +27,41 @@ func (h *handler) ListSpots(ctx context.Context, request openapi.ListSpotsReques
 	if err != nil {
 		return nil, err
 	}
-	return mapPageResponse(page), nil
+	body, err := h.getSpotListBody(page)
+	return spotListResponse(body), err
 }
 
 func encodeSpot(stored spot.Spot) ([]byte, error) {
 	return json.Marshal(convertSpot(stored))
 }
 
-// mapPageResponse writes a SpotList from spots that are already encoded, which json.Marshal would scan again.
-type mapPageResponse spot.MapPage
+type spotListResponse responseBody
 
-func (r mapPageResponse) VisitListSpotsResponse(writer http.ResponseWriter) error {
-	countryCodes, err := json.Marshal(r.PublishedCountryCodes)
+func (r spotListResponse) VisitListSpotsResponse(writer http.ResponseWriter) error {
+	return writePreparedJSON(writer, responseBody(r))
+}
+
+// getSpotListBody joins a SpotList from spots that are already encoded, which json.Marshal would scan again.
+func (h *handler) getSpotListBody(page spot.MapPage) (responseBody, error) {
+	countryCodes, err := json.Marshal(page.PublishedCountryCodes)
 	if err != nil {
-		return err
+		return responseBody{}, err
 	}
-	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
-	head := fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, r.Truncated, countryCodes)
+	head := fmt.Appendf(nil, `{"truncated":%t,"publishedCountryCodes":%s,"items":[`, page.Truncated, countryCodes)
 	// The digests of the spots identify the body, and are a small fraction of its size.
-	identity := slices.Grow(slices.Clone(head), len(r.EncodedSpots)*sha256.Size)
-	for _, encoded := range r.EncodedSpots {
+	identity := slices.Grow(slices.Clone(head), len(page.EncodedSpots)*sha256.Size)
+	for _, encoded := range page.EncodedSpots {
 		identity = append(identity, encoded.Digest[:]...)
 	}
-	return setLazyBody(writer, lazyBody{digest: sha256.Sum256(identity), build: func() []byte {
-		items := convertAll(r.EncodedSpots, func(encoded *spot.EncodedSpot) []byte { return encoded.Data })
-		return slices.Concat(head, bytes.Join(items, []byte(",")), []byte("]}"))
-	}})
+	digest := sha256.Sum256(identity)
+	if body, found := h.spotLists.getValue(digest); found {
+		return body, nil
+	}
+	items := convertAll(page.EncodedSpots, func(encoded *spot.EncodedSpot) []byte { return encoded.Data })
+	body, err := compressBody(slices.Concat(head, bytes.Join(items, []byte(",")), []byte("]}")), digest)
+	if err != nil {
+		return responseBody{}, err
+	}
+	h.spotLists.setValue(digest, body)
+	return body, nil
 }

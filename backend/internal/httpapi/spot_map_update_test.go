@@ -15,6 +15,11 @@ import (
 	"hoverspot/internal/testenv"
 )
 
+var cachedPaths = []string{
+	"/spots?bbox=1,1,2,2", worldSpotsPath, "/search?q=lake+1", "/zones?bbox=1,1,2,2", "/regions/plan?bbox=1,1,3,3",
+	"/regions/tile?west=1&south=1",
+}
+
 // applyRandomMapChange writes a spot or the zones, or lets zones expire. Positions repeat, and lie on zone edges.
 func applyRandomMapChange(t *testing.T, env *testenv.Env, random *rand.Rand) {
 	t.Helper()
@@ -43,9 +48,10 @@ func applyRandomMapChange(t *testing.T, env *testenv.Env, random *rand.Rand) {
 	}
 }
 
-func TestUpdatedIndexEqualsNewIndexAfterRandomChanges(t *testing.T) {
+func TestRunningInstanceAnswersAsNewInstanceAfterRandomChanges(t *testing.T) {
 	env := testenv.New(t)
 	env.CreateCountryRule("FR")
+	pilot := env.SignUpWithPlus()
 	random := rand.New(rand.NewPCG(1, 2))
 
 	for round := range 40 {
@@ -53,10 +59,10 @@ func TestUpdatedIndexEqualsNewIndexAfterRandomChanges(t *testing.T) {
 			applyRandomMapChange(t, env, random)
 		}
 
-		newInstance := env.StartInstance()
-		for _, path := range []string{"/spots?bbox=1,1,2,2", worldSpotsPath, "/search?q=lake+1"} {
+		newInstance := env.StartInstance().WithToken(pilot.Token)
+		for _, path := range cachedPaths {
 			expected := newInstance.Get(path).RequireStatus(http.StatusOK).Body
-			require.Equal(t, string(expected), string(env.Get(path).Body), "round %d, %s", round, path)
+			require.Equal(t, string(expected), string(pilot.Get(path).Body), "round %d, %s", round, path)
 		}
 	}
 }

@@ -7,22 +7,18 @@ import (
 	"unicode/utf8"
 
 	"github.com/google/uuid"
+
+	"hoverspot/internal/mapversion"
 )
 
 // maxPrefixLength is the number of characters of each word that the name index holds.
 const maxPrefixLength = 3
 
-// mapVersion identifies the data of a mapContent.
-type mapVersion struct {
-	revision string
-	readAt   time.Time
-	// expiresAt is the next expiry of a zone or a source, which changes responses without a write.
-	expiresAt             *time.Time
+// mapState describes the database snapshot that a mapContent holds.
+type mapState struct {
+	mapversion.Version
+	readAt                time.Time
 	publishedCountryCodes []string
-}
-
-func (v mapVersion) isCurrent(revision string, now time.Time) bool {
-	return v.revision == revision && (v.expiresAt == nil || !v.expiresAt.Before(now))
 }
 
 // prefixBucket holds the spots with one word prefix. Removed spots stay until they are half of it.
@@ -33,7 +29,7 @@ type prefixBucket struct {
 
 // mapContent holds the approved spots of one version, by id, by position and by the prefixes of their words.
 type mapContent struct {
-	mapVersion
+	mapState
 	tree          *treeNode
 	spotsByID     map[uuid.UUID]*Summary
 	spotsByPrefix map[string]*prefixBucket
@@ -43,7 +39,7 @@ func (c *mapContent) applyUpdate(update mapUpdate) {
 	if update.isComplete {
 		*c = mapContent{spotsByID: map[uuid.UUID]*Summary{}, spotsByPrefix: map[string]*prefixBucket{}}
 	}
-	c.mapVersion = update.mapVersion
+	c.mapState = update.mapState
 	for _, id := range update.changedIDs {
 		if spot, exists := c.spotsByID[id]; exists {
 			c.removeSpot(spot)

@@ -12,6 +12,7 @@ import (
 
 	"hoverspot/internal/database"
 	"hoverspot/internal/geo"
+	"hoverspot/internal/mapversion"
 )
 
 // MaxMapSpots caps the spots of one MapPage.
@@ -30,12 +31,13 @@ type MapPage struct {
 	PublishedCountryCodes []string
 }
 
-// MapIndex keeps the approved spots and their zones in memory. Every call compares its revision with the one in
-// PostgreSQL, so no instance serves data from before a committed write. It rereads only the spots that changed.
+// MapIndex keeps the approved spots and their zones in memory. Every call compares its revision with the latest
+// one, so no instance serves data from before a committed write. It rereads only the spots that changed.
 type MapIndex struct {
-	db     *gorm.DB
-	now    func() time.Time
-	encode func(Spot) ([]byte, error)
+	db        *gorm.DB
+	revisions *mapversion.Tracker
+	now       func() time.Time
+	encode    func(Spot) ([]byte, error)
 
 	// updateMutex lets concurrent requests share one update. A change to content needs both mutexes, a read either.
 	updateMutex  sync.Mutex
@@ -44,8 +46,8 @@ type MapIndex struct {
 }
 
 // NewMapIndex returns an index that stores each spot, with its zones, as encode returns it.
-func NewMapIndex(db *gorm.DB, now func() time.Time, encode func(Spot) ([]byte, error)) *MapIndex {
-	return &MapIndex{db: db, now: now, encode: encode}
+func NewMapIndex(db *gorm.DB, revisions *mapversion.Tracker, now func() time.Time, encode func(Spot) ([]byte, error)) *MapIndex {
+	return &MapIndex{db: db, revisions: revisions, now: now, encode: encode}
 }
 
 // ListInBounds returns the spots in bounds that have any of styles, or all of them when styles is empty.
@@ -93,13 +95,13 @@ func (m *MapIndex) VisitNameMatches(ctx context.Context, searchText string, visi
 
 // readIfCurrent calls read and returns true when the content has the latest committed revision.
 func (m *MapIndex) readIfCurrent(ctx context.Context, read func()) (bool, error) {
-	revision, err := database.ReadMapRevision(m.db.WithContext(ctx))
+	revision, err := m.revisions.GetRevision(ctx)
 	if err != nil {
 		return false, err
 	}
 	m.contentMutex.RLock()
 	defer m.contentMutex.RUnlock()
-	if !m.content.isCurrent(revision, m.now()) {
+	if !m.content.IsCurrent(revision, m.now()) {
 		return false, nil
 	}
 	read()
@@ -111,12 +113,13 @@ func (m *MapIndex) readIfCurrent(ctx context.Context, read func()) (bool, error)
 func (m *MapIndex) updateAndRead(tx *gorm.DB, read func()) error {
 	m.updateMutex.Lock()
 	defer m.updateMutex.Unlock()
-	revision, err := database.ReadMapRevision(tx)
+	now := m.now()
+	version, err := mapversion.Read(tx, now)
 	if err != nil {
 		return err
 	}
-	if now := m.now(); !m.content.isCurrent(revision, now) {
-		update, err := readMapUpdate(tx, m.content.mapVersion, revision, now)
+	if !m.content.IsCurrent(version.Revision, now) {
+		update, err := readMapUpdate(tx, m.content.mapState, version, now)
 		if err != nil {
 			return err
 		}

@@ -9,32 +9,30 @@ import (
 
 	"hoverspot/internal/airspace"
 	"hoverspot/internal/database"
+	"hoverspot/internal/mapversion"
 	"hoverspot/internal/searchtext"
 )
 
 // mapUpdate is the difference between two versions of the map.
 type mapUpdate struct {
-	mapVersion
+	mapState
 	// isComplete is true when spots replaces all spots. Otherwise it replaces those of changedIDs.
 	isComplete bool
 	changedIDs database.UUIDArray
 	spots      []*Summary
 }
 
-// readMapUpdate returns the changes from previous to revision, which is that of the snapshot of tx. The update is
+// readMapUpdate returns the changes from previous to version, which is that of the snapshot of tx. The update is
 // complete when the history lacks previous: at startup, after 1,000 further commits, or after a database restore.
-func readMapUpdate(tx *gorm.DB, previous mapVersion, revision string, now time.Time) (update mapUpdate, err error) {
-	update.revision, update.readAt = revision, now
-	if update.expiresAt, err = airspace.FindNextExpiry(tx, now); err != nil {
-		return mapUpdate{}, err
-	}
+func readMapUpdate(tx *gorm.DB, previous mapState, version mapversion.Version, now time.Time) (update mapUpdate, err error) {
+	update.Version, update.readAt = version, now
 	if update.publishedCountryCodes, err = airspace.ListPublishedCountryCodes(tx, now); err != nil {
 		return mapUpdate{}, err
 	}
 	var previousNumber *int64
-	err = tx.Raw("SELECT min(number) FROM map_revision_history WHERE revision = nullif(?, '')::uuid", previous.revision).Row().Scan(&previousNumber)
+	err = tx.Raw("SELECT min(number) FROM map_revision_history WHERE revision = nullif(?, '')::uuid", previous.Revision).Row().Scan(&previousNumber)
 	if err != nil {
-		return mapUpdate{}, fmt.Errorf("find map revision %q: %w", previous.revision, err)
+		return mapUpdate{}, fmt.Errorf("find map revision %q: %w", previous.Revision, err)
 	}
 	query := tx
 	if update.isComplete = previousNumber == nil; !update.isComplete {
