@@ -4,6 +4,7 @@ import type { SecureStore } from '@/adapters/secure-store/secure-store';
 import type { User } from '@/services/api-schema.gen';
 
 import type { ExpiredAccount } from './session-store';
+import { enqueueRevocation } from './token-revocation';
 
 export const TOKEN_KEY = 'hoverspot.token';
 const PROFILE_KEY = 'hoverspot.profile';
@@ -17,12 +18,23 @@ export async function writeProfile(profile: SavedProfile): Promise<void> {
   await AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(profile));
 }
 
+/** Deletes the saved token, and has it revoked on the server. */
+export async function discardToken(secureStore: SecureStore): Promise<void> {
+  const token = await secureStore.getItem(TOKEN_KEY);
+  if (!token) return;
+  try {
+    await enqueueRevocation(secureStore, token);
+  } finally {
+    await secureStore.deleteItem(TOKEN_KEY);
+  }
+}
+
 export async function readSession(secureStore: SecureStore): Promise<SavedProfile & { token: string | null }> {
   const text = await AsyncStorage.getItem(PROFILE_KEY);
   const { user, expiredAccount }: SavedProfile = text ? JSON.parse(text) : { user: null, expiredAccount: null };
   if (!user) {
     // The iOS keychain survives a reinstall and AsyncStorage does not, so a token without a profile is stale.
-    await secureStore.deleteItem(TOKEN_KEY);
+    await discardToken(secureStore);
     return { user: null, token: null, expiredAccount };
   }
   const token = await secureStore.getItem(TOKEN_KEY);

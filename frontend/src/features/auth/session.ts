@@ -9,7 +9,7 @@ import type { AppDependencies } from '@/shell/dependencies';
 
 import { installSessionInterceptors } from './services/session-interceptors';
 import { emitSessionEnd } from './session-events';
-import { readSession, TOKEN_KEY, writeProfile } from './session-storage';
+import { discardToken, readSession, TOKEN_KEY, writeProfile } from './session-storage';
 import { getAccountDirectory, getCurrentUser, useSessionStore, type ExpiredAccount } from './session-store';
 
 // A sign-in must not interleave with the cleanup of the previous session.
@@ -35,9 +35,12 @@ async function deactivateSession(dependencies: AppDependencies, expiredAccount: 
   useSessionStore.setState({ user: null, token: null, expiredAccount });
   dependencies.crashReporter.setUserId(null);
   await closeRecords();
-  // The reset also discards the responses that are in flight.
-  runInBackground('reset queries', queryClient.resetQueries());
-  await Promise.all([writeProfile({ user: null, expiredAccount }), dependencies.secureStore.deleteItem(TOKEN_KEY)]);
+  try {
+    await Promise.all([writeProfile({ user: null, expiredAccount }), discardToken(dependencies.secureStore)]);
+  } finally {
+    // The reset discards the responses that are in flight, and starts the revocation of the token.
+    runInBackground('reset queries', queryClient.resetQueries());
+  }
 }
 
 async function eraseAccountData({ files }: AppDependencies, userId: string) {
@@ -107,6 +110,8 @@ export function removeAccountFromPhone(dependencies: AppDependencies, userId: st
     const expiredAccount = previousAccount?.id === userId ? null : previousAccount;
     try {
       if (user?.id === userId) {
+        // The Retry of a toast would otherwise repeat this user's action in the next session.
+        hideToast();
         await deactivateSession(dependencies, expiredAccount);
       } else {
         useSessionStore.setState({ expiredAccount, interruptedUserId: null });

@@ -1,4 +1,8 @@
 import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import MoonIcon from 'lucide-react-native/icons/moon';
+import SunIcon from 'lucide-react-native/icons/sun';
+import SunMoonIcon from 'lucide-react-native/icons/sun-moon';
 
 import type { Preferences } from '@/services/preferences';
 
@@ -8,10 +12,15 @@ interface PreferenceOption {
   value: Preferences[PreferenceName];
   label: string;
   hint?: string;
+  icon?: LucideIcon;
 }
 
 export function listPreferenceOptions(name: PreferenceName, t: TFunction): PreferenceOption[] {
-  const system = { value: 'system', label: t('profile.options.system') } as const;
+  const system = {
+    value: 'system',
+    label: t('profile.options.system'),
+    hint: t('profile.options.systemHint'),
+  } as const;
   switch (name) {
     case 'language':
       // Each language has its own name, so it can be found from any other.
@@ -28,9 +37,9 @@ export function listPreferenceOptions(name: PreferenceName, t: TFunction): Prefe
       ];
     case 'theme':
       return [
-        system,
-        { value: 'light', label: t('profile.options.light'), hint: t('profile.options.lightHint') },
-        { value: 'dark', label: t('profile.options.dark') },
+        { ...system, icon: SunMoonIcon },
+        { value: 'light', label: t('profile.options.light'), hint: t('profile.options.lightHint'), icon: SunIcon },
+        { value: 'dark', label: t('profile.options.dark'), hint: t('profile.options.darkHint'), icon: MoonIcon },
       ];
   }
 }

@@ -1,10 +1,11 @@
 import { resetConfirmationSchema, signInSchema } from '../account-schemas';
 
-it('ignores case and surrounding spaces in an email, and keeps the spaces of a password', () => {
-  expect(signInSchema.parse({ email: ' Pilot@Example.com\n', password: ' secret ' })).toEqual({
-    email: 'pilot@example.com',
-    password: ' secret ',
-  });
+it('ignores case and surrounding spaces in an email', () => {
+  expect(signInSchema.parse({ email: ' Pilot@Example.com\n', password: 'secret' }).email).toBe('pilot@example.com');
+});
+
+it('keeps the spaces of a password', () => {
+  expect(signInSchema.parse({ email: 'pilot@example.com', password: ' secret ' }).password).toBe(' secret ');
 });
 
 it.each([

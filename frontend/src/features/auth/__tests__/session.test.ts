@@ -12,12 +12,14 @@ import { sendPendingEdits } from '@/features/offline/queue-scheduler';
 import { getEntries, saveRecord } from '@/features/offline/records';
 import { apiClient } from '@/services/api-client';
 import { queryClient } from '@/services/query-client';
+import { showErrorToast, useToastStore } from '@/services/toast';
 import type { AppDependencies } from '@/shell/dependencies';
 
 import { removeAccountFromPhone, restoreSession, startSession, updateSessionUser } from '../session';
 import { onSessionEnd } from '../session-events';
 import { TOKEN_KEY } from '../session-storage';
 import { getAccountDirectory, getCurrentUser, useSessionStore } from '../session-store';
+import { UNREVOKED_TOKENS_KEY } from '../token-revocation';
 
 const firstSession = { token: 'first-token', user: buildUser() };
 const secondSession = { token: 'second-token', user: buildUser({ email: 'second@example.com' }) };
@@ -137,6 +139,19 @@ describe('sign-out', () => {
     expect(queryClient.getQueryData(['private'])).toBeUndefined();
     expect(await dependencies.secureStore.getItem(TOKEN_KEY)).toBeNull();
     expect(dependencies.crashReporter.setUserId).toHaveBeenLastCalledWith(null);
+  });
+
+  it('keeps the unrevoked token in the secure store only', async () => {
+    await signOut();
+    const savedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(savedEntries)).not.toContain('first-token');
+    expect(await dependencies.secureStore.getItem(UNREVOKED_TOKENS_KEY)).toBe('["first-token"]');
+  });
+
+  it('removes a toast whose Retry would run for the next user', async () => {
+    showErrorToast(new Error('failure'), jest.fn());
+    await signOut();
+    expect(useToastStore.getState().toast).toBeNull();
   });
 
   it('runs every listener when one of them fails', async () => {

@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
 
+import { useAndroidBack } from '@/hooks/use-android-back';
 import type { RootScreenProps } from '@/navigation/route-params';
 
 import { ResetConfirmationForm } from '../components/ResetConfirmationForm';
@@ -24,16 +23,7 @@ export function SignInScreen({ route }: RootScreenProps<'SignIn'>) {
   const [step, setStep] = useState<SignInStep>(firstStep);
   const [email, setEmail] = useState(() => useSessionStore.getState().expiredAccount?.email ?? '');
 
-  useFocusEffect(
-    useCallback(() => {
-      if (step === firstStep) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStep(step === 'resetConfirmation' ? 'resetRequest' : firstStep);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [step, firstStep]),
-  );
+  useAndroidBack(step !== firstStep, () => setStep(step === 'resetConfirmation' ? 'resetRequest' : firstStep));
 
   function changeStep(nextStep: SignInStep, typedEmail: string) {
     setStep(nextStep);

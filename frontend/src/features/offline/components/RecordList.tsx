@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ErrorState } from '@/components/ErrorState';
 import { PullToRefresh, ScreenScrollView } from '@/components/ScreenScrollView';
 import { ListSkeleton } from '@/components/Skeleton';
+import { ExpiredSessionBanner } from '@/features/auth/components/ExpiredSessionBanner';
 import { useCurrentUser } from '@/features/auth/session-store';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -25,10 +26,16 @@ interface RecordListProps<Entry> {
 
 function RecordListPlaceholder({ records, emptyState }: Pick<RecordListProps<unknown>, 'records' | 'emptyState'>) {
   const isSignedIn = useCurrentUser() !== null;
-  if (records.error) return <ErrorState error={records.error} onRetry={records.refetch} />;
+  if (records.error) {
+    return (
+      <ScreenScrollView>
+        <ErrorState error={records.error} onRetry={records.refetch} />
+      </ScreenScrollView>
+    );
+  }
   return (
     <ScreenScrollView onRefresh={isSignedIn ? records.refetch : undefined}>
-      {isSignedIn && <OfflineBanner />}
+      {isSignedIn ? <OfflineBanner /> : <ExpiredSessionBanner />}
       {records.isLoading ? <ListSkeleton rowCount={3} /> : emptyState}
     </ScreenScrollView>
   );

@@ -13,7 +13,7 @@ import { ListSection } from '@/components/ListSection';
 import { useSubscriptionStatus } from '@/features/billing/hooks/use-subscription-status';
 import { useTheme } from '@/hooks/use-theme';
 
-import { useAccountActions } from '../hooks/use-account-actions';
+import { useAccountRemoval } from '../hooks/use-account-removal';
 import { useDataExport } from '../hooks/use-data-export';
 
 export function AccountSection() {
@@ -21,7 +21,7 @@ export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const subscriptionStatus = useSubscriptionStatus();
-  const { confirmSignOut } = useAccountActions();
+  const { confirmSignOut } = useAccountRemoval();
   const { startExport, isExporting } = useDataExport();
 
   return (

@@ -33,7 +33,7 @@ export function FlyingSection() {
       <ListRow
         icon={MapPinPlusIcon}
         title={t('profile.submissions')}
-        accessory={
+        badge={
           pendingCount > 0 && (
             <Badge tone="restricted" icon={ClockIcon} label={t('profile.pendingCount', { number: pendingCount })} />
           )

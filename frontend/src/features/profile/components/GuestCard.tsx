@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { useSessionStore } from '@/features/auth/session-store';
 import { useTheme } from '@/hooks/use-theme';
 
-import { useAccountActions } from '../hooks/use-account-actions';
+import { useAccountRemoval } from '../hooks/use-account-removal';
 
 /** Invites a guest to sign in, or a user whose session has expired to sign in again. */
 export function GuestCard() {
@@ -17,7 +17,7 @@ export function GuestCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const expiredAccount = useSessionStore((session) => session.expiredAccount);
-  const { confirmExpiredAccountRemoval } = useAccountActions();
+  const { confirmExpiredAccountRemoval } = useAccountRemoval();
   const secondaryAction = expiredAccount
     ? { label: t('auth.expired.remove'), onPress: () => confirmExpiredAccountRemoval(expiredAccount.id) }
     : { label: t('auth.createAccount'), onPress: () => navigation.navigate('SignIn', { step: 'signUp' }) };

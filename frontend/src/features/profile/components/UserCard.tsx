@@ -23,21 +23,21 @@ export function UserCard({ user }: { user: User }) {
           {initial.toUpperCase()}
         </Text>
       </View>
-      <View style={tw`flex-1`}>
-        <Text variant="heading" numberOfLines={2}>
-          {user.displayName}
-        </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+      <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
+          <Text variant="heading" style={tw`shrink`}>
+            {user.displayName}
+          </Text>
+          {hasPlus(user) ? (
+            <Badge tone="accent" icon={SparklesIcon} label={t('profile.plus')} />
+          ) : (
+            <Badge tone="unknown" label={t('profile.free')} />
+          )}
+          {user.role === 'reviewer' && <Badge tone="allowed" label={t('profile.reviewer')} />}
+        </View>
+        <Text variant="secondary" color="textMuted">
           {user.email}
         </Text>
-      </View>
-      <View style={tw`items-end gap-1`}>
-        {hasPlus(user) ? (
-          <Badge tone="accent" icon={SparklesIcon} label={t('profile.plus')} />
-        ) : (
-          <Badge tone="unknown" label={t('profile.free')} />
-        )}
-        {user.role === 'reviewer' && <Badge tone="allowed" label={t('profile.reviewer')} />}
       </View>
     </Card>
   );

@@ -5,16 +5,14 @@ import { passwordChangeSchema } from '@/features/auth/account-schemas';
 import { AccountFormScreen } from '@/features/auth/components/AccountFormScreen';
 import { PasswordField } from '@/features/auth/components/PasswordField';
 import { useAccountForm } from '@/features/auth/hooks/use-account-form';
+import { changePassword } from '@/features/auth/services/account.api';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { RootScreenProps } from '@/navigation/route-params';
 import type { PasswordChange } from '@/services/api-schema.gen';
 import { showToast } from '@/services/toast';
 
-import { useAccountActions } from '../hooks/use-account-actions';
-
 export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePassword'>) {
   const { t } = useTranslation();
-  const { changePassword } = useAccountActions();
   const submission = useAccountForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },

@@ -16,7 +16,7 @@ import { useHasPlus } from '@/features/billing/plan';
 import type { RootScreenProps } from '@/navigation/route-params';
 import { showToast } from '@/services/toast';
 
-import { useAccountActions } from '../hooks/use-account-actions';
+import { useAccountRemoval } from '../hooks/use-account-removal';
 
 function DeletionConsequences() {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ function DeletionConsequences() {
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
-  const { deleteCurrentAccount } = useAccountActions();
+  const { deleteCurrentAccount } = useAccountRemoval();
   const submission = useAccountForm({
     schema: accountDeletionSchema,
     defaultValues: { password: '', word: '' },

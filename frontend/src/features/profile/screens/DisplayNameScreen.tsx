@@ -4,15 +4,14 @@ import { FormTextField } from '@/components/FormTextField';
 import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@/features/auth/account-schemas';
 import { AccountFormScreen } from '@/features/auth/components/AccountFormScreen';
 import { useAccountForm } from '@/features/auth/hooks/use-account-form';
+import { updateUser } from '@/features/auth/services/account.api';
+import { storeWrittenUser } from '@/features/auth/session';
 import { useCurrentUser } from '@/features/auth/session-store';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { RootScreenProps } from '@/navigation/route-params';
 
-import { useAccountActions } from '../hooks/use-account-actions';
-
 export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>) {
   const { t } = useTranslation();
-  const { changeDisplayName } = useAccountActions();
   const submission = useAccountForm({
     schema: displayNameSchema,
     defaultValues: { displayName: useCurrentUser()?.displayName ?? '' },
@@ -21,7 +20,7 @@ export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>
   const allowRemoval = useDiscardGuard(submission.form.formState.isDirty);
 
   async function saveDisplayName({ displayName }: { displayName: string }): Promise<void> {
-    await changeDisplayName(displayName);
+    await storeWrittenUser(await updateUser({ displayName }));
     allowRemoval();
     if (navigation.isFocused()) navigation.goBack();
   }
@@ -32,6 +31,7 @@ export function DisplayNameScreen({ navigation }: RootScreenProps<'DisplayName'>
         form={submission.form}
         name="displayName"
         label={t('auth.displayName')}
+        hint={t('profile.displayNameHint')}
         characterLimit={MAX_DISPLAY_NAME_LENGTH}
         autoComplete="name"
         autoCapitalize="words"

@@ -24,12 +24,13 @@ export function PreferenceScreen({ route }: RootScreenProps<'Preference'>) {
     <StackScreen title={title}>
       <ScreenScrollView>
         <View role="radiogroup" aria-label={title}>
-          <ListSection>
-            {listPreferenceOptions(name, t).map(({ value, label, hint }) => (
+          <ListSection footer={t(`profile.preferenceNotes.${name}`)}>
+            {listPreferenceOptions(name, t).map(({ value, label, hint, icon }) => (
               <ListRow
                 key={value}
                 role="radio"
                 aria-checked={value === selectedValue}
+                icon={icon}
                 title={label}
                 subtitle={hint}
                 trailingIcon={null}

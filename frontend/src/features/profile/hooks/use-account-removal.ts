@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { changePassword, deleteAccount, revokeToken, updateUser } from '@/features/auth/services/account.api';
-import { removeAccountFromPhone, storeWrittenUser } from '@/features/auth/session';
-import { getCurrentUser, useSessionStore } from '@/features/auth/session-store';
+import { deleteAccount } from '@/features/auth/services/account.api';
+import { removeAccountFromPhone } from '@/features/auth/session';
+import { getCurrentUser } from '@/features/auth/session-store';
 import { useRecordStore } from '@/features/offline/store';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { ApiError } from '@/services/api-error';
 import { requestConfirmation } from '@/services/dialog';
-import { logError, runInBackground } from '@/services/logger';
+import { logError } from '@/services/logger';
 import { showErrorToast } from '@/services/toast';
 
-export function useAccountActions() {
+/** The actions that remove an account from the phone. */
+export function useAccountRemoval() {
   const dependencies = useDependencies();
   const { t } = useTranslation();
 
@@ -23,9 +24,9 @@ export function useAccountActions() {
     }
   }
 
-  /** Signs out after a warning. It works offline too, and the unrevoked token then expires on the server. */
+  /** Signs out after a warning. It works offline too. */
   async function confirmSignOut(): Promise<void> {
-    const { user, token } = useSessionStore.getState();
+    const user = getCurrentUser();
     const count = useRecordStore.getState().queue.length;
     const isConfirmed = await requestConfirmation({
       title: count > 0 ? t('profile.signOut.unsyncedTitle', { count }) : t('profile.signOut.title'),
@@ -33,9 +34,7 @@ export function useAccountActions() {
       confirmLabel: t(count > 0 ? 'profile.signOut.anyway' : 'profile.signOut.action'),
       isDestructive: true,
     });
-    if (!isConfirmed || !user || !token) return;
-    await removeAccount(user.id);
-    runInBackground('revoke token', revokeToken(token));
+    if (isConfirmed && user) await removeAccount(user.id);
   }
 
   async function confirmExpiredAccountRemoval(userId: string): Promise<void> {
@@ -59,7 +58,5 @@ export function useAccountActions() {
     confirmSignOut,
     confirmExpiredAccountRemoval,
     deleteCurrentAccount,
-    changePassword,
-    changeDisplayName: async (displayName: string) => storeWrittenUser(await updateUser({ displayName })),
   };
 }
