@@ -4,21 +4,23 @@ import { showToast } from '@/services/toast';
 import { registerApp } from '@/shell/register-app';
 
 import { getDevApiUrl } from '../api-url';
-import { createFakeBilling } from '../billing.fake';
+import { createFakeBilling, type OfferOutcome } from '../billing.fake';
 import { forwardConnectivityEvents } from './browser-connectivity';
 import { browserFileStore } from './browser-file-store';
 import { browserNotificationAdapter } from './browser-notification-adapter';
 import { browserSecureStore } from './browser-secure-store';
+import { overrideSwitchThumbColor } from './browser-switch-style';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserMapAdapter } from './map/browser-map-adapter';
 import { exposePreviewControls } from './preview-controls';
 
 exposePreviewControls();
 forwardConnectivityEvents();
+overrideSwitchThumbColor();
 
 registerApp({
   apiUrl: getDevApiUrl(location.host),
-  billing: createFakeBilling(),
+  billing: createFakeBilling((localStorage.getItem('preview.offer-outcome') ?? 'success') as OfferOutcome),
   createId: randomUUID,
   createSocket: (url) => new WebSocket(url),
   crashReporter: { reportError: (error, operation) => console.error(operation, error), setUserId: () => undefined },

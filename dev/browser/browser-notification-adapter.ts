@@ -1,4 +1,8 @@
-import type { LocalNotification, NotificationAdapter } from '@/adapters/notifications/notification-adapter';
+import type {
+  LocalNotification,
+  NotificationAdapter,
+  NotificationPermission,
+} from '@/adapters/notifications/notification-adapter';
 
 const PERMISSION_KEY = 'preview.notification-permission';
 const SCHEDULE_KEY = 'preview.scheduled-notifications';
@@ -14,7 +18,7 @@ function replaceScheduled(id: string, replacements: LocalNotification[]): void {
 
 /** A browser cannot schedule notifications, so this records the schedule in localStorage and delivers nothing. */
 export const browserNotificationAdapter: NotificationAdapter = {
-  getPermission: async () => (localStorage.getItem(PERMISSION_KEY) ? 'granted' : 'undetermined'),
+  getPermission: async () => (localStorage.getItem(PERMISSION_KEY) ?? 'undetermined') as NotificationPermission,
   async requestPermission() {
     localStorage.setItem(PERMISSION_KEY, 'granted');
     return 'granted';

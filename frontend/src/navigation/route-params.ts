@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LimitedCollection } from '@/features/billing/plan';
 import type { MediaFile } from '@/features/media/media-file';
 import type { DroneModel, Report, ZoneSummary } from '@/services/api-schema.gen';
 import type { Preferences } from '@/services/preferences';
@@ -31,7 +32,8 @@ type LegalityParamList = {
 
 type AccountParamList = {
   SignIn: { step: 'signUp' } | undefined;
-  Paywall: undefined;
+  /** `reachedLimit` names the list whose free limit opened the screen. */
+  Paywall: { reachedLimit?: LimitedCollection } | undefined;
   DisplayName: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

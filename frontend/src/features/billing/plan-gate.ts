@@ -7,9 +7,19 @@ import { queryClient } from '@/services/query-client';
 
 import { countTowardLimit, FREE_LIMITS, hasPlus, type LimitedCollection } from './plan';
 
-async function runWithPlus(action: () => unknown): Promise<void> {
-  const isAllowed = hasPlus(getCurrentUser()) || ((await openUntilClosed('Paywall')) && hasPlus(getCurrentUser()));
+async function runWithPlus(action: () => unknown, reachedLimit?: LimitedCollection): Promise<void> {
+  const isAllowed =
+    hasPlus(getCurrentUser()) || ((await openUntilClosed('Paywall', { reachedLimit })) && hasPlus(getCurrentUser()));
   if (isAllowed) await action();
+}
+
+async function hasCapacity(collection: LimitedCollection): Promise<boolean> {
+  if (hasPlus(getCurrentUser())) return true;
+  // The count is unknown right after sign-in. When the fetch fails, the server still enforces the limit.
+  if (useRecordStore.getState().snapshots[collection].fetchedAtMs === null) {
+    await queryClient.prefetchQuery(buildRecordsQuery(collection));
+  }
+  return countTowardLimit(getEntries(collection)) < FREE_LIMITS[collection];
 }
 
 /** Runs `action` for a Plus user. Anyone else signs in and sees the Paywall first, and closing it drops the action. */
@@ -19,12 +29,5 @@ export function requirePlus(action: () => unknown): void {
 
 /** Runs `action` when the user's plan has room for one more record in `collection`, and opens the Paywall otherwise. */
 export function requireCapacity(collection: LimitedCollection, action: () => unknown): void {
-  requireSignIn(async () => {
-    // The count is unknown right after sign-in. When the fetch fails, the server still enforces the limit.
-    if (useRecordStore.getState().snapshots[collection].fetchedAtMs === null) {
-      await queryClient.prefetchQuery(buildRecordsQuery(collection));
-    }
-    const hasCapacity = countTowardLimit(getEntries(collection)) < FREE_LIMITS[collection];
-    await (hasCapacity ? action() : runWithPlus(action));
-  });
+  requireSignIn(async () => ((await hasCapacity(collection)) ? action() : runWithPlus(action, collection)));
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -17,26 +17,27 @@ export function OfferCard({ offerQuery }: { offerQuery: UseQueryResult<Offer | n
   const { t } = useTranslation();
   const { data: offer, isPending, isLoadingError, refetch } = offerQuery;
 
-  if (isPending) return <Skeleton style={tw`h-17 rounded-card`} />;
+  if (isPending) {
+    return (
+      <SkeletonGroup>
+        <Skeleton style={tw`h-17 rounded-card`} />
+      </SkeletonGroup>
+    );
+  }
   if (isLoadingError) {
     const action = { label: t('common.retry'), onPress: () => refetch() };
     return <Banner icon={CloudAlertIcon} tone="restricted" message={t('billing.offerFailed')} action={action} />;
   }
   if (!offer) return <Banner icon={InfoIcon} message={t('billing.unavailable')} />;
   return (
-    <View style={tw`gap-2`}>
-      <Card style={tw`flex-row items-center gap-3 border-2 border-accent px-3.5 py-3`}>
-        <View style={tw`flex-1`}>
-          <Text variant="bodyStrong">{t('billing.monthly')}</Text>
-          <Text variant="secondary" color="textMuted">
-            {t('billing.cancelAnyTime')}
-          </Text>
-        </View>
-        <Text variant="title">{offer.formattedPrice}</Text>
-      </Card>
-      <Text variant="secondary" color="textMuted" style={tw`px-1`}>
-        {t('billing.terms')}
-      </Text>
-    </View>
+    <Card style={tw`flex-row items-center gap-3 border-2 border-accent px-3.5 py-3`}>
+      <View style={tw`flex-1`}>
+        <Text variant="bodyStrong">{t('billing.monthly')}</Text>
+        <Text variant="secondary" color="textMuted">
+          {t('billing.cancelAnyTime')}
+        </Text>
+      </View>
+      <Text variant="title">{offer.formattedPrice}</Text>
+    </Card>
   );
 }

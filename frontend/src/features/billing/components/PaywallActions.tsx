@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 
 import type { usePaywall } from '../hooks/use-paywall';
+import { OfferCard } from './OfferCard';
 
 export function PaywallActions({ paywall }: { paywall: ReturnType<typeof usePaywall> }) {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function PaywallActions({ paywall }: { paywall: ReturnType<typeof usePayw
   return (
     <>
       {failureMessage ? <Banner icon={CircleAlertIcon} tone="prohibited" message={failureMessage} /> : null}
+      {!needsConfirmation && <OfferCard offerQuery={offerQuery} />}
       <Button
         label={t(needsConfirmation ? 'billing.confirmPurchase' : 'billing.getPlus')}
         disabled={isDisabled}

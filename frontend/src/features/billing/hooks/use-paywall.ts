@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { storeWrittenUser } from '@/features/auth/session';
+import { getCurrentUser } from '@/features/auth/session-store';
 import { requireSignIn } from '@/features/auth/sign-in-gate';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { ApiError, hasErrorCode } from '@/services/api-error';
@@ -11,6 +12,7 @@ import { playOutcomeHaptic } from '@/services/haptics';
 import { logError } from '@/services/logger';
 import { showToast } from '@/services/toast';
 
+import { hasPlus } from '../plan';
 import { submitReceipt } from '../services/subscription.api';
 
 type StoreAction = 'purchase' | 'restore';
@@ -24,12 +26,18 @@ export function usePaywall(onPlusGranted: () => void) {
   const offerQuery = useQuery({ queryKey: ['offer'], queryFn: () => billing.getOffer() });
 
   async function obtainPlus(action: StoreAction): Promise<boolean> {
-    const receipt = unconfirmedReceipt ?? (await billing[action]());
+    const user = getCurrentUser();
+    // A guest can sign in to an account that has Plus already.
+    if (hasPlus(user)) return true;
+    // The store still knows a payment that was not confirmed before the screen or the app was closed.
+    const receipt = unconfirmedReceipt ?? (await billing.entitlement()) ?? (await billing[action]());
     if (receipt === null) {
       if (action === 'restore') showToast({ message: t('billing.nothingToRestore') });
       return false;
     }
     setUnconfirmedReceipt(receipt);
+    // A slow payment can end after another user has signed in.
+    if (getCurrentUser()?.id !== user?.id) throw new ApiError('unauthenticated');
     await storeWrittenUser(await submitReceipt(receipt));
     setUnconfirmedReceipt(null);
     return true;

@@ -4,7 +4,7 @@ import DownloadIcon from 'lucide-react-native/icons/download';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/Banner';
@@ -17,11 +17,10 @@ import { Text } from '@/components/Text';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 
-import { OfferCard } from '../components/OfferCard';
 import { PaywallActions } from '../components/PaywallActions';
 import { usePaywall } from '../hooks/use-paywall';
 import { useSubscriptionStatus } from '../hooks/use-subscription-status';
-import { useHasPlus } from '../plan';
+import { FREE_LIMITS, useHasPlus } from '../plan';
 
 const BENEFITS = [
   { name: 'limits', icon: InfinityIcon },
@@ -29,8 +28,6 @@ const BENEFITS = [
   { name: 'reminders', icon: BellIcon },
 ] as const;
 
-/** The picture takes the height that the offer and the buttons leave, so the price is visible without scrolling. */
-const CONTENT_HEIGHT = 570;
 const MIN_PICTURE_HEIGHT = 84;
 
 function BenefitList() {
@@ -49,13 +46,16 @@ function BenefitList() {
   );
 }
 
-export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
+export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - insets.bottom - CONTENT_HEIGHT;
   const hasPlus = useHasPlus();
   const status = useSubscriptionStatus();
+  const reachedLimit = route.params?.reachedLimit;
+  const pitch = reachedLimit
+    ? t(`billing.limitReached.${reachedLimit}`, { limit: FREE_LIMITS[reachedLimit] })
+    : t('billing.pitch');
 
   // A slow purchase can finish after the user has left the screen.
   function close() {
@@ -65,27 +65,37 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
 
   return (
     <View style={[tw`flex-1 bg-background`, { paddingBottom: insets.bottom }]}>
-      <ScrollView tabIndex={0} bounces={false}>
-        <View style={{ height: Math.max(freeHeight, insets.top + MIN_PICTURE_HEIGHT) }}>
-          <SpotIllustration kind="other" seed="plus-12" />
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={tw`grow`}>
+        <View style={[tw`grow`, { minHeight: insets.top + MIN_PICTURE_HEIGHT }]}>
+          <View style={StyleSheet.absoluteFill}>
+            <SpotIllustration kind="other" seed="plus-12" />
+          </View>
         </View>
         <View style={tw`-mt-6 gap-3 rounded-t-sheet bg-background px-4 pb-2 pt-5`}>
           <View style={tw`gap-1`}>
             <Text role="heading" variant="display">
               {t('billing.title')}
             </Text>
-            <Text color="textMuted">{t('billing.pitch')}</Text>
+            <Text color="textMuted">{pitch}</Text>
           </View>
           <BenefitList />
-          {hasPlus ? (
-            <Banner icon={CircleCheckIcon} tone="allowed" title={status} message={t('billing.manage')} />
-          ) : (
-            <OfferCard offerQuery={paywall.offerQuery} />
+          {!hasPlus && paywall.offerQuery.data !== null && (
+            <Text variant="secondary" color="textMuted" style={tw`px-1`}>
+              {t('billing.terms')}
+            </Text>
           )}
         </View>
       </ScrollView>
-      <View style={tw`gap-1 px-4 py-2`}>
-        {hasPlus ? <Button label={t('common.done')} onPress={close} /> : <PaywallActions paywall={paywall} />}
+      {/* The price is outside the scroll view, so it is visible whenever the purchase button is. */}
+      <View style={tw`gap-2 px-4 py-2`}>
+        {hasPlus ? (
+          <>
+            <Banner icon={CircleCheckIcon} tone="allowed" title={status} message={t('billing.manage')} />
+            <Button label={t('common.done')} onPress={close} />
+          </>
+        ) : (
+          <PaywallActions paywall={paywall} />
+        )}
       </View>
       <IconButton
         variant="floating"
