@@ -23,7 +23,7 @@ export class FakeRecordServer {
   publishedCountryCodes: string[] = [];
   droneLimit = Infinity;
   getTimeMs = Date.now;
-  onWrite?: () => void;
+  onWrite?: (record: StoredRecord) => void;
   readonly refusals: Reply[] = [];
   private readonly records = new Map<string, StoredRecord>();
   private readonly tombstones = new Set<string>();
@@ -87,7 +87,7 @@ export class FakeRecordServer {
     }
     const record = { ...buildStoredRecord(name, id, input, time), version: (previous?.version ?? 0) + 1 };
     this.records.set(path, record);
-    this.onWrite?.();
+    this.onWrite?.(record);
     return [200, record];
   }
 }

@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { create, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { AccountMedia } from '@/features/media/account-media';
+import type { MediaFile } from '@/features/media/media-file';
 import { applyPendingEdits } from '@/features/offline/apply-pending-edits';
 import type { Collection } from '@/features/offline/collections';
 import { LocalRecords } from '@/features/offline/local-records';
@@ -64,10 +65,14 @@ export class SimulatedDevice {
     return applyPendingEdits<Name>(collection, this.local.state.snapshots[collection], this.local.state.queue);
   }
 
+  importFile(file: MediaFile): Promise<void> {
+    return this.files.importFile('content', this.media.getPath(file));
+  }
+
   /** Returns the id of a new drone photo on the phone. */
   async pickPhoto(): Promise<string> {
     const id = randomUUID();
-    await this.files.importFile('photo', this.media.getPath({ id, purpose: 'drone_photo', contentType: 'image/jpeg' }));
+    await this.importFile({ id, purpose: 'drone_photo', contentType: 'image/jpeg' });
     return id;
   }
 

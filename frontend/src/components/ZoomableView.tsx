@@ -22,8 +22,11 @@ export function ZoomableView({ children }: { children: ReactNode }) {
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  const pinch = Gesture.Pinch().onChange((event) => scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)));
+  const pinch = Gesture.Pinch()
+    .withTestId('zoom-pinch')
+    .onChange((event) => scale.set(clamp(scale.get() * event.scaleChange, 1, MAX_SCALE)));
   const pan = Gesture.Pan()
+    .withTestId('zoom-pan')
     // Without a zoom, a drag belongs to an enclosing pager.
     .manualActivation(true)
     .onTouchesMove((_event, state) => {
@@ -34,6 +37,7 @@ export function ZoomableView({ children }: { children: ReactNode }) {
       offsetY.set(clampOffset(offsetY.get() + event.changeY, size.get().height, scale.get()));
     });
   const doubleTap = Gesture.Tap()
+    .withTestId('zoom-double-tap')
     .numberOfTaps(2)
     .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE)));
 
@@ -48,11 +52,14 @@ export function ZoomableView({ children }: { children: ReactNode }) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View
+        testID="zoom-frame"
         collapsable={false}
         onLayout={(event) => size.set(event.nativeEvent.layout)}
         style={tw`flex-1 overflow-hidden`}
       >
-        <Animated.View style={[tw`flex-1`, zoomStyle]}>{children}</Animated.View>
+        <Animated.View testID="zoom-content" style={[tw`flex-1`, zoomStyle]}>
+          {children}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

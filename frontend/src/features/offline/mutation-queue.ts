@@ -41,6 +41,9 @@ export function listSendableMutations(queue: Mutation[]): Mutation[] {
   return [...sendable.filter(({ input }) => input === null), ...sendable.filter(({ input }) => input !== null)];
 }
 
-export function listMutationMedia<Name extends Collection>({ collection, input }: Mutation<Name>): MediaFile[] {
+export function listMutationMedia<Name extends Collection>({
+  collection,
+  input,
+}: Pick<Mutation<Name>, 'collection' | 'input'>): MediaFile[] {
   return input ? COLLECTIONS[collection].listMedia(input) : [];
 }

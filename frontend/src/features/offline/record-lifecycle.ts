@@ -22,7 +22,7 @@ import { useRecordStore, type RecordStoreState } from './store';
 
 function handleSettledMutation(collection: Collection, refusal: Refusal | null): void {
   if (refusal) {
-    const message = `${i18n.t(`offline.notSaved.${collection}`)} ${getRefusalMessage(refusal)}`;
+    const message = `${i18n.t(`offline.notSaved.${collection}`)} ${getRefusalMessage(collection, refusal)}`;
     showToast({ message, isError: true });
   }
   // Only the lists say which zones and countries apply to a spot, and a refusal suggests an outdated snapshot.

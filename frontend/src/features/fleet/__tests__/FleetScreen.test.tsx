@@ -9,6 +9,7 @@ import { createMemoryFileStore } from '@test/memory-file-store';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp, setOnline } from '@test/render-app';
 import { renderSignedInApp } from '@test/signed-in-app';
+import { typeInto } from '@test/type-into';
 import { buildDroneModel } from '@test/wallet-builders';
 
 jest.mock('@/features/media/pick-media');
@@ -46,10 +47,15 @@ beforeEach(() => {
 });
 
 describe('the list', () => {
-  it('shows a guest the empty state, and asks for sign-in on Add drone', async () => {
+  it('shows a guest the empty state', async () => {
     await renderApp();
     await openScreen('Tabs', { screen: 'Fleet' });
     expect(screen.getByText('No drones yet.')).toBeOnTheScreen();
+  });
+
+  it('asks a guest to sign in on Add drone', async () => {
+    await renderApp();
+    await openScreen('Tabs', { screen: 'Fleet' });
     await pressButton('Add drone');
     expect(navigationRef.getCurrentRoute()?.name).toBe('SignIn');
   });
@@ -95,7 +101,7 @@ describe('the catalogue', () => {
   });
 
   it('offers Retry and Custom when it has never loaded', async () => {
-    apiMock.onGet('/drone-models').reply(500, buildErrorBody('internal'));
+    apiMock.onGet('/drone-models').reply(500, buildErrorBody('internal_error'));
     await openFleet();
     await pressButton('Add drone');
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
@@ -107,8 +113,9 @@ describe('the form', () => {
   it('saves an edited weight and the camera switch', async () => {
     const { server } = await openFleet();
     await openNewDroneForm(/Mini 4 Pro/);
-    fireEvent.changeText(screen.getByLabelText('Nickname'), 'Scout');
-    fireEvent.changeText(screen.getByDisplayValue('249'), '262');
+    await typeInto('Nickname', 'Scout');
+    expect(screen.getByLabelText('Weight in grams')).toHaveDisplayValue('249');
+    await typeInto('Weight in grams', '262');
     fireEvent(screen.getByLabelText('Has a camera'), 'valueChange', false);
     await pressButton('Save');
     const expectedDrone = { nickname: 'Scout', modelId: MINI.id, weightG: 262, hasCamera: false };
@@ -134,7 +141,7 @@ describe('the form', () => {
     const drone = buildDrone();
     const { server } = await openFleet([drone]);
     await pressButton(/Travel Mini/);
-    fireEvent.changeText(screen.getByLabelText('Nickname'), 'Racer');
+    await typeInto('Nickname', 'Racer');
     await pressButton(/^Model,/);
     await pressButton(/Nazgul/);
     await pressButton('Save');
@@ -145,7 +152,7 @@ describe('the form', () => {
   it('asks before discarding typed text', async () => {
     await openFleet([buildDrone()]);
     await pressButton(/Travel Mini/);
-    fireEvent.changeText(screen.getByLabelText('Nickname'), 'Racer');
+    await typeInto('Nickname', 'Racer');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -154,7 +161,7 @@ describe('the form', () => {
     await openFleet([buildDrone()]);
     await setOnline(false);
     await pressButton(/Travel Mini/);
-    fireEvent.changeText(screen.getByLabelText('Nickname'), 'Racer');
+    await typeInto('Nickname', 'Racer');
     await pressButton('Save');
     expect(await screen.findByTestId('drone-card')).toHaveTextContent(/Racer.*Waiting to sync/);
   });
@@ -174,7 +181,7 @@ describe('the form', () => {
     jest.mocked(pickMediaFiles).mockReturnValueOnce(new Promise(() => undefined));
     await openFleet([], options);
     await openNewDroneForm(/^Custom/);
-    fireEvent.changeText(screen.getByLabelText('Nickname'), 'Scout');
+    await typeInto('Nickname', 'Scout');
     await pressButton('Add a photo');
     await pressButton('Take a photo');
     screen.unmount();

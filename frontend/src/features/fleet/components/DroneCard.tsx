@@ -49,13 +49,12 @@ function DroneStats({ drone }: { drone: FleetDrone }) {
   );
 }
 
-export function DroneCard({
-  entry,
-  onPress,
-}: {
+interface DroneCardProps {
   entry: RecordEntry<'drones'> & { record: FleetDrone };
   onPress: () => void;
-}) {
+}
+
+export function DroneCard({ entry, onPress }: DroneCardProps) {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const drone = entry.record;
@@ -77,11 +76,11 @@ export function DroneCard({
         <DroneStats drone={drone} />
       </View>
       {drone.registrationNo !== null && (
-        <View style={tw`flex-row items-center gap-3 bg-surfaceRaised px-4 py-2.5`}>
+        <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 bg-surfaceRaised px-4 py-2.5`}>
           <Text variant="secondary" color="textMuted">
             {t('fleet.registration')}
           </Text>
-          <Text variant="bodyStrong" style={tw`min-w-0 flex-1 text-right`}>
+          <Text variant="bodyStrong" style={tw`max-w-full`}>
             {drone.registrationNo}
           </Text>
         </View>

@@ -3,13 +3,11 @@ import { useMemo } from 'react';
 import { useRecords } from '@/features/offline/hooks/use-records';
 import type { Drone, DroneModel } from '@/services/api-schema.gen';
 
-import { getModelName } from '../drone-catalogue';
 import { useDroneModels } from './use-drone-models';
 
 export interface FleetDrone extends Drone {
   /** Null for a custom build, and until the catalogue has loaded. */
   model: DroneModel | null;
-  modelName: string | null;
 }
 
 /** Returns the user's drones with their catalogue models and pending edits applied. A guest has none. */
@@ -20,7 +18,7 @@ export function useDrones() {
     const modelsById = new Map<string | null, DroneModel>(models?.map((model) => [model.id, model]));
     return records.entries.map((entry) => {
       const model = modelsById.get(entry.record.modelId) ?? null;
-      const record: FleetDrone = { ...entry.record, model, modelName: model && getModelName(model) };
+      const record: FleetDrone = { ...entry.record, model };
       return { ...entry, record };
     });
   }, [records.entries, models]);

@@ -14,6 +14,7 @@ export function DroneFormScreen({ route }: RootScreenProps<'DroneForm'>) {
     <RecordFormScreen
       title={t(isNew ? 'fleet.add' : 'fleet.edit')}
       isBusy={form.formState.isSubmitting || photo.isProcessing}
+      hasErrors={Object.keys(form.formState.errors).length > 0}
       onSave={submit}
       deletion={isNew ? undefined : { label: t('fleet.delete'), onPress: confirmAndDelete }}
     >

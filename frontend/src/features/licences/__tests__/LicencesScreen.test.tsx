@@ -9,12 +9,15 @@ import type { Licence } from '@/services/api-schema.gen';
 import { addCalendarDays, toCalendarDate } from '@/services/calendar-date';
 import { usePreferencesStore } from '@/services/preferences';
 import { buildDrone } from '@test/account-builders';
+import { apiMock } from '@test/api-mock';
 import { pickValue } from '@test/fake-date-picker';
 import { createFakeNotificationAdapter } from '@test/fake-notification-adapter';
+import { createMemoryFileStore } from '@test/memory-file-store';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp } from '@test/render-app';
 import { renderSignedInApp } from '@test/signed-in-app';
 import { mockTimeZone, TEST_TIME_ZONES } from '@test/time-zone';
+import { typeInto } from '@test/type-into';
 import { buildLicence } from '@test/wallet-builders';
 
 const getDateFromToday = (dayCount: number) => addCalendarDays(toCalendarDate(new Date()), dayCount);
@@ -32,8 +35,8 @@ async function openLicences(
 async function fillNewLicence(issuedOn: string, expiresOn: string) {
   await pressButton('Add licence');
   fireEvent.press(screen.getByRole('radio', { name: 'Insurance' }));
-  fireEvent.changeText(screen.getByLabelText('Issuing authority'), 'Alpine Mutual');
-  fireEvent.changeText(screen.getByLabelText('Number'), 'LI-77');
+  await typeInto('Issuing authority', 'Alpine Mutual');
+  await typeInto('Number', 'LI-77');
   pickValue('Issue date', issuedOn);
   pickValue('Expiry date', expiresOn);
 }
@@ -81,6 +84,13 @@ describe('the form', () => {
     expect(server.list('licences')).toEqual([]);
   });
 
+  it('points from the Save button to an error that can be off screen', async () => {
+    await openLicences([]);
+    await fillNewLicence('2026-03-01', '2026-02-28');
+    await pressButton('Save');
+    expect(screen.getByText('Check the marked fields.')).toBeOnTheScreen();
+  });
+
   it('clears the date error when the issue date is corrected', async () => {
     await openLicences([]);
     await fillNewLicence('2026-03-01', '2026-02-28');
@@ -115,6 +125,15 @@ describe('scans', () => {
     await pressButton(/View scan/);
     expect(await screen.findByLabelText('Scan')).toBeOnTheScreen();
   });
+
+  it('repeats a failed download on Retry', async () => {
+    const files = createMemoryFileStore();
+    files.download.mockRejectedValueOnce(new Error('connection reset'));
+    await renderSignedInApp({ dependencies: { files } });
+    await openScreen('Attachment', { file: { id: 'scan-1', purpose: 'licence_scan', contentType: 'image/jpeg' } });
+    await pressButton('Retry');
+    expect(await screen.findByLabelText('Scan')).toBeOnTheScreen();
+  });
 });
 
 describe('the papers', () => {
@@ -134,6 +153,15 @@ describe('the papers', () => {
     for (const text of ['Test pilot', 'GBR-OP-1234', 'Travel Mini', 'SN-42']) {
       expect(await screen.findByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('does not claim that no licence is saved when the list never loaded', async () => {
+    apiMock.onGet('/licences').networkErrorOnce();
+    await renderSignedInApp({ records: { drones: [buildDrone()] } });
+    apiMock.onGet('/licences').networkError();
+    await openScreen('Papers');
+    expect(await screen.findAllByText('Not on this phone yet')).toHaveLength(3);
+    expect(screen.queryByText('None saved')).toBeNull();
   });
 
   it('stays light in the dark scheme', async () => {

@@ -8,15 +8,15 @@ import type { FleetDrone } from '@/features/fleet/hooks/use-drones';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Identifier } from './Identifier';
+
 function DroneIdentifier({ label, value }: { label: string; value: string | null }) {
   const { tw } = useTheme();
   if (value === null) return null;
   return (
     <View style={tw`mt-2`}>
       <Text color="textMuted">{label}</Text>
-      <Text selectable variant="title">
-        {value}
-      </Text>
+      <Identifier>{value}</Identifier>
     </View>
   );
 }

@@ -62,12 +62,10 @@ export function LicenceCard({ entry, today, onPress }: LicenceCardProps) {
     <Card testID="licence-card">
       <Touchable accessibilityHint={t('licences.edit')} onPress={onPress}>
         <LicenceFace licence={licence} />
-        <View style={tw`flex-row items-center gap-2 px-4 py-2.5`}>
-          <View style={tw`flex-1 flex-row flex-wrap gap-1.5`}>
-            <Badge {...badge} />
-            <SyncBadge entry={entry} />
-          </View>
-          <Text variant="secondary" color="textMuted">
+        <View style={tw`flex-row flex-wrap items-center gap-1.5 px-4 py-2.5`}>
+          <Badge {...badge} />
+          <SyncBadge entry={entry} />
+          <Text variant="secondary" color="textMuted" style={tw`ml-auto`}>
             {status === 'notYetValid' ? startText : endText}
           </Text>
         </View>

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Licence } from '@/services/api-schema.gen';
 
 import { useLicenceStatus } from '../hooks/use-licence-status';
+import { Identifier } from './Identifier';
 import { ViewScanRow } from './ViewScanRow';
 
 export function LicencePaper({ licence, today }: { licence: Licence; today: string }) {
@@ -23,9 +24,7 @@ export function LicencePaper({ licence, today }: { licence: Licence; today: stri
   return (
     <Card>
       <View style={tw`gap-0.5 px-4 py-3`}>
-        <Text selectable variant={licence.type === 'registration' ? 'display' : 'title'}>
-          {licence.number}
-        </Text>
+        <Identifier variant={licence.type === 'registration' ? 'display' : 'title'}>{licence.number}</Identifier>
         <Text variant="bodyLarge">{licence.authority}</Text>
       </View>
       <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 bg-${tone}/8 px-4 py-2.5`}>

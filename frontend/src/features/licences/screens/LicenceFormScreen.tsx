@@ -14,6 +14,7 @@ export function LicenceFormScreen({ route }: RootScreenProps<'LicenceForm'>) {
     <RecordFormScreen
       title={t(isNew ? 'licences.add' : 'licences.edit')}
       isBusy={form.formState.isSubmitting || scan.isProcessing}
+      hasErrors={Object.keys(form.formState.errors).length > 0}
       onSave={submit}
       deletion={isNew ? undefined : { label: t('licences.delete'), onPress: confirmAndDelete }}
     >

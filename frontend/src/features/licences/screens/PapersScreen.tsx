@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { ListSkeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { ICON_SIZES } from '@/constants/theme';
@@ -23,9 +24,27 @@ import { useToday } from '../hooks/use-today';
 import { LICENCE_ICONS } from '../licence-types';
 import { groupPapers } from '../papers';
 
-function PapersSection({ title, icon: Icon, children }: { title: string; icon: LucideIcon; children: ReactNode[] }) {
-  const { tw, colors } = useTheme();
+interface PapersSectionProps {
+  title: string;
+  icon: LucideIcon;
+  /** The result of `useRecords`. */
+  records: { isLoading: boolean; error: unknown };
+  children: ReactNode[];
+}
+
+/** "None saved" would misinform an inspector while the list is unknown. */
+function EmptySection({ records }: Pick<PapersSectionProps, 'records'>) {
   const { t } = useTranslation();
+  if (records.isLoading) return <ListSkeleton rowCount={1} />;
+  return (
+    <Text variant="bodyLarge" color="textMuted">
+      {t(records.error ? 'licences.papers.notLoaded' : 'licences.papers.none')}
+    </Text>
+  );
+}
+
+function PapersSection({ title, icon: Icon, records, children }: PapersSectionProps) {
+  const { tw, colors } = useTheme();
   return (
     <View style={tw`gap-2`}>
       <View style={tw`flex-row items-center gap-2`}>
@@ -34,13 +53,7 @@ function PapersSection({ title, icon: Icon, children }: { title: string; icon: L
           {title}
         </Text>
       </View>
-      {children.length > 0 ? (
-        children
-      ) : (
-        <Text variant="bodyLarge" color="textMuted">
-          {t('licences.papers.none')}
-        </Text>
-      )}
+      {children.length > 0 ? children : <EmptySection records={records} />}
     </View>
   );
 }
@@ -50,8 +63,8 @@ function Papers() {
   const { t } = useTranslation();
   const today = useToday();
   const user = useCurrentUser();
-  const { licences } = useLicences();
-  const { drones } = useDrones();
+  const licenceRecords = useLicences();
+  const droneRecords = useDrones();
   return (
     <ScreenScrollView contentContainerStyle={tw`gap-5`}>
       {user && (
@@ -60,19 +73,20 @@ function Papers() {
           <Text variant="display">{user.displayName}</Text>
         </View>
       )}
-      {groupPapers(licences, today).map((section) => (
+      {groupPapers(licenceRecords.licences, today).map((section) => (
         <PapersSection
           key={section.type}
           title={t(`licences.papers.sections.${section.type}`)}
           icon={LICENCE_ICONS[section.type]}
+          records={licenceRecords}
         >
           {section.licences.map((licence) => (
             <LicencePaper key={licence.id} licence={licence} today={today} />
           ))}
         </PapersSection>
       ))}
-      <PapersSection title={t('licences.papers.drones')} icon={DroneIcon}>
-        {drones.map((drone) => (
+      <PapersSection title={t('licences.papers.drones')} icon={DroneIcon} records={droneRecords}>
+        {droneRecords.drones.map((drone) => (
           <DronePaper key={drone.id} drone={drone} />
         ))}
       </PapersSection>

@@ -31,7 +31,12 @@ function AttachmentPreview({ file, label }: { file: MediaFile; label: string }) 
   }
   return (
     <Touchable aria-label={label} onPress={() => viewAttachment(file)}>
-      <MediaImage mediaId={file.id} purpose={file.purpose} style={tw`h-44`} />
+      <MediaImage
+        mediaId={file.id}
+        purpose={file.purpose}
+        contentFit={file.purpose === 'licence_scan' ? 'contain' : 'cover'}
+        style={tw`h-44 bg-surfaceRaised`}
+      />
     </Touchable>
   );
 }

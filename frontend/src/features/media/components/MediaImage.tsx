@@ -18,6 +18,8 @@ interface MediaImageProps extends Partial<MediaRequest> {
   contentFit?: ImageContentFit;
   /** The text for screen readers. Without it, the image is decorative. */
   label?: string;
+  /** Replaces the image while its file is looked up or downloaded. */
+  placeholder?: ReactNode;
   /** Replaces the image when no source loads. */
   fallback?: ReactNode;
 }
@@ -41,6 +43,7 @@ export function MediaImage({
   style,
   contentFit = 'cover',
   label = '',
+  placeholder,
   fallback = <MissingImage />,
 }: MediaImageProps) {
   const { tw } = useTheme();
@@ -67,7 +70,7 @@ export function MediaImage({
           style={tw`h-full w-full`}
         />
       )}
-      {sources && !source && fallback}
+      {!source && (sources ? fallback : placeholder)}
     </View>
   );
 }

@@ -46,7 +46,7 @@ export function useMediaPicker(purpose: MediaPurpose) {
     [dependencies, purpose],
   );
 
-  const recoverPickedMedia = useCallback((limit = 6) => pickMedia({ source: 'interrupted', limit }), [pickMedia]);
+  const recoverPickedMedia = useCallback((limit: number) => pickMedia({ source: 'interrupted', limit }), [pickMedia]);
 
   return { pickMedia, recoverPickedMedia, isProcessing };
 }

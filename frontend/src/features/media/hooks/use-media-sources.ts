@@ -8,6 +8,8 @@ import { useRecordStore } from '@/features/offline/store';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { MediaPurpose } from '@/services/api-schema.gen';
+import { runInBackground } from '@/services/logger';
+import { queryClient } from '@/services/query-client';
 
 import { getMediaUrl, getSpotThumbnailPath, JPEG_TYPE } from '../media-file';
 
@@ -33,6 +35,11 @@ async function findLocalUris(files: FileStore, { mediaId, purpose, isPublic }: M
     accountUri: media ? await files.getUri(media.getPath(file)) : null,
     thumbnailUri: isSpotPhoto ? await files.getUri(getSpotThumbnailPath(mediaId)) : null,
   };
+}
+
+/** Looks up the sources of `mediaId` again, which repeats a failed download. */
+export function reloadMediaSources(mediaId: string): void {
+  runInBackground('reload media', queryClient.resetQueries({ queryKey: ['media', mediaId] }));
 }
 
 /** Lists the sources of an image, best first. Returns null while the phone's copies are being looked up. */

@@ -27,7 +27,7 @@ export function RefusedEditNotice({ entry, onEdit }: { entry: RecordEntry; onEdi
         <View style={tw`flex-1`}>
           <Text variant="label">{t(`offline.notSaved.${entry.collection}`)}</Text>
           <Text variant="secondary" color="textMuted">
-            {getRefusalMessage(entry.refusal)}
+            {getRefusalMessage(entry.collection, entry.refusal)}
           </Text>
         </View>
       </View>
