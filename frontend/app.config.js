@@ -11,7 +11,32 @@ if (process.env.APP_ENV === 'production') {
   const requiredNames = ['GOOGLE_MAPS_IOS_API_KEY', 'GOOGLE_MAPS_ANDROID_API_KEY', 'EXPO_PUBLIC_API_URL'];
   const missingNames = requiredNames.filter((name) => !process.env[name]);
   if (missingNames.length > 0) throw new Error(`APP_ENV=production requires ${missingNames.join(', ')}`);
+  // Both systems block plain HTTP in a release build.
+  if (!process.env.EXPO_PUBLIC_API_URL.startsWith('https://')) {
+    throw new Error(`APP_ENV=production requires an HTTPS EXPO_PUBLIC_API_URL, got ${process.env.EXPO_PUBLIC_API_URL}`);
+  }
 }
+
+/** These come from Expo's template, expo-brightness, and the push and launcher badge libraries of expo-notifications. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_SETTINGS',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 /** The path is relative to frontend/ and to dev/ alike, so both projects share this configuration. */
 const getAssetPath = (fileName) => `../frontend/assets/${fileName}`;
@@ -48,7 +73,7 @@ module.exports = {
       monochromeImage: getAssetPath('monochrome-icon.png'),
       backgroundColor: BRAND_BACKGROUND,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.WRITE_SETTINGS'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   extra: { hasMapsApiKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) } },
   locales: { fr: { ios: permissionTexts.fr }, de: { ios: permissionTexts.de } },

@@ -2,6 +2,9 @@ import * as Sentry from '@sentry/react-native';
 
 import type { CrashReporter } from './crash-reporter';
 
+/** The iOS SDK reads this option from those of `init`, whose type in @sentry/react-native 7 omits it. */
+const IOS_OPTIONS = { enableNetworkBreadcrumbs: false };
+
 export function createSentryCrashReporter(dsn: string | undefined): CrashReporter {
   Sentry.init({
     dsn,
@@ -9,6 +12,8 @@ export function createSentryCrashReporter(dsn: string | undefined): CrashReporte
     sendDefaultPii: false,
     // Breadcrumbs contain request URLs, and those contain positions and search text.
     maxBreadcrumbs: 0,
+    ...IOS_OPTIONS,
+    enableAutoPerformanceTracing: false,
     attachScreenshot: false,
     attachViewHierarchy: false,
     enableCaptureFailedRequests: false,
