@@ -6,6 +6,7 @@ import type { Drone, DroneInput, Licence, LicenceInput, Spot, SpotList } from '@
 
 import { API_URL, type Account } from './api';
 import { openApp, openTab } from './app';
+import { pressButton } from './buttons';
 import { signIn } from './session';
 
 /** Without a position the app starts on the world map, which loads every spot. */
@@ -17,9 +18,14 @@ export const PDF_FILE = {
   buffer: Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n'),
 };
 
-export async function createDrone({ api }: Account, fields: Partial<DroneInput> = {}): Promise<Drone> {
+/** Creates a drone, or replaces the one with `id` as another device would. */
+export async function createDrone(
+  { api }: Account,
+  fields: Partial<DroneInput> = {},
+  id: string = randomUUID(),
+): Promise<Drone> {
   const input = { nickname: 'Travel Mini', weightG: 249, updatedAt: new Date().toISOString(), ...fields };
-  return (await api.put<Drone>(`/drones/${randomUUID()}`, input)).data;
+  return (await api.put<Drone>(`/drones/${id}`, input)).data;
 }
 
 export async function createLicence({ api }: Account, fields: Partial<LicenceInput> = {}): Promise<Licence> {
@@ -36,6 +42,10 @@ export async function listLicences({ api }: Account): Promise<Licence[]> {
   return (await api.get('/licences')).data.items;
 }
 
+export async function listNicknames(account: Account): Promise<string[]> {
+  return (await listDrones(account)).map((drone) => drone.nickname);
+}
+
 /** Lists the catalogue spots of Switzerland and its borders. */
 export async function listAlpineSpots({ api }: Account): Promise<[Spot, ...Spot[]]> {
   const { items } = (await api.get<SpotList>('/spots', { params: { bbox: '6,45.8,10.5,47.8' } })).data;
@@ -44,10 +54,23 @@ export async function listAlpineSpots({ api }: Account): Promise<[Spot, ...Spot[
   return [firstSpot, ...otherSpots];
 }
 
-export async function openSignedInTab(page: Page, account: Account, tab: Parameters<typeof openTab>[1]) {
-  await signIn(page, account);
+export async function openAppOnTab(page: Page, tab: Parameters<typeof openTab>[1]) {
   await openApp(page, { position: EMPTY_AREA });
   await openTab(page, tab);
+}
+
+export async function openSignedInTab(page: Page, account: Account, tab: Parameters<typeof openTab>[1]) {
+  await signIn(page, account);
+  await openAppOnTab(page, tab);
+}
+
+/** Goes offline and renames the only drone of the Fleet tab, which must be open. */
+export async function renameDroneOffline(page: Page, nickname: string) {
+  await page.getByTestId('drone-card').click();
+  await page.context().setOffline(true);
+  await page.getByLabel('Nickname').fill(nickname);
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
 }
 
 /** A browser cannot load the app while it is offline, so the API is blocked for the reload. */
