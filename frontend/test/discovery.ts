@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { MapPoint, MapViewProps } from '@/adapters/map/map-adapter';
 import { computeViewport } from '@/adapters/map/map-camera';
 import { isPointInBounds } from '@/features/map/geometry';
 import type { Spot } from '@/services/api-schema.gen';
+import { queryClient } from '@/services/query-client';
 
 import { buildCountryRule, buildZoneList } from './airspace-fixtures';
 import { apiMock } from './api-mock';
@@ -36,8 +37,12 @@ export async function panMap(center: MapPoint, zoom: number): Promise<void> {
   await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+/** Unmounts the app, discards its queries and makes every request fail. Only its files and storage remain. */
+export function quitAndDisconnect(): void {
+  screen.unmount();
+  queryClient.clear();
+  apiMock.reset();
+  apiMock.onAny().networkError();
 }
 
 export function countRequests(url: string): number {

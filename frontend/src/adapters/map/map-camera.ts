@@ -6,6 +6,8 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 /** Limits the zoom when the bounds to fit are a single point or nearly one. */
 const MAX_FIT_ZOOM = 16;
+/** In points. */
+const MARKER_RADIUS = 14;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 const MAX_MERCATOR_LATITUDE = 85.0511;
@@ -34,6 +36,11 @@ export function normalizePoint({ lat, lng }: MapPoint): MapPoint {
 /** Returns the ground distance of one screen point at the centre of `camera`. */
 export function computeMetresPerPoint({ center, zoom }: MapCamera): number {
   return (EQUATOR_LENGTH_M * Math.cos(center.lat * RADIANS_PER_DEGREE)) / (WORLD_SIZE_AT_ZOOM_0 * 2 ** zoom);
+}
+
+/** Returns the ground distance within which a point counts as being on a marker at the centre of `camera`. */
+export function computeSnapDistanceM(camera: MapCamera): number {
+  return MARKER_RADIUS * computeMetresPerPoint(camera);
 }
 
 /** Returns the Web Mercator y of `lat`: 0 at the north edge of the world, 1 at the south edge. */

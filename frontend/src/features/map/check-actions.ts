@@ -7,7 +7,7 @@ import { useMapStore } from './store';
 export function openCheck(point: CheckedPoint): void {
   if (point.origin !== 'spot') clearSelectedSpot();
   centerCamera(point, POINT_ZOOM, point.origin === 'position' ? 'device' : 'free');
-  useMapStore.setState({ checkedPoint: point });
+  useMapStore.setState({ checkedPoint: point, areLayersOpen: false });
 }
 
 export function checkChosenPoint({ lat, lng }: MapPoint): void {

@@ -18,6 +18,7 @@ interface MapState {
   /** The location banner stays hidden while the status is this one. */
   dismissedLocationStatus: LocationStatus | null;
   layer: MapLayer;
+  areLayersOpen: boolean;
 }
 
 export const useMapStore = create<MapState>()(() => ({
@@ -28,6 +29,7 @@ export const useMapStore = create<MapState>()(() => ({
   checkedPoint: null,
   dismissedLocationStatus: null,
   layer: 'standard',
+  areLayersOpen: false,
 }));
 
 /** Returns null until the first camera target is known, so that start-up does not load the whole world. */

@@ -1,7 +1,8 @@
 import type { FileStore } from '@/adapters/files/file-store';
 import type { MapPoint } from '@/adapters/map/map-adapter';
 import { sortByDistance, WORLD_BOUNDS } from '@/features/map/geometry';
-import { listOfflinePlaces, listOfflineSpotAreas } from '@/features/spots/offline-content';
+import { listRegionPlaces } from '@/features/regions/region-reader';
+import { listOfflineSpotAreas } from '@/features/spots/offline-content';
 import { mergeSpotAreas } from '@/features/spots/spot-area';
 import type { SearchResult } from '@/services/api-schema.gen';
 import { foldText } from '@/services/fold-text';
@@ -28,7 +29,7 @@ export function createSearchEntry(result: SearchResult): SearchEntry {
 export async function loadSearchEntries(files: FileStore): Promise<SearchEntry[]> {
   const [areas, places] = await Promise.all([
     listOfflineSpotAreas(files, WORLD_BOUNDS),
-    listOfflinePlaces(files, WORLD_BOUNDS),
+    listRegionPlaces(files, WORLD_BOUNDS),
   ]);
   const spotEntries = mergeSpotAreas(areas).map(({ id, name, countryCode, lat, lng }) =>
     createSearchEntry({ type: 'spot', id, name, region: null, countryCode, lat, lng }),

@@ -35,6 +35,15 @@ export function findSpotInAreas(areas: readonly SpotArea[], spotId: string): Spo
   return mergeSpotAreas(areas.map((area) => ({ ...area, spots: area.spots.filter(({ id }) => id === spotId) })))[0];
 }
 
+/** Returns the oldest fetch time of the complete areas at the corners of `bounds`, or null when a corner has none. */
+export function findCoverageTimeMs(areas: readonly SpotArea[], { west, south, east, north }: Bounds): number | null {
+  const corners = [south, north].flatMap((lat) => [west, east].map((lng) => ({ lat, lng })));
+  const times = corners.flatMap(
+    (corner) => areas.find((area) => area.isComplete && isPointInBounds(corner, area.bounds))?.fetchedAtMs ?? [],
+  );
+  return times.length === corners.length ? Math.min(...times) : null;
+}
+
 /** Wraps a spot that was fetched alone, so that it is cached like a tile. */
 export function createSingleSpotArea({ coverage, ...spot }: SpotSnapshot): SpotArea {
   const bounds = { west: spot.lng, south: spot.lat, east: spot.lng, north: spot.lat };

@@ -61,6 +61,14 @@ export function createOfflineAreasQuery(files: FileStore, bounds: Bounds) {
   });
 }
 
+/** Fetches the displayed spots again, and every failed query, because a verdict also needs the rules and the zones. */
+export function refetchSpots(): Promise<void> {
+  return queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ queryKey, state }) => queryKey[0] === 'spots' || state.status === 'error',
+  });
+}
+
 function isTileReusable(tile: Bounds): boolean {
   const query = queryClient.getQueryCache().find<SpotArea>({ queryKey: getTileKey(tile) });
   return query?.state.data?.isComplete === true && !query.isStaleByTime(TILE_STALE_TIME_MS);

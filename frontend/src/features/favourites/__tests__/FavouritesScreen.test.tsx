@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import type { Favourite, Spot } from '@/services/api-schema.gen';
+import { queryClient } from '@/services/query-client';
+import { buildCountryRule } from '@test/airspace-fixtures';
 import { apiMock } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp, setOnline } from '@test/render-app';
@@ -75,4 +77,15 @@ it('opens the Paywall for the sixth favourite', async () => {
   await openSpotDetail();
   await pressButton('Save to favourites');
   expect(navigationRef.getCurrentRoute()?.name).toBe('Paywall');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+});
+
+it('opens a favourite with the verdict of its row when the request for the spot fails', async () => {
+  apiMock.onGet('/country-rules').reply(200, { items: [buildCountryRule()] });
+  apiMock.onGet(`/spots/${SPOT.id}`).networkError();
+  await renderSignedInApp({ records: { favourites: [buildFavourite(SPOT)] }, publishedCountryCodes: ['CH'] });
+  await openScreen('Favourites');
+  await screen.findByText('Allowed');
+  await pressButton(/Raven Ridge/);
+  expect(await screen.findByText('Allowed up to 120 m')).toBeOnTheScreen();
 });

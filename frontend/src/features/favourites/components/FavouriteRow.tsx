@@ -13,6 +13,7 @@ import type { RecordEntry } from '@/features/offline/apply-pending-edits';
 import { SyncBadge } from '@/features/offline/components/SyncBadge';
 import { getEntryCoverage } from '@/features/offline/entry-coverage';
 import { SpotRow } from '@/features/spots/components/SpotRow';
+import { useSpotWithLaterZones } from '@/features/spots/hooks/use-later-zones';
 import type { Spot } from '@/services/api-schema.gen';
 
 import { removeFavourite } from '../favourites';
@@ -26,7 +27,7 @@ interface FavouriteRowProps {
 
 function PublishedSpotRow({ entry, fetchedAtMs, spot }: FavouriteRowProps & { spot: Spot }) {
   const position = useDevicePosition();
-  const verdict = useSpotVerdict({ ...spot, coverage: getEntryCoverage(entry, fetchedAtMs) });
+  const verdict = useSpotVerdict(useSpotWithLaterZones({ ...spot, coverage: getEntryCoverage(entry, fetchedAtMs) }));
   return (
     <SpotRow
       spot={spot}

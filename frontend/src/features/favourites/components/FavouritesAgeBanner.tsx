@@ -2,6 +2,7 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Text } from '@/components/Text';
 import { useCurrentTimeMs } from '@/features/legality/hooks/use-current-time';
 import { HOUR_MS } from '@/features/legality/time-units';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -13,6 +14,12 @@ export function FavouritesAgeBanner({ fetchedAtMs }: { fetchedAtMs: number }) {
   const { formatDateTime } = useFormatter();
   const isOnline = useIsOnline();
   const ageMs = useCurrentTimeMs() - fetchedAtMs;
-  if (isOnline && ageMs < HOUR_MS) return null;
-  return <Banner icon={ClockIcon} message={t('favourites.dataAge', { date: formatDateTime(fetchedAtMs) })} />;
+  const message = t('favourites.dataAge', { date: formatDateTime(fetchedAtMs) });
+  if (isOnline) return ageMs < HOUR_MS ? null : <Banner icon={ClockIcon} message={message} />;
+  // The list's offline banner is directly above.
+  return (
+    <Text variant="secondary" color="textMuted">
+      {message}
+    </Text>
+  );
 }

@@ -4,7 +4,7 @@ import type { FileStore } from '@/adapters/files/file-store';
 import type { MapPoint } from '@/adapters/map/map-adapter';
 import { getBoundsAround } from '@/features/legality/geodesy';
 import { sortByDistance } from '@/features/map/geometry';
-import { listOfflinePlaces } from '@/features/spots/offline-content';
+import { listRegionPlaces } from '@/features/regions/region-reader';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { ApiError } from '@/services/api-error';
 import type { Address } from '@/services/api-schema.gen';
@@ -15,7 +15,7 @@ import { fetchAddress } from '../services/location.api';
 const MAX_TOWN_DISTANCE_M = 100_000;
 
 async function findOfflineAddress(files: FileStore, point: MapPoint): Promise<Address | null> {
-  const places = await listOfflinePlaces(files, getBoundsAround(point, MAX_TOWN_DISTANCE_M));
+  const places = await listRegionPlaces(files, getBoundsAround(point, MAX_TOWN_DISTANCE_M));
   const [nearest] = sortByDistance(places, point);
   if (!nearest || nearest.distanceM > MAX_TOWN_DISTANCE_M) return null;
   return { countryCode: nearest.item.countryCode, place: nearest.item, distanceM: Math.round(nearest.distanceM) };

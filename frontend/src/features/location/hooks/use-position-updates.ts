@@ -11,7 +11,8 @@ import { useLocationStore } from '../store';
  * settings), and follows it while `shouldWatch` is true.
  */
 export function usePositionUpdates(shouldWatch: boolean): void {
-  const hasPosition = useLocationStore((state) => state.position !== null);
+  // Without a data connection the first fix can take minutes, so it is still awaited after the timeout.
+  const canWatch = useLocationStore(({ status, position }) => position !== null || status === 'timedOut');
 
   useEffect(() => {
     void refreshPosition({ shouldPrompt: true });
@@ -23,7 +24,7 @@ export function usePositionUpdates(shouldWatch: boolean): void {
   }, []);
 
   useEffect(() => {
-    if (!shouldWatch || !hasPosition) return;
+    if (!shouldWatch || !canWatch) return;
     const subscription = watchPosition();
     runInBackground('watch position', subscription);
     return () =>
@@ -31,5 +32,5 @@ export function usePositionUpdates(shouldWatch: boolean): void {
         'stop watching position',
         subscription.then((started) => started.remove()),
       );
-  }, [shouldWatch, hasPosition]);
+  }, [shouldWatch, canWatch]);
 }

@@ -1,4 +1,4 @@
-import { offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
+import { buildZone, offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
 
 import { convertPositionToCheckedPoint, findCheckTarget, updatePositionCheck } from '../check-target';
 
@@ -18,15 +18,33 @@ it('returns the map centre when the same offset is visible at a closer zoom', ()
 
 it('returns the selected spot when the map is centred on it', () => {
   const spot = { ...SWISS_POINT, name: 'Raven Ridge' };
+  const spotZones = { zones: [buildZone()], coverage: null };
 
-  expect(findCheckTarget({ center: SWISS_POINT, zoom: 12 }, null, spot)).toEqual({ ...spot, origin: 'spot' });
+  expect(findCheckTarget({ center: SWISS_POINT, zoom: 12 }, null, { ...spot, ...spotZones })).toEqual({
+    ...spot,
+    origin: 'spot',
+    spotZones,
+  });
 });
 
 describe('updatePositionCheck', () => {
   const checked = convertPositionToCheckedPoint(POSITION);
 
   it('keeps the point for a move within the accuracy radius', () => {
-    expect(updatePositionCheck(checked, { ...POSITION, point: offsetPoint(SWISS_POINT, 30) })).toBe(checked);
+    expect(updatePositionCheck(checked, { ...POSITION, point: offsetPoint(SWISS_POINT, 30) })).toMatchObject(
+      SWISS_POINT,
+    );
+  });
+
+  it('widens the accuracy radius to contain that of the moved position', () => {
+    expect(updatePositionCheck(checked, { ...POSITION, point: offsetPoint(SWISS_POINT, 30) })?.accuracyM).toBeCloseTo(
+      70,
+      0,
+    );
+  });
+
+  it('returns the same check for a position whose accuracy radius it contains', () => {
+    expect(updatePositionCheck(checked, { point: offsetPoint(SWISS_POINT, 5), accuracyM: 30 })).toBe(checked);
   });
 
   it('follows a move beyond the accuracy radius', () => {

@@ -15,18 +15,26 @@ import { MapLegend } from './MapLegend';
 const HEIGHT_FRACTION = 0.86;
 const LAYERS: MapLayer[] = ['standard', 'satellite'];
 
-export function LayersSheet({ onClose }: { onClose: () => void }) {
+const closeLayers = () => useMapStore.setState({ areLayersOpen: false });
+
+export function LayersSheet() {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const selectedLayer = useMapStore((state) => state.layer);
   return (
-    <Sheet label={t('map.layers.title')} heightFraction={HEIGHT_FRACTION} onClose={onClose}>
+    <Sheet label={t('map.layers.title')} heightFraction={HEIGHT_FRACTION} onClose={closeLayers}>
       <View>
         <View style={tw`flex-row items-center`}>
           <Text role="heading" variant="title" style={tw`flex-1`}>
             {t('map.layers.title')}
           </Text>
-          <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
+          <IconButton
+            icon={XIcon}
+            color="textMuted"
+            label={t('common.close')}
+            onPress={closeLayers}
+            style={tw`-mr-2`}
+          />
         </View>
         <ChoiceChips
           values={LAYERS}

@@ -20,17 +20,17 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { openCheck } from '../check-actions';
 import { usePositionCheck } from '../hooks/use-position-check';
+import { useMapStore } from '../store';
 
 interface MapControlsProps {
   /** Null while the app still waits for the first position. */
   checkTarget: CheckedPoint | null;
   selectedSpot: DisplayedSpot | undefined;
-  onOpenLayers: () => void;
   /** Reports the height that the main button and the card cover at the bottom of the map. */
   onHeightChange: (height: number) => void;
 }
 
-export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightChange }: MapControlsProps) {
+export function MapControls({ checkTarget, selectedSpot, onHeightChange }: MapControlsProps) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const position = useDevicePosition();
@@ -41,7 +41,12 @@ export function MapControls({ checkTarget, selectedSpot, onOpenLayers, onHeightC
   return (
     <View pointerEvents="box-none" style={tw`absolute inset-x-4 bottom-0`}>
       <View pointerEvents="box-none" style={tw`gap-3 self-end pb-2`}>
-        <IconButton icon={LayersIcon} variant="floating" label={t('map.layers.title')} onPress={onOpenLayers} />
+        <IconButton
+          icon={LayersIcon}
+          variant="floating"
+          label={t('map.layers.title')}
+          onPress={() => useMapStore.setState({ areLayersOpen: true })}
+        />
         <IconButton
           icon={MapPinPlusIcon}
           variant="floating"

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import FunnelXIcon from 'lucide-react-native/icons/funnel-x';
 import MapPinnedIcon from 'lucide-react-native/icons/map-pinned';
@@ -7,94 +6,81 @@ import ZoomInIcon from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { FLOATING_SHADOW, ICON_SIZES } from '@/constants/theme';
 import type { ViewportZones } from '@/features/legality/hooks/use-viewport-zones';
 import { LocationBanner } from '@/features/location/components/LocationBanner';
 import { useLocationStore } from '@/features/location/store';
+import { useIsRequestSlow } from '@/features/spots/hooks/use-is-request-slow';
 import type { ViewportSpots } from '@/features/spots/hooks/use-viewport-spots';
+import { refetchSpots } from '@/features/spots/spot-queries';
 import { clearFilters } from '@/features/spots/store';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 
 import { zoomOut } from '../camera';
 import { useMapStore } from '../store';
+import { MapNotice } from './MapNotice';
 
-interface NoticeProps {
-  icon: LucideIcon;
-  message: string;
-  action?: { label: string; onPress: () => unknown };
-}
-
-function Notice({ icon: Icon, message, action }: NoticeProps) {
-  const { tw, colors } = useTheme();
-  const pill = (
-    <View
-      role="status"
-      style={[tw`flex-row items-center gap-1.5 rounded-card bg-surfaceRaised px-3 py-1.5`, FLOATING_SHADOW]}
-    >
-      <Icon size={ICON_SIZES.small} color={colors.textMuted} style={tw`shrink-0`} />
-      <Text variant="secondary" style={tw`shrink`}>
-        {message}
-      </Text>
-      {action && (
-        <Text variant="label" color="accent" style={tw`ml-1`}>
-          {action.label}
-        </Text>
-      )}
-    </View>
-  );
-  return action ? (
-    <Touchable onPress={() => action.onPress()} style={tw`-my-1.5 min-h-11 max-w-full justify-center`}>
-      {pill}
-    </Touchable>
-  ) : (
-    pill
-  );
-}
+/** A fast response would otherwise flash a notice after every pan. */
+const LOADING_NOTICE_DELAY_MS = 600;
 
 function SpotsNotice({ spots }: { spots: ViewportSpots }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const isSlow = useIsRequestSlow(spots.isLoading, LOADING_NOTICE_DELAY_MS);
   if (spots.offlineDataAtMs !== null) {
-    return <Notice icon={CloudOffIcon} message={t('spots.offlineData', { date: formatDate(spots.offlineDataAtMs) })} />;
+    return (
+      <MapNotice icon={CloudOffIcon} message={t('spots.offlineData', { date: formatDate(spots.offlineDataAtMs) })} />
+    );
   }
-  if (spots.isLoading) return null;
+  if (spots.isLoading) return isSlow ? <MapNotice message={t('map.loadingSpots')} /> : null;
   if (spots.error) {
-    const action = { label: t('common.retry'), onPress: spots.refetch };
-    return <Notice icon={CloudOffIcon} message={t('spots.loadFailed')} action={action} />;
+    const action = { label: t('common.retry'), onPress: refetchSpots };
+    return <MapNotice icon={CloudOffIcon} message={t('spots.loadFailed')} action={action} />;
   }
-  if (spots.isTruncated) return <Notice icon={ZoomInIcon} message={t('spots.truncated')} />;
+  if (spots.isTruncated) return <MapNotice icon={ZoomInIcon} message={t('spots.truncated')} />;
   if (spots.areAllFilteredOut) {
     const action = { label: t('spots.clearFilters'), onPress: clearFilters };
-    return <Notice icon={FunnelXIcon} message={t('spots.filteredOutShort')} action={action} />;
+    return <MapNotice icon={FunnelXIcon} message={t('spots.filteredOutShort')} action={action} />;
   }
   if (spots.visibleSpots.length > 0) return null;
   const action = { label: t('spots.zoomOut'), onPress: zoomOut };
-  return <Notice icon={MapPinnedIcon} message={t('spots.emptyShort')} action={action} />;
+  return <MapNotice icon={MapPinnedIcon} message={t('spots.emptyShort')} action={action} />;
 }
 
 /** A map without zones must not read as free airspace, so every cause of a missing zone has a notice. */
 function ZonesNotice({ zones }: { zones: ViewportZones }) {
   const { t } = useTranslation();
-  if (zones.isZoomedOut) return <Notice icon={ZoomInIcon} message={t('map.zoomForZones')} />;
-  if (zones.isIncomplete) return <Notice icon={TriangleAlertIcon} message={t('map.zonesMissing')} />;
-  return zones.hasOmittedZones ? <Notice icon={ZoomInIcon} message={t('map.zoomForAllZones')} /> : null;
+  const isSlow = useIsRequestSlow(zones.isLoading, LOADING_NOTICE_DELAY_MS);
+  if (zones.isZoomedOut) return <MapNotice icon={ZoomInIcon} message={t('map.zoomForZones')} />;
+  if (zones.isIncomplete) {
+    const action = { label: t('common.retry'), onPress: refetchSpots };
+    return <MapNotice icon={TriangleAlertIcon} message={t('map.zonesMissing')} action={action} />;
+  }
+  if (isSlow) return <MapNotice message={t('map.loadingZones')} />;
+  return zones.hasOmittedZones ? <MapNotice icon={ZoomInIcon} message={t('map.zoomForAllZones')} /> : null;
 }
 
-export function MapNotices({ spots, zones }: { spots: ViewportSpots; zones: ViewportZones }) {
+interface MapNoticesProps {
+  spots: ViewportSpots;
+  zones: ViewportZones;
+  /** A small phone has no room for both the location banner and the card. */
+  isCardOpen: boolean;
+}
+
+export function MapNotices({ spots, zones, isCardOpen }: MapNoticesProps) {
   const { tw } = useTheme();
+  const { t } = useTranslation();
   const locationStatus = useLocationStore((state) => state.status);
   const isBannerDismissed = useMapStore((state) => state.dismissedLocationStatus === locationStatus);
+  const isCameraUnset = useMapStore((state) => state.cameraMode === 'initial');
   return (
     <View pointerEvents="box-none" style={tw`gap-2 px-4 pt-0.5`}>
-      {!isBannerDismissed && (
+      {!isBannerDismissed && !isCardOpen && (
         <LocationBanner onDismiss={() => useMapStore.setState({ dismissedLocationStatus: locationStatus })} />
       )}
       <View pointerEvents="box-none" style={tw`items-center gap-2`}>
         <ZonesNotice zones={zones} />
-        <SpotsNotice spots={spots} />
+        {isCameraUnset ? <MapNotice message={t('map.locating')} /> : <SpotsNotice spots={spots} />}
       </View>
     </View>
   );

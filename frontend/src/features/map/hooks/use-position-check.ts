@@ -15,7 +15,7 @@ export function usePositionCheck() {
     const position = await requestFreshPosition();
     setIsLocating(false);
     if (position) openCheck(convertPositionToCheckedPoint(position));
-    else useMapStore.setState({ dismissedLocationStatus: null });
+    else useMapStore.setState({ dismissedLocationStatus: null, selectedSpotId: null });
   }
 
   return { isLocating, checkPosition };

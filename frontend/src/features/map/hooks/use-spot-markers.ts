@@ -1,8 +1,7 @@
-import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MapMarker, MapPoint, MapViewport, PinMarker } from '@/adapters/map/map-adapter';
+import type { MapMarker, MapPoint, MapViewport } from '@/adapters/map/map-adapter';
 import { MAX_ZOOM } from '@/adapters/map/map-camera';
 import type { DisplayedSpot } from '@/features/spots/hooks/use-viewport-spots';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -10,25 +9,13 @@ import { playSelectionHaptic } from '@/services/haptics';
 import { moveCamera, selectSpot } from '../camera';
 import { closeCheck } from '../check-actions';
 import { createClusterIndex, listMarkerGroups } from '../clustering';
+import { createSpotPin } from '../spot-pin';
 
 interface SpotMarkerOptions {
   viewport: MapViewport | null;
   spots: DisplayedSpot[];
   selectedSpot: DisplayedSpot | undefined;
   checkedPoint: MapPoint | null;
-}
-
-function createPin(spot: DisplayedSpot, t: TFunction): PinMarker {
-  const isUnpublished = spot.status !== 'approved';
-  const labels = [spot.name, t(`legality.status.${spot.verdict.status}`), isUnpublished && t('map.unpublished')];
-  return {
-    type: 'pin',
-    id: spot.id,
-    point: { lat: spot.lat, lng: spot.lng },
-    verdict: spot.verdict.status,
-    isUnpublished,
-    accessibilityLabel: labels.filter(Boolean).join(', '),
-  };
 }
 
 /** Returns the markers of the Map tab and the handler for a press on one. */
@@ -39,13 +26,13 @@ export function useSpotMarkers({ viewport, spots, selectedSpot, checkedPoint }: 
   const markers = useMemo(() => {
     const groups = viewport ? listMarkerGroups(index, viewport) : [];
     const list = groups.flatMap((group): MapMarker[] => {
-      if (group.type === 'item') return group.item.id === selectedSpot?.id ? [] : [createPin(group.item, t)];
+      if (group.type === 'item') return group.item.id === selectedSpot?.id ? [] : [createSpotPin(group.item, t)];
       const { clusterId, point, count } = group;
       return [
         { type: 'cluster', id: String(clusterId), point, count, accessibilityLabel: t('map.cluster', { count }) },
       ];
     });
-    if (selectedSpot) list.push({ ...createPin(selectedSpot, t), isSelected: true });
+    if (selectedSpot) list.push({ ...createSpotPin(selectedSpot, t), isSelected: true });
     if (checkedPoint) {
       list.push({
         type: 'checkedPoint',

@@ -9,6 +9,7 @@ import { LegalitySheet, SHEET_HEIGHT_FRACTION } from '@/features/legality/compon
 import { useViewportZones } from '@/features/legality/hooks/use-viewport-zones';
 import { usePositionUpdates } from '@/features/location/hooks/use-position-updates';
 import { useDevicePosition } from '@/features/location/store';
+import { usePlannedTimeStore } from '@/features/planning/store';
 import { SearchPanel } from '@/features/search/components/SearchPanel';
 import { SpotFilterChips } from '@/features/spots/components/SpotFilterChips';
 import { useViewportSpots } from '@/features/spots/hooks/use-viewport-spots';
@@ -43,14 +44,15 @@ export function MapScreen() {
   const selectedSpotId = useMapStore((state) => state.selectedSpotId);
   const checkedPoint = useMapStore((state) => state.checkedPoint);
   const layer = useMapStore((state) => state.layer);
+  const areLayersOpen = useMapStore((state) => state.areLayersOpen);
+  const plannedAtMs = usePlannedTimeStore((state) => state.plannedAtMs);
   const [screenHeight, setScreenHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(INITIAL_CONTROLS_HEIGHT);
   const [lines, setLines] = useState<MapLine[]>([]);
-  const [areLayersOpen, setAreLayersOpen] = useState(false);
 
   const position = useDevicePosition();
-  const spots = useViewportSpots(viewport);
-  const zones = useViewportZones(viewport);
+  const spots = useViewportSpots(viewport, plannedAtMs);
+  const zones = useViewportZones(viewport, { plannedAtMs });
   const selectedSpot = spots.loadedSpots.find(({ id }) => id === selectedSpotId);
   const checkTarget = viewport && findCheckTarget(viewport, position, selectedSpot);
   const { markers, handleMarkerPress } = useSpotMarkers({
@@ -94,16 +96,11 @@ export function MapScreen() {
       {!checkedPoint && (
         <SearchPanel isFloating onSelectSpot={(spot) => selectSpot(spot, POINT_ZOOM)} onSelectPoint={checkChosenPoint}>
           <SpotFilterChips />
-          <MapNotices spots={spots} zones={zones} />
-          <MapControls
-            checkTarget={checkTarget}
-            selectedSpot={selectedSpot}
-            onOpenLayers={() => setAreLayersOpen(true)}
-            onHeightChange={setControlsHeight}
-          />
+          <MapNotices spots={spots} zones={zones} isCardOpen={selectedSpot !== undefined} />
+          <MapControls checkTarget={checkTarget} selectedSpot={selectedSpot} onHeightChange={setControlsHeight} />
         </SearchPanel>
       )}
-      {areLayersOpen && !checkedPoint && <LayersSheet onClose={() => setAreLayersOpen(false)} />}
+      {areLayersOpen && <LayersSheet />}
       {checkedPoint && <LegalitySheet point={checkedPoint} onClose={closeCheck} onLinesChange={setLines} />}
     </View>
   );

@@ -1,12 +1,14 @@
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import SendIcon from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StackScreen } from '@/components/StackScreen';
-import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
+import { useIsOnline } from '@/hooks/use-is-online';
 import type { RootScreenProps } from '@/navigation/route-params';
 
 import { ReportTargetRow } from '../components/ReportTargetRow';
@@ -15,6 +17,7 @@ import { MAX_REPORT_LENGTH, useReportForm } from '../hooks/use-report-form';
 export function ReportScreen({ route: { params } }: RootScreenProps<'Report'>) {
   const { t } = useTranslation();
   const { form, submitReport } = useReportForm(params);
+  const isOnline = useIsOnline();
   const subject = params.spotId ? 'spot' : 'zone';
   return (
     <StackScreen
@@ -30,7 +33,7 @@ export function ReportScreen({ route: { params } }: RootScreenProps<'Report'>) {
       }
     >
       <ScreenScrollView>
-        <OfflineBanner />
+        {!isOnline && <Banner icon={CloudOffIcon} message={t('reports.offline')} />}
         <Card>
           <ReportTargetRow report={params} />
         </Card>

@@ -17,9 +17,6 @@ import type { SearchResult } from '@/services/api-schema.gen';
 import { useSearch } from '../hooks/use-search';
 import { SearchResults } from './SearchResults';
 
-/** KeyboardAvoidingView measures from its parent, which starts below the title of a tab. */
-const TAB_TITLE_HEIGHT = 64;
-
 interface SearchPanelProps {
   /** Lays the panel over a map, which receives the touches between the children. */
   isFloating?: boolean;
@@ -43,6 +40,8 @@ export function SearchPanel({ isFloating = false, onSelectSpot, onSelectPoint, c
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
   const [isFocused, setIsFocused] = useState(false);
+  // KeyboardAvoidingView measures from its parent, and the keyboard from the top of the screen.
+  const [panelTop, setPanelTop] = useState(0);
   const isActive = isFocused || text !== '';
   const state = useSearch(text);
   useAndroidBack(isActive, closeSearch);
@@ -69,6 +68,8 @@ export function SearchPanel({ isFloating = false, onSelectSpot, onSelectPoint, c
 
   return (
     <View
+      testID="search-panel"
+      onLayout={({ nativeEvent }) => setPanelTop(nativeEvent.layout.y)}
       accessibilityViewIsModal={isFloating && isActive}
       pointerEvents={isActive ? 'auto' : 'box-none'}
       style={[
@@ -90,11 +91,7 @@ export function SearchPanel({ isFloating = false, onSelectSpot, onSelectPoint, c
         </View>
       </View>
       {isActive && (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={isFloating ? 0 : insets.top + TAB_TITLE_HEIGHT}
-          style={tw`flex-1`}
-        >
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={panelTop} style={tw`flex-1`}>
           <ScreenScrollView keyboardDismissMode="on-drag">
             <SearchResults state={state} onSelectResult={selectResult} onSubmit={submitSearch} />
           </ScreenScrollView>

@@ -13,7 +13,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
-import { ListSkeleton } from '@/components/Skeleton';
 import { measureDistanceM } from '@/features/legality/geodesy';
 import { useCountryName } from '@/features/legality/hooks/use-country-name';
 import { useDevicePosition } from '@/features/location/store';
@@ -22,6 +21,7 @@ import type { SearchResult } from '@/services/api-schema.gen';
 
 import { formatCoordinates } from '../coordinates';
 import type { SearchState } from '../hooks/use-search';
+import { SearchSkeleton } from './SearchSkeleton';
 
 const RESULT_ICONS = { spot: DroneIcon, place: MapPinIcon, country: GlobeIcon };
 
@@ -59,7 +59,7 @@ export function SearchResults({ state, onSelectResult, onSubmit }: SearchResults
     case 'blank':
       return <EmptyState icon={SearchIcon} title={t('map.search.hintTitle')} message={t('map.search.hintMessage')} />;
     case 'loading':
-      return <ListSkeleton rowCount={3} />;
+      return <SearchSkeleton />;
     case 'error':
       return <ErrorState error={state.error} onRetry={state.retry} />;
     case 'unreadableLink':

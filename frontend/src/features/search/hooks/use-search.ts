@@ -7,6 +7,7 @@ import { useMapStore } from '@/features/map/store';
 import { useIsRequestSlow } from '@/features/spots/hooks/use-is-request-slow';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { parseSpotLink } from '@/navigation/linking';
 import type { SearchResult } from '@/services/api-schema.gen';
 
@@ -60,11 +61,11 @@ export function useSearch(text: string): SearchState {
     meta: { suppressErrorToast: true },
   });
   const isSlow = useIsRequestSlow(online.isFetching);
-  const isOffline = online.isError || isSlow;
+  const isOffline = !useIsOnline() || online.isError || isSlow;
   const offline = useQuery({
     queryKey: ['spots', 'offline', 'search'],
     queryFn: () => loadSearchEntries(files),
-    enabled: isOffline,
+    enabled: isOffline && query !== '',
     structuralSharing: false,
   });
   const offlineResults = useMemo(

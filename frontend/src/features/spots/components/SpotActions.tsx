@@ -5,7 +5,6 @@ import CopyIcon from 'lucide-react-native/icons/copy';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import PencilIcon from 'lucide-react-native/icons/pencil';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +14,6 @@ import { POINT_ZOOM, selectSpot } from '@/features/map/camera';
 import { closeCheck } from '@/features/map/check-actions';
 import { openSpotReport } from '@/features/reports/open-report';
 import { formatCoordinates } from '@/features/search/coordinates';
-import { openEditSpot } from '@/features/submissions/open-spot-form';
 import type { RootParamList } from '@/navigation/route-params';
 import type { Spot } from '@/services/api-schema.gen';
 
@@ -50,10 +48,8 @@ export function SpotActions({ spot }: { spot: Spot }) {
         title={t(`spots.origin.${spot.origin}`)}
         subtitle={t(`spots.originNote.${spot.origin}`)}
       />
-      {spot.status === 'approved' ? (
+      {spot.status === 'approved' && (
         <ListRow icon={FlagIcon} tone="unknown" title={t('spots.report')} onPress={() => openSpotReport(spot)} />
-      ) : (
-        <ListRow icon={PencilIcon} title={t('common.edit')} onPress={() => openEditSpot(spot.id)} />
       )}
     </ListSection>
   );

@@ -6,13 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { PullToRefresh } from '@/components/ScreenScrollView';
+import type { CheckedPoint } from '@/features/legality/checked-point';
 import { LegalitySheet } from '@/features/legality/components/LegalitySheet';
 import type { SpotWithCoverage } from '@/features/legality/spot-verdict';
 import { convertSpotToCheckedPoint } from '@/features/map/check-target';
 import { useTheme } from '@/hooks/use-theme';
 import type { Spot } from '@/services/api-schema.gen';
 
+import { useSpotWithLaterZones } from '../hooks/use-later-zones';
 import { openDirections } from '../sharing';
+import { refetchSpots } from '../spot-queries';
 import { SpotDetailBody } from './SpotDetailBody';
 import { SpotDetailHeader } from './SpotDetailHeader';
 import { SpotGallery } from './SpotGallery';
@@ -24,23 +27,23 @@ const HEADER_OVERLAP = 88;
 interface SpotDetailProps {
   spot: Spot & SpotWithCoverage;
   isOffline: boolean;
-  onRefresh: () => Promise<unknown>;
 }
 
-export function SpotDetail({ spot, isOffline, onRefresh }: SpotDetailProps) {
+export function SpotDetail({ spot: fetchedSpot, isOffline }: SpotDetailProps) {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const spot = useSpotWithLaterZones(fetchedSpot);
   const insets = useSafeAreaInsets();
   const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_FRACTION);
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
-  const [isCheckOpen, setIsCheckOpen] = useState(false);
+  const [checkedPoint, setCheckedPoint] = useState<CheckedPoint | null>(null);
 
   return (
     <View style={tw`flex-1 overflow-hidden bg-background`}>
       <View collapsable={false} style={[tw`flex-1`, { paddingBottom: insets.bottom }]}>
         <SpotDetailHeader spot={spot} isOpaque={isGalleryHidden} />
         <ScrollView
-          refreshControl={<PullToRefresh onRefresh={onRefresh} progressViewOffset={insets.top} />}
+          refreshControl={<PullToRefresh onRefresh={refetchSpots} progressViewOffset={insets.top} />}
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) =>
             setIsGalleryHidden(nativeEvent.contentOffset.y > galleryHeight - insets.top - HEADER_OVERLAP)
@@ -49,13 +52,17 @@ export function SpotDetail({ spot, isOffline, onRefresh }: SpotDetailProps) {
           <View style={{ height: galleryHeight }}>
             <SpotGallery spot={spot} />
           </View>
-          <SpotDetailBody spot={spot} isOffline={isOffline} onOpenCheck={() => setIsCheckOpen(true)} />
+          <SpotDetailBody
+            spot={spot}
+            isOffline={isOffline}
+            onOpenCheck={() => setCheckedPoint(convertSpotToCheckedPoint(spot))}
+          />
         </ScrollView>
-        <View style={tw`px-4 py-3`}>
+        <View style={tw`border-t border-border px-4 py-3`}>
           <Button label={t('spots.directions')} icon={NavigationIcon} onPress={() => openDirections(spot)} />
         </View>
       </View>
-      {isCheckOpen && <LegalitySheet point={convertSpotToCheckedPoint(spot)} onClose={() => setIsCheckOpen(false)} />}
+      {checkedPoint && <LegalitySheet point={checkedPoint} onClose={() => setCheckedPoint(null)} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import type { SpotWithCoverage } from '@/features/legality/spot-verdict';
 import { LightCard } from '@/features/planning/components/LightCard';
 import { getTimeZone } from '@/features/planning/time-zone';
 import { UnpublishSpotButton } from '@/features/review/components/UnpublishSpotButton';
+import { openEditSpot } from '@/features/submissions/open-spot-form';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 import type { Spot } from '@/services/api-schema.gen';
@@ -28,7 +29,8 @@ interface SpotDetailBodyProps {
 
 export function SpotDetailBody({ spot, isOffline, onOpenCheck }: SpotDetailBodyProps) {
   const { tw } = useTheme();
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const description = spot.descriptionTranslations?.[i18n.language] || spot.description;
   const verdict = useSpotVerdict(spot);
   // Without a connection the verdict card has the label. The banner is for a server that does not answer.
   const isServerUnreachable = useIsOnline() && isOffline;
@@ -41,11 +43,12 @@ export function SpotDetailBody({ spot, isOffline, onOpenCheck }: SpotDetailBodyP
           tone={spot.status === 'rejected' ? 'prohibited' : 'unknown'}
           title={t(`submissions.status.${spot.status}`)}
           message={spot.rejectReason ?? t('spots.unpublishedNote')}
+          action={{ label: t('common.edit'), onPress: () => openEditSpot(spot.id) }}
         />
       )}
       {isServerUnreachable && spot.coverage && <OfflineSpotsBanner fetchedAtMs={spot.coverage.fetchedAtMs} />}
       <VerdictSummaryCard verdict={verdict} onPress={onOpenCheck} />
-      {spot.description !== '' && <Text selectable>{spot.description}</Text>}
+      {description !== '' && <Text selectable>{description}</Text>}
       <View style={tw`flex-row flex-wrap gap-2`}>
         {spot.styles.map((style) => (
           <Chip key={style} label={t(`spots.styles.${style}`)} />

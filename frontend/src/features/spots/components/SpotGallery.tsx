@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Spot } from '@/services/api-schema.gen';
 
 import { PhotoPager } from './PhotoPager';
+import { UnavailablePhoto } from './UnavailablePhoto';
 
 function GalleryCaption({ text }: { text: string }) {
   const { tw } = useTheme();
@@ -50,7 +51,7 @@ export function SpotGallery({ spot }: { spot: Spot }) {
             onPress={() => navigation.navigate('SpotPhotos', { name, photoIds, initialIndex, isPublic })}
             style={tw`flex-1`}
           >
-            <MediaImage mediaId={mediaId} isPublic={isPublic} style={tw`flex-1`} />
+            <MediaImage mediaId={mediaId} isPublic={isPublic} fallback={<UnavailablePhoto />} style={tw`flex-1`} />
           </Touchable>
         )}
       />

@@ -11,6 +11,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { useViewportSpots } from '../hooks/use-viewport-spots';
 import { orderSpots } from '../spot-order';
+import { refetchSpots } from '../spot-queries';
 import { OfflineSpotsBanner } from './OfflineSpotsBanner';
 import { SpotListPlaceholder } from './SpotListPlaceholder';
 import { SpotVerdictRow } from './SpotVerdictRow';
@@ -25,9 +26,12 @@ export function SpotList({ viewport }: { viewport: MapViewport | null }) {
     [spots.visibleSpots, viewport, devicePoint],
   );
 
+  const offlineBanner = spots.offlineDataAtMs !== null && <OfflineSpotsBanner fetchedAtMs={spots.offlineDataAtMs} />;
+
   if (!order || order.rows.length === 0) {
     return (
-      <ScreenScrollView onRefresh={spots.refetch}>
+      <ScreenScrollView onRefresh={refetchSpots}>
+        {offlineBanner}
         <SpotListPlaceholder spots={spots} />
       </ScreenScrollView>
     );
@@ -42,10 +46,10 @@ export function SpotList({ viewport }: { viewport: MapViewport | null }) {
       // The default keeps the first visible row in place, which would scroll nearer spots out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={tw`px-4 pb-3`}
-      refreshControl={<PullToRefresh onRefresh={spots.refetch} />}
+      refreshControl={<PullToRefresh onRefresh={refetchSpots} />}
       ListHeaderComponent={
         <View style={tw`gap-2 pb-2.5 pt-1`}>
-          {spots.offlineDataAtMs !== null && <OfflineSpotsBanner fetchedAtMs={spots.offlineDataAtMs} />}
+          {offlineBanner}
           <Text variant="secondary" color="textMuted">
             {summary.join(' · ')}
           </Text>

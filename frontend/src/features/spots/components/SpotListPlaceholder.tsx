@@ -10,12 +10,14 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { zoomOut } from '@/features/map/camera';
 
 import type { ViewportSpots } from '../hooks/use-viewport-spots';
+import { refetchSpots } from '../spot-queries';
 import { clearFilters } from '../store';
 
 /** Says why the list has no rows. */
 export function SpotListPlaceholder({ spots }: { spots: ViewportSpots }) {
   const { t } = useTranslation();
-  if (spots.isLoading) return <ListSkeleton />;
+  const hasStoredData = spots.offlineDataAtMs !== null;
+  if (spots.isLoading && !hasStoredData) return <ListSkeleton />;
   if (spots.areAllFilteredOut) {
     return (
       <EmptyState icon={FunnelXIcon} title={t('spots.filteredOut')}>
@@ -23,7 +25,7 @@ export function SpotListPlaceholder({ spots }: { spots: ViewportSpots }) {
       </EmptyState>
     );
   }
-  if (spots.error) return <ErrorState error={spots.error} onRetry={spots.refetch} />;
+  if (spots.error && !hasStoredData) return <ErrorState error={spots.error} onRetry={refetchSpots} />;
   return (
     <EmptyState icon={MapPinnedIcon} title={t('spots.empty')}>
       <Button label={t('spots.zoomOut')} icon={ZoomOutIcon} onPress={zoomOut} />

@@ -44,7 +44,7 @@ export function SpotRow({ spot, distanceM, badge, accessory, onPress }: SpotRowP
           <Text variant="heading" numberOfLines={2}>
             {spot.name}
           </Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {details}
           </Text>
           {badge && <View style={tw`mt-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1`}>{badge}</View>}

@@ -1,17 +1,16 @@
 import { useEffect, useState } from 'react';
 
+/** With a weak signal, stored data must not wait for the request's timeout. */
 const SLOW_REQUEST_MS = 3_000;
 
-/** True once `isPending` has lasted 3 s. With a weak signal, stored data must not wait for the request's timeout. */
-export function useIsRequestSlow(isPending: boolean): boolean {
+/** True once `isPending` has lasted `thresholdMs`. */
+export function useIsRequestSlow(isPending: boolean, thresholdMs = SLOW_REQUEST_MS): boolean {
   const [isSlow, setIsSlow] = useState(false);
+  if (isSlow && !isPending) setIsSlow(false);
   useEffect(() => {
     if (!isPending) return;
-    const timer = setTimeout(() => setIsSlow(true), SLOW_REQUEST_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [isPending]);
+    const timer = setTimeout(() => setIsSlow(true), thresholdMs);
+    return () => clearTimeout(timer);
+  }, [isPending, thresholdMs]);
   return isPending && isSlow;
 }

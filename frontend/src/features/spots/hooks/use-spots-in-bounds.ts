@@ -4,10 +4,15 @@ import { useMemo } from 'react';
 import { isPointInBounds } from '@/features/map/geometry';
 import { useDependencies } from '@/hooks/use-dependencies';
 import type { Bounds } from '@/services/api-schema.gen';
-import { queryClient } from '@/services/query-client';
 
-import { mergeSpotAreas, type SpotArea, type SpotSnapshot } from '../spot-area';
-import { createOfflineAreasQuery, createTileQuery, listLoadedAreas, reuseLoadedTiles } from '../spot-queries';
+import { findCoverageTimeMs, mergeSpotAreas, type SpotArea, type SpotSnapshot } from '../spot-area';
+import {
+  createOfflineAreasQuery,
+  createTileQuery,
+  listLoadedAreas,
+  refetchSpots,
+  reuseLoadedTiles,
+} from '../spot-queries';
 import { listSpotTiles } from '../spot-tiles';
 import { useIsRequestSlow } from './use-is-request-slow';
 
@@ -20,7 +25,7 @@ export interface SpotsInBounds {
   error: Error | null;
   /** True when the server has more spots in the bounds than it sends at this zoom. */
   isTruncated: boolean;
-  /** The time of the oldest spot while stored data stands in for a failed or slow request, otherwise null. */
+  /** The oldest fetch time while stored data replaces a failed or slow request, otherwise null. */
   offlineDataAtMs: number | null;
   refetch: () => Promise<unknown>;
 }
@@ -29,6 +34,8 @@ function combineTileResults(results: UseQueryResult<SpotArea>[]) {
   return {
     areas: results.flatMap(({ data }) => data ?? []),
     isPending: results.some(({ isPending }) => isPending),
+    // A retry of a query without data clears its error.
+    isRetrying: results.some(({ isPending, errorUpdateCount }) => isPending && errorUpdateCount > 0),
     error: results.find(({ error }) => error)?.error ?? null,
   };
 }
@@ -37,8 +44,9 @@ function combineOfflineResults(results: UseQueryResult<SpotArea[]>[]) {
   return { areas: results.flatMap(({ data }) => data ?? []), isPending: results.some(({ isPending }) => isPending) };
 }
 
-function refetchSpots() {
-  return queryClient.refetchQueries({ queryKey: ['spots'], type: 'active' });
+function findDataTimeMs(spots: SpotSnapshot[], areas: SpotArea[], bounds: Bounds): number | null {
+  if (spots.length === 0) return findCoverageTimeMs(areas, bounds);
+  return Math.min(...spots.map(({ coverage }) => coverage.fetchedAtMs));
 }
 
 /** Loads the approved spots in `bounds`, with the data on the phone as the fallback. Memoize `bounds`. */
@@ -50,7 +58,7 @@ export function useSpotsInBounds(bounds: Bounds | null): SpotsInBounds {
     combine: combineTileResults,
   });
   const isSlow = useIsRequestSlow(online.isPending);
-  const isOffline = online.error !== null || isSlow;
+  const isOffline = online.error !== null || online.isRetrying || isSlow;
   const offline = useQueries({
     queries: isOffline ? tiles.map((tile) => createOfflineAreasQuery(files, tile)) : [],
     combine: combineOfflineResults,
@@ -70,7 +78,7 @@ export function useSpotsInBounds(bounds: Bounds | null): SpotsInBounds {
     isLoading: online.isPending || offline.isPending,
     error: online.error,
     isTruncated: online.areas.some((area) => !area.isComplete),
-    offlineDataAtMs: isOffline && spots.length > 0 ? Math.min(...spots.map((spot) => spot.coverage.fetchedAtMs)) : null,
+    offlineDataAtMs: isOffline && bounds ? findDataTimeMs(spots, [...online.areas, ...offline.areas], bounds) : null,
     refetch: refetchSpots,
   };
 }

@@ -1,25 +1,27 @@
 import { useMemo } from 'react';
 
 import type { MapViewport } from '@/adapters/map/map-adapter';
-import { useCurrentTimeMs } from '@/features/legality/hooks/use-current-time';
 import { useSpotVerdicts } from '@/features/legality/hooks/use-spot-verdicts';
 import type { Verdict, ZoneCoverage } from '@/features/legality/verdict';
 import { isPointInBounds } from '@/features/map/geometry';
-import { usePlannedTimeStore } from '@/features/planning/store';
 import { useUnpublishedSpots } from '@/features/submissions/hooks/use-unpublished-spots';
 import type { Spot } from '@/services/api-schema.gen';
 
 import { matchesFilters, useSpotFilterStore } from '../store';
+import { useSpotsWithLaterZones } from './use-later-zones';
 import { useSpotsInBounds } from './use-spots-in-bounds';
 
 export type DisplayedSpot = Spot & { coverage: ZoneCoverage | null; verdict: Verdict };
 
 export type ViewportSpots = ReturnType<typeof useViewportSpots>;
 
-/** The results that the Map tab and the Spots tab both show: public and own spots, with verdicts, filtered. */
-export function useViewportSpots(viewport: MapViewport | null) {
+/**
+ * The results that the Map tab and the Spots tab both show: public and own spots, with verdicts, filtered.
+ * Pass `plannedAtMs` only from a screen that displays that time.
+ */
+export function useViewportSpots(viewport: MapViewport | null, plannedAtMs?: number | null) {
   const bounds = viewport?.bounds ?? null;
-  const { tileSpots, isLoading, error, isTruncated, offlineDataAtMs, refetch } = useSpotsInBounds(bounds);
+  const { tileSpots, isLoading, error, isTruncated, offlineDataAtMs } = useSpotsInBounds(bounds);
   const filters = useSpotFilterStore();
   const ownSpots = useUnpublishedSpots();
   const allSpots = useMemo(() => {
@@ -27,10 +29,7 @@ export function useViewportSpots(viewport: MapViewport | null) {
     const ownIds = new Set(ownSpots.map(({ id }) => id));
     return [...ownSpots, ...tileSpots.filter(({ id }) => !ownIds.has(id))];
   }, [ownSpots, tileSpots]);
-  // The zones are drawn for the planned time of an open check, and the pins must agree with them.
-  const plannedAtMs = usePlannedTimeStore((state) => state.plannedAtMs);
-  const timeMs = Math.max(useCurrentTimeMs(), plannedAtMs ?? 0);
-  const loadedSpots: DisplayedSpot[] = useSpotVerdicts(allSpots, timeMs);
+  const loadedSpots: DisplayedSpot[] = useSpotVerdicts(useSpotsWithLaterZones(allSpots, viewport), plannedAtMs);
   const matchingSpots = useMemo(
     () => loadedSpots.filter((spot) => matchesFilters(spot, filters)),
     [loadedSpots, filters],
@@ -52,6 +51,5 @@ export function useViewportSpots(viewport: MapViewport | null) {
     error,
     isTruncated,
     offlineDataAtMs,
-    refetch,
   };
 }

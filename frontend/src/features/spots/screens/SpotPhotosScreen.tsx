@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 
 import { PhotoPager } from '../components/PhotoPager';
+import { UnavailablePhoto } from '../components/UnavailablePhoto';
 
 export function SpotPhotosScreen({ route }: RootScreenProps<'SpotPhotos'>) {
   const { tw } = useTheme();
@@ -33,6 +34,7 @@ export function SpotPhotosScreen({ route }: RootScreenProps<'SpotPhotos'>) {
               mediaId={mediaId}
               isPublic={isPublic}
               contentFit="contain"
+              fallback={<UnavailablePhoto />}
               label={getLabel(photoIndex)}
               style={tw`flex-1`}
             />
