@@ -46,7 +46,7 @@ export function BaseMapCanvas({ map, colorScheme, layer }: BaseMapCanvasProps) {
         const tile = getLoadedTile(fileName);
         return tile ? [{ tile, ...square }] : [];
       });
-      drawBaseMap(canvas, tiles, map.getZoom(), getBaseMapColors(colorScheme, layer));
+      drawBaseMap(canvas, tiles, map, getBaseMapColors(colorScheme, layer));
     };
 
     const refresh = async () => {

@@ -1,8 +1,11 @@
+import type { Map as LeafletMap } from 'leaflet';
+
 import type { MapLayer } from '@/adapters/map/map-adapter';
 import { type ColorScheme, FONT_FAMILIES, THEME_COLORS } from '@/constants/theme';
 
 import type { DrawableTile } from './base-map-loader';
 import { TILE_EXTENT } from './base-map-tile';
+import { drawGraticule } from './draw-graticule';
 
 export interface BaseMapColors {
   land: string;
@@ -142,7 +145,13 @@ function drawLabels(context: CanvasRenderingContext2D, towns: PlacedTown[], zoom
 }
 
 /** Draws on a transparent canvas, above a background in the land colour. */
-export function drawBaseMap(canvas: HTMLCanvasElement, tiles: PlacedTile[], zoom: number, colors: BaseMapColors): void {
+export function drawBaseMap(
+  canvas: HTMLCanvasElement,
+  tiles: PlacedTile[],
+  map: LeafletMap,
+  colors: BaseMapColors,
+): void {
+  const zoom = map.getZoom();
   const { clientWidth, clientHeight } = canvas;
   // Assigning the size also clears the canvas.
   canvas.width = clientWidth * devicePixelRatio;
@@ -153,5 +162,6 @@ export function drawBaseMap(canvas: HTMLCanvasElement, tiles: PlacedTile[], zoom
   const towns = placeTowns(tiles, clientWidth, clientHeight);
   if (zoom >= MIN_TOWN_AREA_ZOOM) drawTownAreas(context, towns, zoom, colors.town);
   for (const placed of tiles) drawShapes(context, placed, zoom, colors);
+  drawGraticule(context, map, colors.minorLabel);
   drawLabels(context, towns, zoom, colors);
 }
