@@ -32,7 +32,7 @@ export function StackScreen({ title, dismissal = 'back', onDismiss, action, foot
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
       <View style={[tw`flex-1`, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <View style={tw`min-h-14 flex-row items-center gap-2 px-2`}>
+        <View style={tw`min-h-14 flex-row items-center gap-2 px-2 py-1`}>
           <IconButton
             icon={dismissal === 'back' ? ChevronLeftIcon : XIcon}
             label={t(`common.${dismissal}`)}
@@ -44,7 +44,7 @@ export function StackScreen({ title, dismissal = 'back', onDismiss, action, foot
           <View style={tw`min-w-11`}>{action}</View>
         </View>
         <View style={tw`flex-1`}>{children}</View>
-        {footer && <View style={tw`gap-2 px-4 py-3`}>{footer}</View>}
+        {footer && <View style={tw`gap-2 border-t border-border px-4 py-3`}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

@@ -21,9 +21,14 @@ const QUERY_KEYS_BY_EVENT: Record<LiveEvent['type'], QueryKey[]> = {
   review: [['review']],
 };
 
+/** An invalidation alone keeps the first request of a query, whose response can predate the event. */
+function restartQueries(queryKey: QueryKey): Promise<unknown> {
+  return Promise.all([queryClient.cancelQueries({ queryKey }), queryClient.invalidateQueries({ queryKey })]);
+}
+
 /** Marks the data that `event` names as stale, which fetches it again where it is on screen. */
 export function invalidateEventData({ type, bounds }: LiveEvent): void {
-  const tasks = QUERY_KEYS_BY_EVENT[type].map((queryKey) => queryClient.invalidateQueries({ queryKey }));
+  const tasks = QUERY_KEYS_BY_EVENT[type].map(restartQueries);
   if (type === 'zones') tasks.push(invalidateZoneCells(bounds));
   if (type === 'country_rules') tasks.push(invalidateCountryRules());
   runInBackground('invalidate live data', Promise.all(tasks));
@@ -32,5 +37,5 @@ export function invalidateEventData({ type, bounds }: LiveEvent): void {
 /** Invalidates everything that an event can name. A rule change covers all of it except the user's reports. */
 export function invalidateAllLiveData(): void {
   invalidateEventData({ type: 'country_rules' });
-  runInBackground('invalidate reports', queryClient.invalidateQueries({ queryKey: ['records', 'reports'] }));
+  runInBackground('invalidate reports', restartQueries(['records', 'reports']));
 }

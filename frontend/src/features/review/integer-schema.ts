@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { i18n } from '@/services/i18n';
+import { deferText } from '@/services/deferred-text';
 import { parseInteger } from '@/services/integer-text';
 
 /** Creates the schema of a text field that holds a whole number of `unit`. Blank text is null. */
@@ -10,6 +10,6 @@ export function createIntegerSchema(unit: 'm' | 'g', { min = 0, max }: { min?: n
     .trim()
     .transform((text) => (text === '' ? null : parseInteger(text, [unit])))
     .refine((value) => value === null || (value >= min && value <= max), {
-      error: () => i18n.t('review.integerRange', { min, max }),
+      error: deferText('review.integerRange', { min, max }),
     });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { CountryRule, ZoneSource } from '@/services/api-schema.gen';
-import { i18n } from '@/services/i18n';
+import { deferText } from '@/services/deferred-text';
 import { createTextSchema } from '@/services/text-schema';
 
 import { createIntegerSchema } from './integer-schema';
@@ -19,12 +19,12 @@ export const ruleFormSchema = z
     summary: createTextSchema({ min: 1, max: MAX_SUMMARY_LENGTH }),
     authority: createTextSchema({ min: 1, max: 120 }),
     officialMapUrl: createTextSchema({ max: 500 })
-      .refine((url) => /^(https?:\/\/\S+)?$/.test(url), { error: () => i18n.t('review.rule.invalidUrl') })
+      .refine((url) => /^(https?:\/\/\S+)?$/.test(url), { error: deferText('review.rule.invalidUrl') })
       .transform((url) => url || null),
   })
   .refine((rule) => rule.registration !== 'by_weight' || rule.registrationAboveG !== null, {
     path: ['registrationAboveG'],
-    error: () => i18n.t('common.required'),
+    error: deferText('common.required'),
   });
 
 export type RuleValues = z.input<typeof ruleFormSchema>;

@@ -16,7 +16,7 @@ const MIN_AREA_M2 = 1;
 const MAX_CHECKED_VERTEX_COUNT = 300;
 
 export interface GeometryProblem {
-  cause: 'tooFewVertices' | 'crossesAntimeridian' | 'selfIntersects' | 'noArea' | 'holeOutside';
+  cause: 'tooFewVertices' | 'crossesAntimeridian' | 'selfIntersects' | 'noArea' | 'holeOutside' | 'invalid';
   /** Where the edges cross. */
   position?: Position;
 }
@@ -54,4 +54,11 @@ export function findGeometryProblem(vertices: Position[], holes: Position[][]): 
   if (crossing) return { cause: 'selfIntersects', position: crossing.geometry.coordinates as Position };
   if (createRuler(convertToPoint(firstVertex)).area([ring]) < MIN_AREA_M2) return { cause: 'noArea' };
   return holes.flat().every((position) => booleanPointInPolygon(position, polygon)) ? null : { cause: 'holeOutside' };
+}
+
+/** Classifies the server's English cause of `invalid_geometry`, such as "Self-intersection[2.5 48.5]" from PostGIS. */
+export function parseGeometryRefusal(cause: string): GeometryProblem {
+  const [, lng, lat] = /self-intersection\[(\S+) (\S+)\]/i.exec(cause) ?? [];
+  if (lng && lat) return { cause: 'selfIntersects', position: [Number(lng), Number(lat)] };
+  return { cause: cause.startsWith('Hole lies outside shell') ? 'holeOutside' : 'invalid' };
 }

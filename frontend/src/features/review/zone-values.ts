@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { ZONE_TYPES_BY_SEVERITY } from '@/features/legality/verdict';
+import { isZoneActive, ZONE_TYPES_BY_SEVERITY } from '@/features/legality/verdict';
 import type { ZoneSummary } from '@/services/api-schema.gen';
-import { i18n } from '@/services/i18n';
+import { deferText } from '@/services/deferred-text';
 import { createTextSchema } from '@/services/text-schema';
 
 import { createIntegerSchema } from './integer-schema';
@@ -21,7 +21,7 @@ export const zoneFormSchema = z
   })
   .refine(({ validFrom, validTo }) => !validFrom || !validTo || Date.parse(validFrom) < Date.parse(validTo), {
     path: ['validTo'],
-    error: () => i18n.t('review.zone.endBeforeStart'),
+    error: deferText('review.zone.endBeforeStart'),
   });
 
 export function getZoneValues(zone?: ZoneSummary): z.input<typeof zoneFormSchema> {
@@ -34,4 +34,12 @@ export function getZoneValues(zone?: ZoneSummary): z.input<typeof zoneFormSchema
     validFrom: zone?.validFrom ?? null,
     validTo: zone?.validTo ?? null,
   };
+}
+
+type ZoneEffect = Pick<ZoneSummary, 'type' | 'validFrom' | 'validTo'>;
+
+/** True when `stored` rules out Allowed at `nowMs` and `edited` does not. */
+export function isRestrictionLifted(stored: ZoneEffect, edited: ZoneEffect, nowMs: number): boolean {
+  const isRestricting = (zone: ZoneEffect) => zone.type !== 'advisory' && isZoneActive(zone, nowMs);
+  return isRestricting(stored) && !isRestricting(edited);
 }

@@ -11,7 +11,7 @@ export function openAddSpot(point?: MapPoint): void {
 }
 
 /** Opens the form for the user's spot `spotId`. An edit unpublishes an approved spot, so that case asks first. */
-export async function openEditSpot(spotId: string): Promise<void> {
+export async function openEditSpot(spotId: string, { resumesDraft = false } = {}): Promise<void> {
   const isApproved = getEntries('spots').some(({ id, record }) => id === spotId && record.status === 'approved');
   const shouldOpen =
     !isApproved ||
@@ -20,5 +20,5 @@ export async function openEditSpot(spotId: string): Promise<void> {
       message: i18n.t('submissions.editApproved.message'),
       confirmLabel: i18n.t('submissions.editApproved.confirm'),
     }));
-  if (shouldOpen) navigationRef.navigate('SpotForm', { spotId });
+  if (shouldOpen) navigationRef.navigate('SpotForm', { spotId, resumesDraft });
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { SPOT_STYLES } from '@/features/spots/spot-styles';
 import type { Spot } from '@/services/api-schema.gen';
-import { i18n } from '@/services/i18n';
+import { deferText } from '@/services/deferred-text';
 import { createTextSchema } from '@/services/text-schema';
 
 export const MAX_DESCRIPTION_LENGTH = 1000;
@@ -29,8 +29,8 @@ export const submissionSchema = z
     point: pointSchema.nullable().pipe(pointSchema),
     name: createTextSchema({ min: 3, max: 60 }),
     description: createTextSchema({ max: MAX_DESCRIPTION_LENGTH }),
-    styles: stylesSchema.min(1, { error: () => i18n.t('submissions.details.styleRequired') }),
-    photoIds: photoIdsSchema.min(1, { error: () => i18n.t('submissions.photos.required') }).max(MAX_PHOTO_COUNT),
+    styles: stylesSchema.min(1, { error: deferText('submissions.details.styleRequired') }),
+    photoIds: photoIdsSchema.min(1, { error: deferText('submissions.photos.required') }).max(MAX_PHOTO_COUNT),
   })
   .transform(({ point, ...fields }) => ({ ...point, ...fields }));
 

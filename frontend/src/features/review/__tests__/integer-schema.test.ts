@@ -1,3 +1,6 @@
+import { resolveText } from '@/services/deferred-text';
+import { i18n } from '@/services/i18n';
+
 import { createIntegerSchema } from '../integer-schema';
 
 const schema = createIntegerSchema('m', { max: 25_000 });
@@ -13,5 +16,6 @@ it.each([
 });
 
 it.each(['1.5', '-1', '25001', '1e3', '400 ft', 'high'])('refuses "%s" and names the range', (text) => {
-  expect(schema.safeParse(text).error?.issues[0]?.message).toBe('Enter a whole number from 0 to 25000.');
+  const message = schema.safeParse(text).error?.issues[0]?.message ?? '';
+  expect(resolveText(message, i18n.t)).toBe('Enter a whole number from 0 to 25000.');
 });

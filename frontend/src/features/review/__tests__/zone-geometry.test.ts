@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { convertToPoint, measureDistanceM, type Position } from '@/features/legality/geodesy';
 
 import { closeRing } from '../outline';
-import { buildCircleVertices, findGeometryProblem } from '../zone-geometry';
+import { buildCircleVertices, findGeometryProblem, parseGeometryRefusal } from '../zone-geometry';
 
 /** Reads positions such as "0,0 1,0 1,1". */
 function parsePositions(text: string): Position[] {
@@ -31,6 +31,17 @@ describe('findGeometryProblem', () => {
     ['3,1 5,1 5,2 3,1', 'holeOutside'],
   ])('classifies a square with the hole %s as %s', (text, expectedCause) => {
     expect(findGeometryProblem(parsePositions('0,0 4,0 4,4 0,4'), [parsePositions(text)])?.cause).toBe(expectedCause);
+  });
+});
+
+describe('parseGeometryRefusal', () => {
+  it.each([
+    ['Self-intersection[2.5 48.5]', { cause: 'selfIntersects', position: [2.5, 48.5] }],
+    ['Ring Self-intersection[-70.1 -1e-05]', { cause: 'selfIntersects', position: [-70.1, -0.00001] }],
+    ['Hole lies outside shell[3 1]', { cause: 'holeOutside' }],
+    ['has more than 20000 vertices', { cause: 'invalid' }],
+  ])('classifies "%s"', (cause, expectedProblem) => {
+    expect(parseGeometryRefusal(cause)).toEqual(expectedProblem);
   });
 });
 

@@ -1,15 +1,14 @@
-import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
+import UndoIcon from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { MapCamera, MapMarker, MapPoint } from '@/adapters/map/map-adapter';
-import { computeFitCamera, computeMetresPerPoint } from '@/adapters/map/map-camera';
-import { Banner } from '@/components/Banner';
+import { computeFitCamera, computeSnapDistanceM } from '@/adapters/map/map-camera';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/ChoiceChips';
-import { Text } from '@/components/Text';
-import { getRingBounds } from '@/features/legality/geodesy';
+import { IconButton } from '@/components/IconButton';
+import { convertToPoint, getRingBounds } from '@/features/legality/geodesy';
 import { Crosshair } from '@/features/map/components/Crosshair';
 import { LocationPicker } from '@/features/submissions/components/LocationPicker';
 import { getStartCamera } from '@/features/submissions/start-camera';
@@ -21,34 +20,31 @@ import { SHAPE_KINDS, type ZoneShape } from '../hooks/use-zone-shape';
 import { roundPosition } from '../zone-geometry';
 import { OutlineTools } from './OutlineTools';
 
-const SNAP_DISTANCE_POINTS = 14;
 const FIT_MARGIN = 40;
 /** The part of the window height that the map has below its coordinate field. */
 const MAP_HEIGHT_FRACTION = 0.42;
 
-function useInitialCamera({ rings: [ring = []] }: ZoneShape, startPoint?: MapPoint): MapCamera {
+function useInitialCamera({ rings: [ring = []], problem }: ZoneShape, startPoint?: MapPoint): MapCamera {
   const { width, height } = useWindowDimensions();
   const frame = { width, height: height * MAP_HEIGHT_FRACTION, padding: { top: 0, right: 0, bottom: 0, left: 0 } };
-  const [camera] = useState(() =>
-    ring.length > 0 ? computeFitCamera(getRingBounds(ring), frame, FIT_MARGIN) : getStartCamera(startPoint),
-  );
+  const [camera] = useState(() => {
+    // A crossing that the server found can be too small to see in the whole outline.
+    if (problem?.position) return getStartCamera(convertToPoint(problem.position));
+    return ring.length > 0 ? computeFitCamera(getRingBounds(ring), frame, FIT_MARGIN) : getStartCamera(startPoint);
+  });
   return camera;
-}
-
-function getHintKey({ kind, outline, problem }: ZoneShape) {
-  if (kind === 'circle') return 'circle';
-  if (problem?.cause === 'tooFewVertices') return 'draw';
-  return outline.selectedIndex === null ? 'select' : 'selected';
 }
 
 interface OutlineStepProps {
   shape: ZoneShape;
   zoneId: string;
   startPoint?: MapPoint;
+  /** Replaces the tools. */
+  conflictBanner?: ReactNode;
   onNext: () => void;
 }
 
-export function OutlineStep({ shape, zoneId, startPoint, onNext }: OutlineStepProps) {
+export function OutlineStep({ shape, zoneId, startPoint, conflictBanner, onNext }: OutlineStepProps) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const initialCamera = useInitialCamera(shape, startPoint);
@@ -60,7 +56,7 @@ export function OutlineStep({ shape, zoneId, startPoint, onNext }: OutlineStepPr
     const position = roundPosition([lng, lat]);
     playSelectionHaptic();
     if (shape.kind === 'circle') dispatch({ type: 'setCircleCenter', position });
-    else dispatch({ type: 'addVertex', position, snapDistanceM: SNAP_DISTANCE_POINTS * computeMetresPerPoint(camera) });
+    else dispatch({ type: 'addVertex', position, snapDistanceM: computeSnapDistanceM(camera) });
   }
 
   function selectVertex(marker: MapMarker) {
@@ -70,27 +66,28 @@ export function OutlineStep({ shape, zoneId, startPoint, onNext }: OutlineStepPr
 
   const moveVertex = () =>
     dispatch({ type: 'moveVertex', position: roundPosition([camera.center.lng, camera.center.lat]) });
-  const problemBanner = problem && problem.cause !== 'tooFewVertices' && (
-    <Banner icon={TriangleAlertIcon} tone="prohibited" message={t(`review.outline.problem.${problem.cause}`)} />
-  );
   return (
     <>
       <LocationPicker
         {...overlays}
         initialCamera={initialCamera}
         excludedZoneId={zoneId}
-        centerMark={<Crosshair />}
-        notice={problemBanner}
         onCameraChange={setCamera}
         onPress={addPoint}
         onMarkerPress={selectVertex}
-      />
+      >
+        <Crosshair />
+        <IconButton
+          variant="floating"
+          icon={UndoIcon}
+          label={t('review.outline.undo')}
+          disabled={!shape.canUndo}
+          onPress={() => dispatch({ type: 'undo' })}
+          style={tw`absolute bottom-9 left-3`}
+        />
+      </LocationPicker>
       <View style={tw`gap-2 px-4 py-3`}>
-        {/* A constant height keeps the map from resizing under the finger when the hint changes. */}
-        <Text variant="secondary" color="textMuted" style={tw`min-h-9 text-center`}>
-          {t(`review.outline.hint.${getHintKey(shape)}`)}
-        </Text>
-        <OutlineTools shape={shape} onAdd={() => addPoint(camera.center)} onMove={moveVertex} />
+        {conflictBanner || <OutlineTools shape={shape} onAdd={() => addPoint(camera.center)} onMove={moveVertex} />}
         <View style={tw`flex-row flex-wrap items-center gap-2`}>
           <ChoiceChips
             values={SHAPE_KINDS}

@@ -1,11 +1,8 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
-import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { MapPoint } from '@/adapters/map/map-adapter';
-import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/IconButton';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StackScreen } from '@/components/StackScreen';
@@ -13,11 +10,11 @@ import { getRingBounds } from '@/features/legality/geodesy';
 import { getTimeZone } from '@/features/planning/time-zone';
 import { StepButtons } from '@/features/submissions/components/StepButtons';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { useTheme } from '@/hooks/use-theme';
 import type { ZoneDetail } from '@/services/api-schema.gen';
 
 import { useZoneForm } from '../hooks/use-zone-form';
 import type { ZoneShape } from '../hooks/use-zone-shape';
+import { OfflineNote } from './OfflineNote';
 import { OutlineStep } from './OutlineStep';
 import { ZoneFields } from './ZoneFields';
 import { ZoneHistory } from './ZoneHistory';
@@ -35,10 +32,8 @@ interface ZoneEditorProps extends Partial<ZoneDetail> {
 
 /** The outline on a map, then the fields. Without `zone` it creates one. */
 export function ZoneEditor({ zone, changes, startPoint, conflictBanner }: ZoneEditorProps) {
-  const { tw } = useTheme();
   const { t } = useTranslation();
-  const [step, setStep] = useState<'outline' | 'details'>('outline');
-  const { zoneId, shape, form, submitZone, confirmDeletion, isSending, geometryRefusal } = useZoneForm(zone);
+  const { zoneId, step, setStep, shape, form, submitZone, confirmDeletion, isSending } = useZoneForm(zone);
   useAndroidBack(step === 'details', () => setStep('outline'));
   // The reviewer's own write also changes the zone, while the screen is closing.
   const hasConflict = Boolean(conflictBanner) && !isSending;
@@ -47,21 +42,29 @@ export function ZoneEditor({ zone, changes, startPoint, conflictBanner }: ZoneEd
     <IconButton
       icon={TrashIcon}
       color="prohibited"
-      label={t('review.zone.delete')}
+      label={t('review.zone.delete.label')}
       disabled={hasConflict || isSending}
       onPress={() => confirmDeletion(zone)}
     />
   );
-  const footer = step === 'details' && (
-    <>
-      {geometryRefusal && (
-        <Banner
-          icon={TriangleAlertIcon}
-          tone="prohibited"
-          title={t('errors.invalid_geometry')}
-          message={geometryRefusal}
+  const frameProps = { title: zone?.name ?? t('review.zone.new'), dismissal: 'close', action: deleteButton } as const;
+
+  if (step === 'outline') {
+    return (
+      <StackScreen {...frameProps}>
+        <OutlineStep
+          shape={shape}
+          zoneId={zoneId}
+          startPoint={startPoint}
+          conflictBanner={hasConflict && conflictBanner}
+          onNext={() => setStep('details')}
         />
-      )}
+      </StackScreen>
+    );
+  }
+  const footer = (
+    <>
+      {hasConflict ? conflictBanner : <OfflineNote />}
       <StepButtons
         label={t('review.zone.save')}
         disabled={hasConflict}
@@ -72,16 +75,11 @@ export function ZoneEditor({ zone, changes, startPoint, conflictBanner }: ZoneEd
     </>
   );
   return (
-    <StackScreen title={zone?.name ?? t('review.zone.new')} dismissal="close" action={deleteButton} footer={footer}>
-      {hasConflict && <View style={tw`px-4 pb-2`}>{conflictBanner}</View>}
-      {step === 'outline' ? (
-        <OutlineStep shape={shape} zoneId={zoneId} startPoint={startPoint} onNext={() => setStep('details')} />
-      ) : (
-        <ScreenScrollView>
-          <ZoneFields form={form} timeZone={getShapeTimeZone(shape)} />
-          {changes && <ZoneHistory changes={changes} />}
-        </ScreenScrollView>
-      )}
+    <StackScreen {...frameProps} footer={footer}>
+      <ScreenScrollView>
+        <ZoneFields form={form} timeZone={getShapeTimeZone(shape)} />
+        {changes && <ZoneHistory changes={changes} />}
+      </ScreenScrollView>
     </StackScreen>
   );
 }

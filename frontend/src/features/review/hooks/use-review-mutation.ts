@@ -12,23 +12,42 @@ interface ReviewMutationOptions<Input> {
   /** The events that the write causes. They are applied locally, because the socket may be down. */
   eventTypes: LiveEvent['type'][];
   getSuccessMessage: (input: Input) => string;
+  /** Leaves the screen. It is not called when the screen has already closed. */
+  onSuccess: () => void;
+  /** Receives a failure that a retry would repeat. */
+  onRefusal?: (error: ApiError, input: Input) => void;
 }
 
 /** A reviewer's write. It is never queued, because it applies to the version that is on screen now. */
-export function useReviewMutation<Input>({ send, eventTypes, getSuccessMessage }: ReviewMutationOptions<Input>) {
+export function useReviewMutation<Input>(options: ReviewMutationOptions<Input>) {
+  const { send, eventTypes, getSuccessMessage, onSuccess, onRefusal } = options;
   const invalidateData = () => eventTypes.forEach((type) => invalidateEventData({ type }));
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: send,
     onSuccess(_result, input) {
       playOutcomeHaptic('success');
       showToast({ message: getSuccessMessage(input) });
       invalidateData();
     },
-    onError(error) {
+    onError(error, input) {
       logError('send review change', error);
+      if (!(error instanceof ApiError) || error.isTransient) return showErrorToast(error, () => sendInput(input));
       showErrorToast(error);
+      onRefusal?.(error, input);
       // A conflict or a missing record means that the screen is outdated.
-      if (error instanceof ApiError && !error.isTransient) invalidateData();
+      invalidateData();
     },
   });
+
+  function sendInput(input: Input): void {
+    mutation.mutate(input, { onSuccess });
+  }
+
+  const isSending = mutation.isPending || mutation.isSuccess;
+  return {
+    sendInput,
+    /** Stays true after a success, while the screen closes. */
+    isSending,
+    sentInput: isSending ? mutation.variables : undefined,
+  };
 }

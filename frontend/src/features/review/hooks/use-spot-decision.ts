@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { createTextSchema } from '@/services/text-schema';
 
 import { sendSpotDecision, type SpotDecision } from '../services/review.api';
+import { useCloseEditor } from './use-close-editor';
 import { useReviewMutation } from './use-review-mutation';
 
 export const MAX_REASON_LENGTH = 500;
@@ -13,29 +13,25 @@ const reasonSchema = createTextSchema({ min: 1, max: MAX_REASON_LENGTH });
 
 export type SpotDecisionState = ReturnType<typeof useSpotDecision>;
 
-/** Holds the typed reason and sends a decision on one version of a spot. `onDecided` leaves the screen. */
-export function useSpotDecision(spot: { spotId: string; name: string; version: number }, onDecided: () => void) {
+/** Holds the typed reason and sends a decision on one version of a spot. It then closes `closedScreenCount` screens. */
+export function useSpotDecision(spot: { spotId: string; name: string; version: number }, closedScreenCount = 1) {
   const { t } = useTranslation();
   const { spotId, name, version } = spot;
   const [reason, setReason] = useState('');
+  const [isVersionRefused, setIsVersionRefused] = useState(false);
   const isReasonBlank = reason.trim() === '';
   const parsedReason = reasonSchema.safeParse(reason);
-  const allowRemoval = useDiscardGuard(!isReasonBlank);
-  const mutation = useReviewMutation({
+  const closeEditor = useCloseEditor(!isReasonBlank);
+  const { sendInput, sentInput } = useReviewMutation({
     send: sendSpotDecision,
     eventTypes: ['spots', 'review', 'submissions'],
     getSuccessMessage: ({ action }) => t(`review.decided.${action}`, { name }),
+    onSuccess: () => closeEditor(closedScreenCount),
+    onRefusal: ({ code }) => setIsVersionRefused(code === 'version_conflict' || code === 'not_found'),
   });
 
   function sendDecision(action: SpotDecision['action']) {
-    const decision: SpotDecision =
-      action === 'approve' ? { spotId, version, action } : { spotId, version, action, reason: reason.trim() };
-    mutation.mutate(decision, {
-      onSuccess() {
-        allowRemoval();
-        onDecided();
-      },
-    });
+    sendInput(action === 'approve' ? { spotId, version, action } : { spotId, version, action, reason: reason.trim() });
   }
 
   return {
@@ -46,7 +42,9 @@ export function useSpotDecision(spot: { spotId: string; name: string; version: n
     },
     hasReason: parsedReason.success,
     /** The action that is being sent, or was accepted while the screen closes. */
-    sentAction: mutation.isPending || mutation.isSuccess ? mutation.variables.action : null,
+    sentAction: sentInput?.action ?? null,
+    isVersionRefused,
     sendDecision,
+    closeScreen: () => closeEditor(),
   };
 }

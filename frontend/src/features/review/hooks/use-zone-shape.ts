@@ -5,7 +5,7 @@ import type { Polygon } from '@/services/api-schema.gen';
 
 import { createIntegerSchema } from '../integer-schema';
 import { closeRing, createOutlineHistory, reduceOutline } from '../outline';
-import { buildCircleVertices, findGeometryProblem } from '../zone-geometry';
+import { buildCircleVertices, findGeometryProblem, type GeometryProblem } from '../zone-geometry';
 
 export const SHAPE_KINDS = ['polygon', 'circle'] as const;
 export const RADIUS_RANGE_M = { min: 10, max: 50_000 };
@@ -23,6 +23,7 @@ export function useZoneShape(stored?: Polygon) {
   const [{ current: outline, previous }, dispatch] = useReducer(reduceOutline, initialHistory);
   const [kind, setKind] = useState<(typeof SHAPE_KINDS)[number]>('polygon');
   const [radiusText, setRadiusText] = useState(String(DEFAULT_RADIUS_M));
+  const [refusal, setRefusal] = useState<{ rings: number[][][]; problem: GeometryProblem } | null>(null);
   const radiusM = radiusSchema.safeParse(radiusText).data ?? null;
   const { vertices, circleCenter } = outline;
 
@@ -37,6 +38,18 @@ export function useZoneShape(stored?: Polygon) {
     };
   }, [kind, vertices, circleCenter, radiusM, storedRings, initialHistory]);
 
-  const canUndo = previous.length > 0;
-  return { ...derived, kind, setKind, outline, dispatch, canUndo, radiusM, radiusText, setRadiusText };
+  return {
+    rings: derived.rings,
+    problem: refusal?.rings === derived.rings ? refusal.problem : derived.problem,
+    /** Records the server's refusal of `rings`. It is the shape's problem until the next edit. */
+    setRefusal,
+    kind,
+    setKind,
+    outline,
+    dispatch,
+    canUndo: previous.length > 0,
+    radiusM,
+    radiusText,
+    setRadiusText,
+  };
 }

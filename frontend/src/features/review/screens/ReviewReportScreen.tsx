@@ -12,6 +12,7 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 
+import { OfflineNote } from '../components/OfflineNote';
 import { PointContext } from '../components/PointContext';
 import { useResolveReport } from '../hooks/use-resolve-report';
 
@@ -20,15 +21,18 @@ export function ReviewReportScreen({ route, navigation }: RootScreenProps<'Revie
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const resolution = useResolveReport();
+  const resolution = useResolveReport(() => navigation.goBack());
   const { spotId, lat, lng } = report;
   const footer = (
-    <Button
-      icon={CheckIcon}
-      label={t('review.reports.resolve')}
-      isLoading={resolution.isPending}
-      onPress={() => resolution.mutate(report.id, { onSuccess: () => navigation.goBack() })}
-    />
+    <>
+      <OfflineNote />
+      <Button
+        icon={CheckIcon}
+        label={t('review.reports.resolve')}
+        isLoading={resolution.isSending}
+        onPress={() => resolution.sendInput(report.id)}
+      />
+    </>
   );
   return (
     <StackScreen title={t('review.reports.detailTitle')} footer={footer}>

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/StackScreen';
 import { useAgeText } from '@/features/legality/hooks/use-age-text';
 import { useCurrentTimeMs } from '@/features/legality/hooks/use-current-time';
+import { useSourceTranslation } from '@/features/legality/hooks/use-source-translation';
 import { getZoneIcon } from '@/features/legality/icons';
 import { getZoneStatus, isZoneActive } from '@/features/legality/verdict';
 import type { RootScreenProps } from '@/navigation/route-params';
@@ -20,6 +21,7 @@ import { useReviewedZones } from '../hooks/use-review-queries';
 function ReviewedZoneCard({ zone, onPress }: { zone: ZoneSummary; onPress: () => void }) {
   const { t } = useTranslation();
   const getAgeText = useAgeText();
+  const { translateZone } = useSourceTranslation();
   const isActive = isZoneActive(zone, useCurrentTimeMs());
   const details = [
     t(`legality.zoneType.${zone.type}`),
@@ -31,7 +33,7 @@ function ReviewedZoneCard({ zone, onPress }: { zone: ZoneSummary; onPress: () =>
       <ListRow
         icon={getZoneIcon(zone)}
         tone={getZoneStatus(zone.type)}
-        title={zone.name}
+        title={translateZone(zone).name}
         subtitle={details.filter(Boolean).join(' · ')}
         onPress={onPress}
       />

@@ -16,6 +16,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 import type { CountryRule, ZoneSource } from '@/services/api-schema.gen';
 
+import { OfflineNote } from '../components/OfflineNote';
 import { OutdatedBanner } from '../components/OutdatedBanner';
 import { PublicationBadge } from '../components/PublicationBadge';
 import { RuleFields } from '../components/RuleFields';
@@ -36,7 +37,7 @@ function PublicationCard({ rule, disabled, onToggle }: { rule: CountryRule; disa
         <PublicationBadge published={published} />
         <RegimeBadge regime={regime} />
       </View>
-      <Text color="textMuted">{t(isPublishable ? meaningKey : 'errors.rule_not_publishable')}</Text>
+      <Text color="textMuted">{t(isPublishable ? meaningKey : 'review.rule.closedMeaning')}</Text>
       {isPublishable && (
         <Button
           isCompact
@@ -71,12 +72,15 @@ function RuleEditor({ shown: rule, isOutdated, showLatest }: ReturnType<typeof u
     isOutdated && !isSaving ? (
       <OutdatedBanner subject="rule" onShowLatest={showLatest} />
     ) : (
-      <Button
-        label={t('common.save')}
-        disabled={!form.formState.isDirty}
-        isLoading={isSaving}
-        onPress={() => saveRule(rule.published)}
-      />
+      <>
+        <OfflineNote />
+        <Button
+          label={t('common.save')}
+          disabled={!form.formState.isDirty}
+          isLoading={isSaving}
+          onPress={() => saveRule(rule.published)}
+        />
+      </>
     );
   return (
     <StackScreen title={country} footer={footer}>

@@ -25,7 +25,9 @@ function PinnedZoneEditor({ zone: latest, changes, isGone }: ZoneDetail & { isGo
 function StoredZoneEditor({ zoneId }: { zoneId: string }) {
   const { t } = useTranslation();
   const query = useZoneDetail(zoneId);
-  if (query.data) return <PinnedZoneEditor {...query.data} isGone={isRecordGone(query.error)} />;
+  // The server still returns a zone that a reviewer deleted. One that an import removed gives a 404.
+  const isGone = query.data?.changes[0]?.action === 'deleted' || isRecordGone(query.error);
+  if (query.data) return <PinnedZoneEditor {...query.data} isGone={isGone} />;
   return <UnloadedScreen title={t('review.zone.edit')} query={query} goneText={{ title: t('review.zone.gone') }} />;
 }
 

@@ -15,6 +15,7 @@ import { useNearbySpots } from '../hooks/use-nearby-spots';
 import type { SpotForm } from '../hooks/use-spot-form';
 import { MAX_DESCRIPTION_LENGTH } from '../spot-values';
 import { DuplicateWarning } from './DuplicateWarning';
+import { RejectionReason } from './RejectionReason';
 import { StepHeading } from './StepHeading';
 
 function StyleField({ form }: { form: SpotForm }) {
@@ -43,21 +44,31 @@ function StyleField({ form }: { form: SpotForm }) {
   );
 }
 
-export function DetailsStep({ form, spotId, point }: { form: SpotForm; spotId: string; point: MapPoint }) {
+interface DetailsStepProps {
+  form: SpotForm;
+  spotId: string;
+  point: MapPoint;
+  rejectReason?: string | null;
+}
+
+export function DetailsStep({ form, spotId, point, rejectReason }: DetailsStepProps) {
   const { t } = useTranslation();
   const { duplicate } = useNearbySpots(point, spotId);
   return (
     <ScreenScrollView>
       <StepHeading step="details" />
+      <RejectionReason reason={rejectReason} />
       <DuplicateWarning duplicate={duplicate} />
       <FormTextField
         form={form}
         name="name"
-        nextName="description"
+        returnKeyType="done"
         label={t('submissions.details.name')}
         autoCapitalize="words"
         autoComplete="off"
       />
+      {/* The required fields come first, so that their errors are in view on a small phone. */}
+      <StyleField form={form} />
       <FormTextField
         form={form}
         name="description"
@@ -66,7 +77,6 @@ export function DetailsStep({ form, spotId, point }: { form: SpotForm; spotId: s
         characterLimit={MAX_DESCRIPTION_LENGTH}
         multiline
       />
-      <StyleField form={form} />
     </ScreenScrollView>
   );
 }

@@ -30,15 +30,13 @@ interface LocationPickerProps extends Pick<
   onCameraChange: (camera: MapCamera) => void;
   /** A stored zone that is not drawn, because `polygons` holds its edited outline. */
   excludedZoneId?: string;
-  /** The fixed mark over the centre of the map. */
-  centerMark: ReactNode;
-  /** A banner below the coordinate field. */
-  notice?: ReactNode;
+  /** Drawn over the map: the fixed mark at its centre, and further controls. */
+  children: ReactNode;
 }
 
 /** A map with its zones that is dragged under a fixed mark. A draggable marker would need a long press. */
 export function LocationPicker(props: LocationPickerProps) {
-  const { onCameraChange, excludedZoneId, centerMark, notice, polygons = [], ...mapProps } = props;
+  const { onCameraChange, excludedZoneId, children, polygons = [], ...mapProps } = props;
   const { tw } = useTheme();
   const { t } = useTranslation();
   const map = useRef<MapViewHandle>(null);
@@ -87,7 +85,7 @@ export function LocationPicker(props: LocationPickerProps) {
         userPosition={position}
         onViewportChange={handleViewportChange}
       />
-      {centerMark}
+      {children}
       <View style={tw`absolute bottom-7 right-3 gap-2`}>
         <IconButton
           variant="floating"
@@ -107,7 +105,6 @@ export function LocationPicker(props: LocationPickerProps) {
       <View style={tw`absolute inset-x-3 top-3 gap-2`}>
         <CoordinateField onSubmit={moveToPoint} />
         {locateState === 'finished' && <LocationBanner onDismiss={() => setLocateState('idle')} />}
-        {notice}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { MapPoint } from '@/adapters/map/map-adapter';
 import { Button } from '@/components/Button';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
 import { usePointCheck } from '@/features/legality/hooks/use-point-check';
 import { formatCoordinates } from '@/features/search/coordinates';
@@ -39,22 +40,30 @@ export function LocationStep({ spotId, initialPoint, onConfirm }: LocationStepPr
       <View style={tw`px-4 pb-3 pt-2`}>
         <StepHeading step="location" />
       </View>
-      <LocationPicker
-        initialCamera={initialCamera}
-        onCameraChange={setCamera}
-        markers={markers}
-        centerMark={<CenterPin />}
-      />
-      <View style={tw`gap-2.5 px-4 py-3`}>
-        <Text variant="secondary" color="textMuted" style={tw`text-center`}>
-          {isPrecise
-            ? t('submissions.location.hint', { coordinates: formatCoordinates(center) })
-            : t('submissions.location.zoomIn')}
-        </Text>
-        <DuplicateWarning duplicate={duplicate} />
-        <PointVerdictCard check={check} />
-        <Button label={t('submissions.location.next')} disabled={!isPrecise} onPress={() => onConfirm(center)} />
+      {/* The minimum height keeps the pin clear of the coordinate field. The notices below scroll instead. */}
+      <View style={tw`min-h-58 flex-1`}>
+        <LocationPicker initialCamera={initialCamera} onCameraChange={setCamera} markers={markers}>
+          <CenterPin />
+        </LocationPicker>
       </View>
+      <ScreenScrollView style={tw`grow-0`} contentContainerStyle={tw`gap-2.5 pb-0 pt-3`}>
+        {isPrecise && duplicate ? (
+          <DuplicateWarning duplicate={duplicate} />
+        ) : (
+          <Text variant="secondary" color="textMuted" style={tw`text-center`}>
+            {isPrecise
+              ? t('submissions.location.hint', { coordinates: formatCoordinates(center) })
+              : t('submissions.location.zoomIn')}
+          </Text>
+        )}
+        <PointVerdictCard check={check} />
+      </ScreenScrollView>
+      <Button
+        label={t('submissions.location.next')}
+        disabled={!isPrecise}
+        onPress={() => onConfirm(center)}
+        style={tw`mx-4 my-3`}
+      />
     </>
   );
 }

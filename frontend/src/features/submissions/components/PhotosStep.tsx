@@ -13,6 +13,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { PhotoField } from '../hooks/use-photo-field';
 import { MAX_PHOTO_COUNT } from '../spot-values';
 import { PhotoTile } from './PhotoTile';
+import { RejectionReason } from './RejectionReason';
 import { StepHeading } from './StepHeading';
 
 const SOURCE_ICONS = { camera: CameraIcon, library: ImagesIcon };
@@ -39,13 +40,14 @@ function SourceTiles({ photos }: { photos: PhotoField }) {
   ));
 }
 
-export function PhotosStep({ photos }: { photos: PhotoField }) {
+export function PhotosStep({ photos, rejectReason }: { photos: PhotoField; rejectReason?: string | null }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { photoIds } = photos;
   return (
     <ScreenScrollView>
       <StepHeading step="photos" />
+      <RejectionReason reason={rejectReason} />
       <Field
         label={t('submissions.photos.count', { number: photoIds.length, total: MAX_PHOTO_COUNT })}
         hint={t('submissions.photos.hint')}

@@ -1,7 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { Skeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { VerdictSummaryCard } from '@/features/legality/components/VerdictSummaryCard';
 import type { PointCheck } from '@/features/legality/point-check';
 import { useTheme } from '@/hooks/use-theme';
@@ -9,11 +6,10 @@ import { useTheme } from '@/hooks/use-theme';
 /** The verdict of `check`, or a skeleton of the same height while it loads. */
 export function PointVerdictCard({ check }: { check: PointCheck | null }) {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   if (check) return <VerdictSummaryCard verdict={check.verdict} />;
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <SkeletonGroup>
       <Skeleton style={tw`h-16.75 rounded-card`} />
-    </View>
+    </SkeletonGroup>
   );
 }

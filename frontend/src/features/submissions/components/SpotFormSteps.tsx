@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { MapPoint } from '@/adapters/map/map-adapter';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
+import { useRecord } from '@/features/offline/hooks/use-records';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 
 import { usePhotoField } from '../hooks/use-photo-field';
 import type { SpotDraftHandle } from '../hooks/use-spot-draft';
 import { useSpotForm } from '../hooks/use-spot-form';
-import type { SpotDraft } from '../services/draft-storage';
+import type { SpotDraft } from '../spot-draft';
 import { DetailsStep } from './DetailsStep';
 import { LocationStep } from './LocationStep';
 import { PhotosStep } from './PhotosStep';
@@ -22,12 +23,13 @@ interface SpotFormStepsProps {
   startPoint?: MapPoint;
 }
 
-function SubmitNote({ hasChanges }: { hasChanges: boolean }) {
+function SubmitNote({ hasChanges, isPublished }: { hasChanges: boolean; isPublished: boolean }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const changedNote = useIsOnline() ? 'review' : 'offline';
+  const unpublishedNote = useIsOnline() ? 'review' : 'offline';
+  const changedNote = isPublished ? 'published' : unpublishedNote;
   return (
-    <Text variant="secondary" color="textMuted" style={tw`text-center`}>
+    <Text variant="secondary" color={hasChanges && isPublished ? 'restricted' : 'textMuted'} style={tw`text-center`}>
       {t(`submissions.submitNote.${hasChanges ? changedNote : 'unchanged'}`)}
     </Text>
   );
@@ -39,6 +41,9 @@ export function SpotFormSteps({ title, initialDraft, draftHandle, startPoint }: 
   const photos = usePhotoField(form);
   const frameProps = { title, dismissal: 'close', onDismiss: actions.closeForm } as const;
   const spotId = initialDraft.recordId;
+  // A reviewer can decide while the form is open.
+  const storedSpot = useRecord('spots', spotId)?.record;
+  const rejectReason = storedSpot?.rejectReason;
 
   if (step === 'location' || !values.point) {
     return (
@@ -54,13 +59,13 @@ export function SpotFormSteps({ title, initialDraft, draftHandle, startPoint }: 
         {...frameProps}
         footer={<StepButtons label={label} onPress={actions.confirmDetails} onBack={() => setStep('location')} />}
       >
-        <DetailsStep form={form} spotId={spotId} point={values.point} />
+        <DetailsStep form={form} spotId={spotId} point={values.point} rejectReason={rejectReason} />
       </StackScreen>
     );
   }
   const footer = (
     <>
-      <SubmitNote hasChanges={hasChanges} />
+      <SubmitNote hasChanges={hasChanges} isPublished={storedSpot?.status === 'approved'} />
       <StepButtons
         label={t('submissions.submit')}
         disabled={!hasChanges || photos.isProcessing}
@@ -72,7 +77,7 @@ export function SpotFormSteps({ title, initialDraft, draftHandle, startPoint }: 
   );
   return (
     <StackScreen {...frameProps} footer={footer}>
-      <PhotosStep photos={photos} />
+      <PhotosStep photos={photos} rejectReason={rejectReason} />
     </StackScreen>
   );
 }

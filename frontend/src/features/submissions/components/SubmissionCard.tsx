@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FilePenIcon from 'lucide-react-native/icons/file-pen';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +18,14 @@ import { SpotThumbnail } from '@/features/spots/components/SpotThumbnail';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { Spot } from '@/services/api-schema.gen';
+import { runInBackground } from '@/services/logger';
 
 import { confirmRemoval } from '../confirm-removal';
+import { useSpotDraft } from '../hooks/use-spot-draft';
 import { openEditSpot } from '../open-spot-form';
+import { hasDraftChanges } from '../spot-draft';
+import { getSpotValues } from '../spot-values';
+import { RejectionReason } from './RejectionReason';
 import { SpotStatusBadge } from './SpotStatusBadge';
 
 function SubmissionSummary({ entry }: { entry: RecordEntry<'spots'> }) {
@@ -46,23 +52,31 @@ function SubmissionSummary({ entry }: { entry: RecordEntry<'spots'> }) {
   );
 }
 
-function SubmissionActions({ spot: { id, name, status } }: { spot: Spot }) {
+function SubmissionActions({ spot, userId }: { spot: Spot; userId: string }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const deleteSpot = () =>
-    confirmRemoval('spots', id, {
+  const { id, name, status } = spot;
+  const { draft, discardDraft } = useSpotDraft(userId, id);
+  const hasDraft = hasDraftChanges(draft, getSpotValues(spot));
+  const editLabel = t(status === 'rejected' ? 'submissions.resubmit' : 'common.edit');
+
+  async function deleteSpot() {
+    const isDeleted = await confirmRemoval('spots', id, {
       title: t('submissions.delete.title', { name }),
       message: t('submissions.delete.message'),
       confirmLabel: t('common.delete'),
     });
+    if (isDeleted) runInBackground('discard spot draft', discardDraft());
+  }
+
   return (
     <View style={tw`flex-row items-center gap-1`}>
       <Button
         isCompact
-        variant="secondary"
-        icon={PencilIcon}
-        label={t(status === 'rejected' ? 'submissions.resubmit' : 'common.edit')}
-        onPress={() => openEditSpot(id)}
+        variant={hasDraft ? 'primary' : 'secondary'}
+        icon={hasDraft ? FilePenIcon : PencilIcon}
+        label={hasDraft ? t('submissions.draft.resume') : editLabel}
+        onPress={() => openEditSpot(id, { resumesDraft: hasDraft })}
         style={tw`flex-1`}
       />
       {status !== 'approved' && (
@@ -77,22 +91,16 @@ function SubmissionActions({ spot: { id, name, status } }: { spot: Spot }) {
   );
 }
 
-export function SubmissionCard({ entry }: { entry: RecordEntry<'spots'> }) {
+export function SubmissionCard({ entry, userId }: { entry: RecordEntry<'spots'>; userId: string }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const uploadFraction = useUploadProgress(entry.id);
-  const { rejectReason } = entry.record;
   return (
     <Card testID="submission" style={tw`gap-2.5 p-2.5`}>
       <SubmissionSummary entry={entry} />
       {uploadFraction !== null && <ProgressBar fraction={uploadFraction} label={t('submissions.uploadProgress')} />}
-      {rejectReason ? (
-        <View style={tw`rounded-field bg-prohibited/8 px-3 py-2.5`}>
-          <Text variant="label">{t('submissions.rejectReason')}</Text>
-          <Text variant="secondary">{rejectReason}</Text>
-        </View>
-      ) : null}
-      <SubmissionActions spot={entry.record} />
+      <RejectionReason reason={entry.record.rejectReason} />
+      <SubmissionActions spot={entry.record} userId={userId} />
     </Card>
   );
 }

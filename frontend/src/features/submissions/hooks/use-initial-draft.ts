@@ -4,12 +4,13 @@ import { useRecords } from '@/features/offline/hooks/use-records';
 import { useDependencies } from '@/hooks/use-dependencies';
 import { runInBackground } from '@/services/logger';
 
-import type { SpotDraft } from '../services/draft-storage';
-import { areSpotValuesEqual, EMPTY_SPOT_VALUES, getSpotValues } from '../spot-values';
+import { hasDraftChanges, type SpotDraft } from '../spot-draft';
+import { EMPTY_SPOT_VALUES, getSpotValues } from '../spot-values';
 import type { SpotDraftHandle } from './use-spot-draft';
 
 type FormStart =
   | { status: 'loading' | 'missing' }
+  | { status: 'error'; error: Error; refetch: () => Promise<void> }
   | { status: 'hasSavedDraft'; draft: SpotDraft; resumeDraft: () => void; replaceDraft: () => void }
   | { status: 'ready'; draft: SpotDraft };
 
@@ -21,17 +22,17 @@ export function useInitialDraft(
   const { createId } = useDependencies();
   const [recordId] = useState(() => spotId ?? createId());
   const [initialDraft, setInitialDraft] = useState<SpotDraft | null>(null);
-  const { entries, isLoading } = useRecords('spots');
+  const { entries, isLoading, error, refetch } = useRecords('spots');
 
   if (initialDraft) return { status: 'ready', draft: initialDraft };
   if (savedDraft === undefined || (spotId && isLoading)) return { status: 'loading' };
   const spot = entries.find(({ id }) => id === spotId)?.record;
-  if (spotId && !spot) return { status: 'missing' };
+  if (spotId && !spot) return error ? { status: 'error', error, refetch } : { status: 'missing' };
 
   const baseValues = spot ? getSpotValues(spot) : EMPTY_SPOT_VALUES;
   const newDraft: SpotDraft = { recordId, step: 'location', values: baseValues, baseValues };
   // The stored spot can have changed since the draft was saved. The user then still chooses between the two.
-  const resumableDraft = savedDraft && !areSpotValuesEqual(savedDraft.values, baseValues) ? savedDraft : null;
+  const resumableDraft = hasDraftChanges(savedDraft, baseValues) ? { ...savedDraft, baseValues } : null;
   if (!resumableDraft || resumesDraft) {
     setInitialDraft(resumableDraft ?? newDraft);
     return { status: 'loading' };
@@ -39,7 +40,7 @@ export function useInitialDraft(
   return {
     status: 'hasSavedDraft',
     draft: resumableDraft,
-    resumeDraft: () => setInitialDraft({ ...resumableDraft, baseValues }),
+    resumeDraft: () => setInitialDraft(resumableDraft),
     replaceDraft() {
       runInBackground('discard spot draft', discardDraft());
       setInitialDraft(newDraft);

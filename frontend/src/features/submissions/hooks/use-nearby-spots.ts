@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MapPoint, PinMarker } from '@/adapters/map/map-adapter';
+import type { MapPoint } from '@/adapters/map/map-adapter';
 import { getBoundsAround } from '@/features/legality/geodesy';
 import { useSpotVerdicts } from '@/features/legality/hooks/use-spot-verdicts';
 import { sortByDistance } from '@/features/map/geometry';
+import { createSpotPin } from '@/features/map/spot-pin';
 import { useSpotsInBounds } from '@/features/spots/hooks/use-spots-in-bounds';
 
 export const NEARBY_RADIUS_M = 2_000;
@@ -21,13 +22,7 @@ export function useNearbySpots({ lat, lng }: MapPoint, excludedSpotId: string) {
   const neighbours = sortByDistance(useSpotVerdicts(spots), { lat, lng })
     .filter(({ item, distanceM }) => item.id !== excludedSpotId && distanceM <= NEARBY_RADIUS_M)
     .slice(0, MAX_NEARBY_COUNT);
-  const markers = neighbours.map(({ item }): PinMarker => ({
-    type: 'pin',
-    id: item.id,
-    point: { lat: item.lat, lng: item.lng },
-    verdict: item.verdict.status,
-    accessibilityLabel: `${item.name}, ${t(`legality.status.${item.verdict.status}`)}`,
-  }));
+  const markers = neighbours.map(({ item }) => createSpotPin(item, t));
   const duplicate = neighbours.find(({ distanceM }) => distanceM <= DUPLICATE_RADIUS_M);
   return { neighbours, markers, duplicate, isLoading, error, refetch };
 }

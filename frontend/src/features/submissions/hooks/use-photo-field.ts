@@ -6,7 +6,7 @@ import type { MediaFile } from '@/features/media/media-file';
 import { runInBackground } from '@/services/logger';
 
 import { MAX_PHOTO_COUNT, movePhoto } from '../spot-values';
-import { useDiscardPhoto } from './use-spot-draft';
+import { discardPhoto } from './use-spot-draft';
 import type { SpotForm } from './use-spot-form';
 
 export type PhotoField = ReturnType<typeof usePhotoField>;
@@ -14,7 +14,6 @@ export type PhotoField = ReturnType<typeof usePhotoField>;
 export function usePhotoField(form: SpotForm) {
   const { field, fieldState } = useController({ control: form.control, name: 'photoIds' });
   const { pickMedia, recoverPickedMedia, isProcessing } = useMediaPicker('spot_photo');
-  const discardPhoto = useDiscardPhoto();
   const freeCount = MAX_PHOTO_COUNT - field.value.length;
 
   async function appendPhotos(pickedFiles: Promise<MediaFile[]>) {

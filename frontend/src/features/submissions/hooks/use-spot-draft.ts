@@ -1,16 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { useMediaActions } from '@/features/media/hooks/use-media-actions';
+import { discardMedia } from '@/features/media/discard-media';
 import { JPEG_TYPE } from '@/features/media/media-file';
 import { useDependencies } from '@/hooks/use-dependencies';
 
-import { createDraftQuery, getDraftPath, writeDraft, type SpotDraft } from '../services/draft-storage';
+import { createDraftQuery, getDraftPath, writeDraft } from '../services/draft-storage';
+import type { SpotDraft } from '../spot-draft';
 
-/** Returns a function that deletes the phone's copy of a picked photo, unless a queued spot uses it. */
-export function useDiscardPhoto(): (photoId: string) => void {
-  const { discardMedia } = useMediaActions();
-  return (id) => discardMedia({ id, purpose: 'spot_photo', contentType: JPEG_TYPE });
+/** Deletes the phone's copy of a picked photo, unless a queued spot uses it. */
+export function discardPhoto(id: string): void {
+  discardMedia({ id, purpose: 'spot_photo', contentType: JPEG_TYPE });
 }
 
 export interface SpotDraftHandle {
@@ -24,7 +24,6 @@ export interface SpotDraftHandle {
 /** Gives access to the draft of `userId` for the spot `spotId`, or for a new spot. */
 export function useSpotDraft(userId: string, spotId?: string): SpotDraftHandle {
   const { files } = useDependencies();
-  const discardPhoto = useDiscardPhoto();
   const path = getDraftPath(userId, spotId);
   const draft = useQuery(createDraftQuery(files, path)).data;
   const saveDraft = useCallback((newDraft: SpotDraft | null) => writeDraft(files, path, newDraft), [files, path]);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { MapPoint } from '@/adapters/map/map-adapter';
@@ -10,9 +10,9 @@ import { requestChoice } from '@/services/dialog';
 import { playOutcomeHaptic } from '@/services/haptics';
 import { i18n } from '@/services/i18n';
 import { logError, runInBackground } from '@/services/logger';
-import { showErrorToast } from '@/services/toast';
+import { showErrorToast, showToast } from '@/services/toast';
 
-import { FORM_STEPS, type SpotDraft } from '../services/draft-storage';
+import { FORM_STEPS, type SpotDraft } from '../spot-draft';
 import { areSpotValuesEqual, submissionSchema, type SpotValues, type Submission } from '../spot-values';
 import type { SpotDraftHandle } from './use-spot-draft';
 
@@ -47,14 +47,31 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
   const hasChanges = !areSpotValuesEqual(values, baseValues);
   const previousStep = FORM_STEPS[FORM_STEPS.indexOf(step) - 1];
 
+  const draft = useMemo(
+    () => (hasChanges ? { recordId, baseValues, step, values } : null),
+    [hasChanges, recordId, baseValues, step, values],
+  );
+
   useEffect(() => {
-    if (isClosing.current) return;
-    runInBackground('save spot draft', saveDraft(hasChanges ? { recordId, baseValues, step, values } : null));
-  }, [saveDraft, hasChanges, recordId, baseValues, step, values]);
+    if (!isClosing.current) runInBackground('save spot draft', saveDraft(draft));
+  }, [saveDraft, draft]);
+
+  /** The write after each change only logs its failure. This one shows it, and returns false. */
+  async function keepDraft(): Promise<boolean> {
+    try {
+      await saveDraft(draft);
+      return true;
+    } catch (error) {
+      logError('keep spot draft', error);
+      showToast({ message: i18n.t('submissions.draft.saveFailed'), isError: true });
+      return false;
+    }
+  }
 
   async function closeForm() {
     const choice = hasChanges ? await requestDraftChoice() : 'keep';
     if (!choice) return;
+    if (choice === 'keep' && draft && !(await keepDraft())) return;
     isClosing.current = true;
     if (choice === 'discard') runInBackground('discard spot draft', discardDraft());
     navigation.goBack();

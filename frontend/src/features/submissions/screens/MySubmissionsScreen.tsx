@@ -44,12 +44,12 @@ function DraftCard({ userId }: { userId: string }) {
   );
 }
 
-function OwnSpotList() {
+function OwnSpotList({ userId }: { userId: string }) {
   const { t } = useTranslation();
   return (
     <RecordList
       records={useRecords('spots')}
-      renderEntry={(entry) => <SubmissionCard entry={entry} />}
+      renderEntry={(entry) => <SubmissionCard entry={entry} userId={userId} />}
       onEdit={({ id }) => openEditSpot(id)}
       emptyState={
         <EmptyState icon={MapPinPlusIcon} title={t('submissions.empty.title')} message={t('submissions.empty.message')}>
@@ -82,7 +82,7 @@ export function MySubmissionsScreen() {
         />
         {section === 'spots' && <DraftCard userId={user.id} />}
       </View>
-      {section === 'spots' ? <OwnSpotList /> : <OwnReportList />}
+      {section === 'spots' ? <OwnSpotList userId={user.id} /> : <OwnReportList />}
     </StackScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ListSkeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
@@ -29,6 +30,7 @@ function SpotFormLoader({ title, userId, spotId, point, resumesDraft = false }: 
     <StackScreen title={title} dismissal="close">
       <ScreenScrollView>
         {start.status === 'loading' && <ListSkeleton rowCount={2} />}
+        {start.status === 'error' && <ErrorState error={start.error} onRetry={start.refetch} />}
         {start.status === 'missing' && <EmptyState icon={MapPinOffIcon} tone="unknown" title={t('errors.not_found')} />}
         {start.status === 'hasSavedDraft' && (
           <EmptyState

@@ -1,5 +1,4 @@
 import { queryOptions } from '@tanstack/react-query';
-import { z } from 'zod';
 
 import type { FileStore } from '@/adapters/files/file-store';
 import { getAccountDirectory } from '@/features/auth/session-store';
@@ -7,21 +6,7 @@ import { readSavedJson } from '@/features/legality/services/saved-response';
 import { queryClient } from '@/services/query-client';
 import { createSerialExecutor } from '@/services/serial-executor';
 
-import { spotValuesSchema } from '../spot-values';
-
-export const FORM_STEPS = ['location', 'details', 'photos'] as const;
-export type FormStep = (typeof FORM_STEPS)[number];
-
-const spotDraftSchema = z.object({
-  /** The id of the record, so that a draft that outlives its submission cannot create a second spot. */
-  recordId: z.string(),
-  step: z.enum(FORM_STEPS),
-  values: spotValuesSchema,
-  /** The values of the stored spot, or the empty values of a new one. */
-  baseValues: spotValuesSchema,
-});
-
-export type SpotDraft = z.infer<typeof spotDraftSchema>;
+import { spotDraftSchema, type SpotDraft } from '../spot-draft';
 
 // A deletion must not overtake the write of the last keystroke.
 const runExclusively = createSerialExecutor();
