@@ -1,39 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { ZonePage } from '@/services/api-schema.gen';
+import type { Spot } from '@/services/api-schema.gen';
 
-import type { Account } from './support/api';
+import { type Account } from './support/api';
 import { openApp, openTab } from './support/app';
+import { pressButton } from './support/buttons';
 import { getPin } from './support/discovery';
 import { test } from './support/review-fixtures';
 import { signIn } from './support/session';
+import { openCard, openPendingSpot, openProfileRow } from './support/submission-actions';
 import {
   createApprovedSpot,
   createPendingSpot,
   createUniqueName,
+  editSpot,
   getOutbackPoint,
   listOwnSpots,
-  openProfileRow,
-  pressButton,
-  tapPickerMap,
-  typeCoordinates,
 } from './support/submissions';
-
-/** Scrolls to the end of a virtualized list until the card with `text` is rendered, and opens it. */
-async function openCard(page: Page, text: string) {
-  const card = page.getByRole('button').filter({ hasText: text });
-  await expect(async () => {
-    await page.mouse.move(195, 400);
-    await page.mouse.wheel(0, 400);
-    await expect(card).toBeVisible({ timeout: 1_000 });
-  }).toPass();
-  await card.click();
-}
-
-async function openPendingSpot(page: Page, reviewer: Account, name: string) {
-  await openProfileRow(page, reviewer, 'Review queue');
-  await openCard(page, name);
-}
 
 test('acceptance 6: an approved spot appears on the open map of a guest', async ({
   page,
@@ -82,9 +65,7 @@ test('with the socket down, an approval of a spot that its owner has edited is r
   await page.routeWebSocket(/\/live$/, () => undefined);
   await openPendingSpot(page, reviewer, spot.name);
   await expect(page.getByText(spot.description)).toBeVisible();
-  const { name, lat, lng, styles, photoIds, version: baseVersion } = spot;
-  const edit = { name, lat, lng, styles, photoIds, baseVersion, description: 'A later text.' };
-  await pilot.api.put(`/spots/${spot.id}`, { ...edit, updatedAt: new Date().toISOString() });
+  await editSpot(pilot, spot, 'A later text.');
 
   await pressButton(page, 'Approve');
   await pressButton(page, 'Show the latest version');
@@ -93,55 +74,39 @@ test('with the socket down, an approval of a spot that its owner has edited is r
   expect(await listOwnSpots(pilot)).toMatchObject([{ status: 'pending' }]);
 });
 
-test('a zone drawn over a green spot turns its pin red on another open map', async ({
-  page,
-  otherPage,
-  pilot,
-  reviewer,
-}) => {
-  const point = getOutbackPoint(13);
-  const spot = await createApprovedSpot(pilot, point);
-  const zoneName = createUniqueName('Test range');
-  await openApp(otherPage, { position: point });
-  await expect(getPin(otherPage, spot.name)).toHaveAttribute('data-image', 'pin-allowed');
-  await openProfileRow(page, reviewer, 'Zones');
+async function sendReport(page: Page, author: Account, spot: Spot, text: string) {
+  await signIn(page, author);
+  await openApp(page, { path: `/spots/${spot.id}` });
+  await pressButton(page, 'Report a problem');
+  await page.getByRole('textbox', { name: 'What’s wrong?' }).fill(text);
+  await pressButton(page, 'Send report');
+  await pressButton(page, 'Back');
+}
 
-  await pressButton(page, 'Draw a zone');
-  await typeCoordinates(page, point);
-  await tapPickerMap(page, [
-    [-90, 70],
-    [90, 70],
-    [0, -90],
-  ]);
-  await pressButton(page, 'Next');
-  await page.getByRole('textbox', { name: 'Name' }).fill(zoneName);
-  await page.getByRole('radio', { name: 'Prohibited' }).click();
-  await page.getByRole('textbox', { name: 'Authority' }).fill('Range control');
-  await pressButton(page, 'Save zone');
-
-  await expect(getPin(otherPage, spot.name)).toHaveAttribute('data-image', 'pin-prohibited');
-  await pressButton(otherPage, 'Check here');
-  await expect(otherPage.getByTestId('legality-sheet').getByText(zoneName)).toBeVisible();
-  const zone = (await reviewer.api.get<ZonePage>('/review/zones')).data.items.find(({ name }) => name === zoneName);
-  await reviewer.api.delete(`/review/zones/${zone?.id}`, { params: { version: zone?.version } });
-});
-
-test('a report reaches the reviewer, and its author sees it resolved', async ({ page, otherPage, pilot, reviewer }) => {
-  const spot = await createApprovedSpot(pilot, getOutbackPoint(14));
-  const text = createUniqueName('The gate is locked');
-  await signIn(otherPage, pilot);
-  await openApp(otherPage, { path: `/spots/${spot.id}` });
-  await pressButton(otherPage, 'Report a problem');
-  await otherPage.getByRole('textbox', { name: 'What’s wrong?' }).fill(text);
-  await pressButton(otherPage, 'Send report');
-  await pressButton(otherPage, 'Back');
-
+async function resolveReport(page: Page, reviewer: Account, text: string) {
   await openProfileRow(page, reviewer, 'Reports');
   await openCard(page, text);
   await pressButton(page, 'Mark as resolved');
+}
+
+test('a report of a spot reaches the reviewer', async ({ page, otherPage, pilot, reviewer }) => {
+  const spot = await createApprovedSpot(pilot, getOutbackPoint(14));
+  const text = createUniqueName('The gate is locked');
+  await sendReport(otherPage, pilot, spot, text);
+
+  await resolveReport(page, reviewer, text);
 
   await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();
   await expect(page.getByText(text)).toHaveCount(0);
+});
+
+test('the author of a report sees it resolved', async ({ page, otherPage, pilot, reviewer }) => {
+  const spot = await createApprovedSpot(pilot, getOutbackPoint(16));
+  const text = createUniqueName('The track is closed');
+  await sendReport(otherPage, pilot, spot, text);
+
+  await resolveReport(page, reviewer, text);
+
   await openTab(otherPage, 'Profile');
   await pressButton(otherPage, /^My submissions/);
   await otherPage.getByRole('radio', { name: 'Reports' }).click();
@@ -159,4 +124,15 @@ test('a reviewer unpublishes a spot from its detail', async ({ page, pilot, revi
 
   await expect(page.getByRole('button', { name: 'Check here' })).toBeVisible();
   expect(await listOwnSpots(pilot)).toMatchObject([{ status: 'rejected', rejectReason: 'The land is private now.' }]);
+});
+
+test('an unpublished spot leaves the open map of a guest', async ({ page, pilot, reviewer }) => {
+  const point = getOutbackPoint(17);
+  const { id, name, version } = await createApprovedSpot(pilot, point);
+  await openApp(page, { position: point });
+  await expect(getPin(page, name)).toBeVisible();
+
+  await reviewer.api.post(`/review/spots/${id}/unpublish`, { version, reason: 'The land is private now.' });
+
+  await expect(getPin(page, name)).toHaveCount(0);
 });

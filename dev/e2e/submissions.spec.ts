@@ -2,19 +2,18 @@ import { expect } from '@playwright/test';
 
 import { API_URL, createAccount } from './support/api';
 import { openApp, openTab } from './support/app';
+import { pressButton } from './support/buttons';
 import { getPin } from './support/discovery';
 import { test } from './support/review-fixtures';
 import { signIn } from './support/session';
+import { fillSpotForm, openProfileRow, typeCoordinates } from './support/submission-actions';
 import {
   createApprovedSpot,
   createPendingSpot,
   createUniqueName,
-  fillSpotForm,
   getOutbackPoint,
   listOwnSpots,
-  openProfileRow,
-  pressButton,
-  typeCoordinates,
+  rejectSpot,
 } from './support/submissions';
 
 test('acceptance 5: a spot with 2 photos is Pending in My submissions and hidden from another account', async ({
@@ -98,12 +97,19 @@ test('a pin within 50 m of an approved spot warns and still continues', async ({
   await expect(page.getByRole('button', { name: 'Next: details' })).toBeEnabled();
 });
 
-test('a rejected spot shows the reason and is pending again after an edit', async ({ page, pilot, reviewer }) => {
-  const point = getOutbackPoint(5);
-  const { id, version } = await createPendingSpot(pilot, point);
-  await reviewer.api.post(`/review/spots/${id}/reject`, { version, reason: 'Say where to park.' });
+test('a rejected spot shows the reason', async ({ page, pilot }) => {
+  await rejectSpot(await createPendingSpot(pilot, getOutbackPoint(6)), 'Say where to park.');
+
   await openProfileRow(page, pilot, 'My submissions');
+
   await expect(page.getByTestId('submission')).toContainText('Say where to park.');
+});
+
+test('a rejected spot is pending again after an edit', async ({ page, pilot }) => {
+  const point = getOutbackPoint(5);
+  const spot = await createPendingSpot(pilot, point);
+  await rejectSpot(spot, 'Say where to park.');
+  await openProfileRow(page, pilot, 'My submissions');
 
   await pressButton(page, 'Edit and resubmit');
   await pressButton(page, 'Next: details');
@@ -112,5 +118,5 @@ test('a rejected spot shows the reason and is pending again after an edit', asyn
   await pressButton(page, 'Submit for review');
 
   await expect(page.getByTestId('submission')).toContainText('Pending');
-  expect(await listOwnSpots(pilot)).toMatchObject([{ id, ...point, status: 'pending', rejectReason: null }]);
+  expect(await listOwnSpots(pilot)).toMatchObject([{ id: spot.id, ...point, status: 'pending', rejectReason: null }]);
 });

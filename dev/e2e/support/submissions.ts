@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
 import { Resvg } from '@resvg/resvg-js';
 
 import type { Media, Spot, SpotInput, SpotList } from '@/services/api-schema.gen';
 
 import { getDemoAccount, type Account } from './api';
-import { openApp, openTab, type Position } from './app';
-import { signIn } from './session';
+import type { Position } from './app';
 
 const PHOTO_HUES = [205, 25, 150, 280, 50, 340];
 
@@ -66,45 +64,14 @@ export async function deleteOwnSpots(owner: Account) {
   }
 }
 
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
+/** Changes the description of `spot` as its owner, which makes it pending in a new version. */
+export async function editSpot({ api }: Account, spot: Spot, description: string) {
+  const { name, lat, lng, styles, photoIds, version: baseVersion } = spot;
+  const updatedAt = new Date().toISOString();
+  await api.put(`/spots/${spot.id}`, { name, lat, lng, styles, photoIds, baseVersion, description, updatedAt });
 }
 
-/** Starts the app as `account` and opens the row of the Profile tab that starts with `title`. */
-export async function openProfileRow(page: Page, account: Account, title: string) {
-  await signIn(page, account);
-  await openApp(page, { position: getOutbackPoint(0) });
-  await openTab(page, 'Profile');
-  await pressButton(page, new RegExp(`^${title}`));
-}
-
-export async function typeCoordinates(page: Page, { lat, lng }: Position) {
-  const field = page.getByRole('searchbox', { name: 'Coordinates or map link' });
-  await field.fill(`${lat}, ${lng}`);
-  await field.press('Enter');
-}
-
-export async function addPhotos(page: Page, photoCount: number) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose from library');
-  await (await fileChooser).setFiles(Array.from({ length: photoCount }, (_value, index) => createPhoto(index)));
-  await expect(page.getByRole('img', { name: `Photo ${photoCount}` })).toBeVisible();
-}
-
-/** Opens the form from My submissions and fills its three steps, with 2 photos. */
-export async function fillSpotForm(page: Page, point: Position, name: string) {
-  await pressButton(page, 'Add spot');
-  await typeCoordinates(page, point);
-  await pressButton(page, 'Next: details');
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('checkbox', { name: 'Cinematic' }).click();
-  await pressButton(page, 'Next: photos');
-  await addPhotos(page, 2);
-}
-
-/** Taps the map of a location picker at offsets in pixels from its centre. */
-export async function tapPickerMap(page: Page, offsets: [x: number, y: number][]) {
-  const box = await page.getByTestId('location-picker').boundingBox();
-  if (!box) throw new Error('the location picker is not visible');
-  for (const [x, y] of offsets) await page.mouse.click(box.x + box.width / 2 + x, box.y + box.height / 2 + y);
+export async function rejectSpot({ id, version }: Spot, reason: string) {
+  const { api } = await getDemoAccount('reviewer');
+  await api.post(`/review/spots/${id}/reject`, { version, reason });
 }
