@@ -1,8 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { API_URL } from './support/api';
-import { openApp, openTab } from './support/app';
-import { checkDevicePosition, expectVerdict, getSheet, openLinkedCheck, test } from './support/legality';
+import {
+  checkDevicePosition,
+  expectVerdict,
+  getSheet,
+  openCountryRules,
+  openLinkedCheck,
+  test,
+} from './support/legality';
 
 // The points lie in the forests of northern Sweden, away from airfields and from the zones of other tests.
 const OPEN_POINT = { lat: 64.875, lng: 18.125 };
@@ -41,15 +47,25 @@ test('checks a visited cell after a restart with no network, and gives the date 
   await expect(sheet.getByText(/^Offline – data from \d+ \w+ \d{4}$/)).toBeVisible();
 });
 
-test('is Unknown while the zone response is an HTML page, and recovers with Retry', async ({ page }) => {
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route(ZONES_URL, (route) => route.fulfill({ headers, contentType: 'text/html', body: '<h1>Hotel</h1>' }));
-  const sheet = await openLinkedCheck(page, OPEN_POINT);
-  await expectVerdict(page, 'Unknown');
-  await expect(sheet.getByText('No zone data for this place')).toBeVisible();
-  await page.unroute(ZONES_URL);
-  await sheet.getByRole('button', { name: 'Retry' }).click();
-  await expectVerdict(page, 'Allowed');
+test.describe('after a zone response that is an HTML page', () => {
+  test.beforeEach(async ({ page }) => {
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    await page.route(ZONES_URL, (route) =>
+      route.fulfill({ headers, contentType: 'text/html', body: '<h1>Hotel</h1>' }),
+    );
+    await openLinkedCheck(page, OPEN_POINT);
+    await expectVerdict(page, 'Unknown');
+  });
+
+  test('says that the zone data is missing', async ({ page }) => {
+    await expect(getSheet(page).getByText('No zone data for this place')).toBeVisible();
+  });
+
+  test('recovers with Retry', async ({ page }) => {
+    await page.unroute(ZONES_URL);
+    await getSheet(page).getByRole('button', { name: 'Retry' }).click();
+    await expectVerdict(page, 'Allowed');
+  });
 });
 
 test('is Unknown on the open sea', async ({ page }) => {
@@ -68,6 +84,12 @@ test('says that the boundary of an estimated airport zone is approximate', async
   await expect(page.getByText(/^This boundary is approximate/)).toBeVisible();
 });
 
+test('shows the name and the authority of an estimated zone in German', async ({ page }) => {
+  const sheet = await openLinkedCheck(page, { lat: 47.4582, lng: 8.5481 });
+  await page.evaluate(() => window.setPreviewLanguage('de'));
+  await expect(sheet.getByRole('button', { name: /^Zürich Airport, Pisten.*Flugsicherung/ })).toBeVisible();
+});
+
 test('names the neighbouring country within 2 km', async ({ page }) => {
   const sheet = await openLinkedCheck(page, { lat: 48.573, lng: 7.815 });
   await expect(sheet.getByText(/^France is within 2 km/)).toBeVisible();
@@ -83,9 +105,7 @@ test('copies the coordinates', async ({ page, context }) => {
 });
 
 test('finds the rules of a country before a trip', async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Rules by country' }).click();
+  await openCountryRules(page);
   await page.getByRole('searchbox', { name: 'Search countries' }).fill('jap');
   await page.getByRole('button', { name: /^Japan/ }).click();
   await expect(page.getByText('Needed for 100 g or more.')).toBeVisible();

@@ -1,10 +1,17 @@
 import { expect, test } from '@playwright/test';
 
 import { API_URL, createAccount } from './support/api';
-import { openApp, openTab } from './support/app';
+import { openTab } from './support/app';
 import { findSpotId, getMarkers, typeSearch } from './support/discovery';
 import { expectVerdict, getSheet } from './support/legality';
-import { finishDownload, openRegionsAsPlusPilot, previewCountry, restartOffline } from './support/regions';
+import {
+  finishDownload,
+  openRegions,
+  openRegionsAsPlusPilot,
+  previewCountry,
+  restartOffline,
+  startDownload,
+} from './support/regions';
 import { signIn } from './support/session';
 
 /** Far from Iceland, so that nothing there is cached from a visit. */
@@ -13,9 +20,7 @@ const KLEIFARVATN = { lat: 63.93, lng: -21.98 };
 
 test('a free pilot gets the Paywall instead of a download', async ({ page }) => {
   await signIn(page, await createAccount());
-  await openApp(page);
-  await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Offline regions' }).click();
+  await openRegions(page);
 
   await page.getByRole('button', { name: 'Download with Plus' }).click();
 
@@ -36,12 +41,10 @@ test('an interrupted download resumes after a restart', async ({ page }) => {
   await openRegionsAsPlusPilot(page, HOME);
   await previewCountry(page, 'Switzerland');
   await page.route(`${API_URL}/regions/tile?west=9*`, (route) => route.abort());
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await startDownload(page);
   await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
   await page.unrouteAll();
-  await openApp(page);
-  await openTab(page, 'Profile');
-  await page.getByRole('button', { name: 'Offline regions' }).click();
+  await openRegions(page);
 
   await page.getByRole('button', { name: 'Resume' }).click();
 

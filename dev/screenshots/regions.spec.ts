@@ -1,39 +1,120 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { API_URL } from '../e2e/support/api';
-import { finishDownload, openRegionsAsPlusPilot, previewCountry } from '../e2e/support/regions';
+import { failRequests, holdRequests } from '../e2e/support/network';
+import {
+  finishDownload,
+  openRegions,
+  openRegionsAsPlusPilot,
+  previewCountry,
+  startDownload,
+} from '../e2e/support/regions';
 import { captureScreen } from './capture';
 
 const BRIENZ = { lat: 46.755, lng: 8.04 };
+const DAY_MS = 86_400_000;
 
-test('empty list and picker', async ({ page }) => {
-  await openRegionsAsPlusPilot(page, BRIENZ);
-  await captureScreen(page, 'regions-empty');
-  await page.getByRole('button', { name: 'Add a region' }).click();
-  await captureScreen(page, 'regions-picker');
-});
-
-test('preview and downloads', async ({ page }) => {
-  test.slow();
-  await openRegionsAsPlusPilot(page, BRIENZ);
-  await previewCountry(page, 'Iceland');
-  await expect(page.getByText('Size')).toBeVisible();
-  await captureScreen(page, 'regions-preview');
-  await finishDownload(page);
-
-  await page.route(`${API_URL}/regions/tile?west=*&south=49`, (route) => route.abort());
-  await previewCountry(page, 'Luxembourg');
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
+/** Starts a download of Switzerland that never receives its eastern tiles. */
+async function startUnfinishedDownload(page: Page) {
   await page.route(`${API_URL}/regions/tile?west=9&*`, () => undefined);
   await previewCountry(page, 'Switzerland');
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await startDownload(page);
   await expect(page.getByText(/Downloading · [1-9]/)).toBeVisible();
-  await captureScreen(page, 'regions', { isInManual: true });
+}
+
+test.describe('list', () => {
+  test('signed out', async ({ page }) => {
+    await openRegions(page);
+    await captureScreen(page, 'regions-signed-out');
+  });
+
+  test('empty', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await captureScreen(page, 'regions-empty');
+  });
+
+  test('finished and running downloads', async ({ page }) => {
+    test.slow();
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Iceland');
+    await finishDownload(page);
+    await startUnfinishedDownload(page);
+    await captureScreen(page, 'regions', { isInManual: true });
+  });
+
+  test('failed and paused downloads', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await page.route(`${API_URL}/regions/tile?west=*&south=43`, (route) => route.abort());
+    await previewCountry(page, 'Bosnia and Herzegovina');
+    await startDownload(page);
+    await startUnfinishedDownload(page);
+    await page.getByRole('button', { name: 'Pause' }).click();
+    await captureScreen(page, 'regions-stopped');
+  });
+
+  test('outdated region after Plus has lapsed', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Luxembourg');
+    await finishDownload(page);
+    await page.route(`${API_URL}/**`, (route) => route.abort());
+    await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
+    await openRegions(page);
+    await expect(page.getByText(/^Your downloaded regions keep working/)).toBeVisible();
+    await captureScreen(page, 'regions-lapsed');
+  });
+
+  test('deletion', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Luxembourg');
+    await finishDownload(page);
+    await page.getByRole('button', { name: 'Delete' }).click();
+    await captureScreen(page, 'regions-delete');
+  });
 });
 
-test('area that is too large', async ({ page }) => {
-  await openRegionsAsPlusPilot(page, BRIENZ);
-  await previewCountry(page, 'Antarctica');
-  await expect(page.getByText('Too large to download')).toBeVisible();
-  await captureScreen(page, 'regions-too-large');
+test.describe('picker', () => {
+  test.beforeEach(async ({ page }) => {
+    await openRegionsAsPlusPilot(page, BRIENZ);
+    await page.getByRole('button', { name: 'Add a region' }).click();
+  });
+
+  test('all countries', async ({ page }) => {
+    await captureScreen(page, 'regions-picker');
+  });
+
+  test('no match', async ({ page }) => {
+    await page.getByRole('searchbox').last().fill('Atlantis');
+    await captureScreen(page, 'regions-picker-no-match');
+  });
+});
+
+test.describe('preview', () => {
+  test('loaded', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Iceland');
+    await expect(page.getByText('Size')).toBeVisible();
+    await captureScreen(page, 'regions-preview');
+  });
+
+  test('loading', async ({ page }) => {
+    await holdRequests(page, '/regions/plan');
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Saint Vincent and the Grenadines');
+    await captureScreen(page, 'regions-preview-loading');
+  });
+
+  test('error', async ({ page }) => {
+    await failRequests(page, '/regions/plan');
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Iceland');
+    await expect(page.getByText('That didn’t load')).toBeVisible();
+    await captureScreen(page, 'regions-preview-error');
+  });
+
+  test('too large', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Antarctica');
+    await expect(page.getByText('Too large to download')).toBeVisible();
+    await captureScreen(page, 'regions-too-large');
+  });
 });

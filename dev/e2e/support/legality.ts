@@ -6,7 +6,8 @@ import type { Zone, ZoneInput } from '@/services/api-schema.gen';
 
 import { buildSquare } from '../../../frontend/test/airspace-fixtures';
 import { getDemoAccount } from './api';
-import { openApp, type Position } from './app';
+import { openApp, openTab, type Position } from './app';
+import { pickValue } from './date-picker';
 
 type ZoneFields = Omit<ZoneInput, 'geometry' | 'authority'> & { authority?: string; halfWidthM?: number };
 
@@ -43,4 +44,24 @@ export async function checkDevicePosition(page: Page, position: Position): Promi
   await page.getByRole('button', { name: 'Check here' }).click();
   await expect(getSheet(page).getByText(/^Your position · /)).toBeVisible();
   return getSheet(page);
+}
+
+/** Resolves when the sheet has stopped moving. A click before that scrolls the whole screen to reach its target. */
+export async function waitForSheet(page: Page) {
+  const halfHeight = (page.viewportSize()?.height ?? 0) / 2;
+  await expect.poll(async () => (await getSheet(page).boundingBox())?.y).toBeLessThan(halfHeight);
+  await (await getSheet(page).elementHandle())?.waitForElementState('stable');
+}
+
+/** Plans the open check for `date`, which is YYYY-MM-DD. */
+export async function planDate(page: Page, date: string) {
+  await waitForSheet(page);
+  await getSheet(page).getByRole('button', { name: 'Now', exact: true }).click();
+  await pickValue(page, 'Date', date);
+}
+
+export async function openCountryRules(page: Page) {
+  await openApp(page);
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Rules by country' }).click();
 }

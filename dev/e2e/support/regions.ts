@@ -4,11 +4,15 @@ import { API_URL, createPlusAccount } from './api';
 import { openApp, openTab, type Position } from './app';
 import { signIn } from './session';
 
-export async function openRegionsAsPlusPilot(page: Page, position?: Position) {
-  await signIn(page, await createPlusAccount());
+export async function openRegions(page: Page, position?: Position) {
   await openApp(page, { position });
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Offline regions' }).click();
+}
+
+export async function openRegionsAsPlusPilot(page: Page, position?: Position) {
+  await signIn(page, await createPlusAccount());
+  await openRegions(page, position);
 }
 
 export async function previewCountry(page: Page, countryName: string) {
@@ -17,8 +21,12 @@ export async function previewCountry(page: Page, countryName: string) {
   await page.getByRole('button', { name: countryName, exact: true }).click();
 }
 
-export async function finishDownload(page: Page) {
+export async function startDownload(page: Page) {
   await page.getByRole('button', { name: 'Download', exact: true }).click();
+}
+
+export async function finishDownload(page: Page) {
+  await startDownload(page);
   await expect(page.getByRole('button', { name: 'Update' })).toBeVisible({ timeout: 90_000 });
 }
 

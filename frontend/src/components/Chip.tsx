@@ -22,7 +22,7 @@ export function Chip({ label, icon: Icon, isSelected = false, onPress, role = 'c
   const background = isSelected ? 'border-accent bg-accent' : 'border-border bg-surface';
   const pill = (
     <View style={tw`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${background}`}>
-      {Icon && <Icon size={ICON_SIZES.small} color={colors[color]} />}
+      {Icon && <Icon size={ICON_SIZES.small} color={colors[color]} style={tw`shrink-0`} />}
       <Text variant="control" color={color} numberOfLines={1} style={tw`shrink`}>
         {label}
       </Text>

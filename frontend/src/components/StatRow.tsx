@@ -8,7 +8,7 @@ import { Text } from './Text';
 export function StatRow({ stats }: { stats: { label: string; value: string }[] }) {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row flex-wrap gap-2`}>
+    <View style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2`}>
       {stats.map(({ label, value }) => (
         <View key={label} accessible style={tw`max-w-full grow gap-0.5`}>
           <Text variant="secondary" color="textMuted">

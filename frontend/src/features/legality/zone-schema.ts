@@ -71,8 +71,3 @@ export const cellDataSchema: z.ZodType<CellData> = z.object({
   publishedCountryCodes: z.array(z.string()),
   fetchedAtMs: z.number(),
 });
-
-/** Throws unless `body` is a complete, well-formed response of GET /zones. */
-export function parseZoneList(body: unknown) {
-  return zoneListSchema.parse(body);
-}

@@ -8,45 +8,27 @@ import {
   SWISS_POINT,
 } from '@test/airspace-fixtures';
 import { apiMock } from '@test/api-mock';
-import { pickValue } from '@test/fake-date-picker';
+import { findVerdict, mockRules, openCheck, openCheckWithZones } from '@test/check-app';
 import { createMemoryFileStore } from '@test/memory-file-store';
 import { openScreen, renderApp, setOnline } from '@test/render-app';
-import { buildSpotList } from '@test/spot-fixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 
-import type { CountryRule, Zone } from '@/services/api-schema.gen';
+import type { Zone, ZoneSource } from '@/services/api-schema.gen';
+import { usePreferencesStore } from '@/services/preferences';
 import { useServerClockStore } from '@/services/server-clock';
 
 import { getCellAt, type GridCell } from '../grid';
+import { CHECK_REFETCH_INTERVAL_MS } from '../hooks/use-point-check';
 import { saveCell } from '../services/cell-storage';
 import { invalidateZoneCells } from '../services/zone-cell-query';
-import { DAY_MS, MINUTE_MS } from '../time-units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time-units';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
 }));
-
-const WAIT_OPTIONS = { timeout: 10_000 };
-const NEXT_YEAR = new Date().getFullYear() + 1;
-
-function mockRules(rules: CountryRule[] = [buildCountryRule()]) {
-  apiMock.onGet('/country-rules').reply(200, { items: rules });
-  apiMock.onGet('/zone-sources').reply(200, { items: [buildZoneSource()] });
-}
-
-async function openCheck(files = createMemoryFileStore()) {
-  await renderApp({ files });
-  await openScreen('Tabs', { screen: 'Map', params: SWISS_POINT });
-}
-
-async function openCheckWithZones(zones: Zone[], rules?: CountryRule[]) {
-  mockRules(rules);
-  apiMock.onGet('/zones').reply(200, buildZoneList(zones));
-  await openCheck();
-}
 
 async function openCheckWithSavedCell(ageMs: number, zones: Zone[] = [], cell: GridCell = getCellAt(SWISS_POINT)) {
   const files = createMemoryFileStore();
@@ -54,8 +36,6 @@ async function openCheckWithSavedCell(ageMs: number, zones: Zone[] = [], cell: G
   await files.writeText('airspace/country-rules.json', JSON.stringify([buildCountryRule()]));
   await openCheck(files);
 }
-
-const findVerdict = (name: string) => screen.findByText(name, {}, WAIT_OPTIONS);
 
 describe('check', () => {
   it('shows Allowed with the altitude, the rules, the source and what was not checked', async () => {
@@ -102,35 +82,27 @@ describe('check', () => {
     expect(await findVerdict('Restricted')).toBeOnTheScreen();
   });
 
+  it('downloads its cell again while it stays open without a live update', async () => {
+    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+    await openCheckWithZones([]);
+    await findVerdict('Allowed');
+    apiMock.onGet('/zones').reply(200, buildZoneList([buildZone()]));
+    const timers = setIntervalSpy.mock.calls.filter(([, delayMs]) => delayMs === CHECK_REFETCH_INTERVAL_MS);
+    setIntervalSpy.mockRestore();
+    await act(async () => timers.forEach(([callback]) => callback()));
+    expect(await findVerdict('Restricted')).toBeOnTheScreen();
+  });
+
+  it('does not call the limit of a zone the maximum while the default of the country is unknown', async () => {
+    await openCheckWithZones([buildZone({ maxAltitudeM: 150 })], []);
+    expect(await screen.findByText('Zone limit')).toBeOnTheScreen();
+  });
+
   it('follows the server clock into the window of a zone', async () => {
     await openCheckWithZones([buildZone({ validFrom: new Date(Date.now() + 30 * MINUTE_MS).toISOString() })]);
     await findVerdict('Allowed');
     await act(async () => useServerClockStore.setState({ offsetMs: 31 * MINUTE_MS }));
     expect(await findVerdict('Restricted')).toBeOnTheScreen();
-  });
-
-  it('evaluates the planned time', async () => {
-    await openCheckWithZones([buildZone({ validFrom: `${NEXT_YEAR}-06-01T00:00:00+02:00` })]);
-    await findVerdict('Allowed');
-    fireEvent.press(screen.getByRole('button', { name: 'Now' }));
-    pickValue('Date', `${NEXT_YEAR}-06-01`);
-    expect(await findVerdict('Restricted')).toBeOnTheScreen();
-  });
-
-  it('draws the line to the nearest zone', async () => {
-    await openCheckWithZones([buildZone({ geometry: buildSquare(offsetPoint(SWISS_POINT, 0, 900), 499.5) })]);
-    await screen.findByText('400 m N', {}, WAIT_OPTIONS);
-    expect(screen.getByTestId('map').props.lines).toHaveLength(1);
-  });
-
-  it('applies the registration rule to a typed weight', async () => {
-    await openCheckWithZones([]);
-    await findVerdict('Allowed');
-    fireEvent.press(screen.getByRole('button', { name: 'My drone' }));
-    fireEvent.changeText(await screen.findByLabelText('Take-off weight in grams'), '249');
-    fireEvent.press(screen.getByRole('radio', { name: 'No camera' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Use this weight' }));
-    expect(await screen.findByText('No registration needed for 249 g', {}, WAIT_OPTIONS)).toBeOnTheScreen();
   });
 });
 
@@ -141,6 +113,12 @@ describe('check with saved data', () => {
     await setOnline(false);
     await findVerdict('Allowed');
     expect(screen.getByText(/^Offline – data from /)).toBeOnTheScreen();
+  });
+
+  it('warns about data that is more than a day old', async () => {
+    apiMock.onGet().networkError();
+    await openCheckWithSavedCell(2 * DAY_MS);
+    await findVerdict('Allowed');
     expect(screen.getByText(/more than a day old/)).toBeOnTheScreen();
   });
 
@@ -152,6 +130,13 @@ describe('check with saved data', () => {
     await openCheckWithSavedCell(0);
     await findVerdict('Allowed');
     expect(screen.getByText(new RegExp(`^${expectedLabel} – data from `))).toBeOnTheScreen();
+  });
+
+  it('labels a verdict whose saved rules could not be updated', async () => {
+    apiMock.onGet('/zones').reply(200, buildZoneList([]));
+    apiMock.onGet('/country-rules').reply(503);
+    await openCheckWithSavedCell(0);
+    expect(await screen.findByText(/^Couldn’t update – data from /)).toBeOnTheScreen();
   });
 
   it('shows Unknown for a cell that is 29 days old', async () => {
@@ -179,10 +164,10 @@ describe('check with saved data', () => {
     expect(notificationAsync).not.toHaveBeenCalledWith('success');
   });
 
-  it('answers from the saved cell when the download hangs', async () => {
+  it.each([2 * DAY_MS, HOUR_MS])('answers from a labelled cell of age %d ms when the download hangs', async (ageMs) => {
     mockRules();
     apiMock.onGet('/zones').reply(() => new Promise(() => undefined));
-    await openCheckWithSavedCell(2 * DAY_MS);
+    await openCheckWithSavedCell(ageMs);
     await findVerdict('Allowed');
     expect(screen.getByText(/^Updating – data from /)).toBeOnTheScreen();
   });
@@ -213,24 +198,40 @@ describe('zone detail', () => {
   });
 });
 
-describe('country rules', () => {
-  it('opens the rule of a searched country', async () => {
-    mockRules([buildCountryRule(), buildCountryRule({ countryCode: 'MA', regime: 'banned', published: false })]);
+describe('in German', () => {
+  const translations = {
+    de: { '{} runways': 'Pisten von {}', Tower: 'Turm', Busy: 'Viel Verkehr', Airports: 'Flughäfen' },
+  };
+  const zone = buildZone({ name: 'Buochs runways', notes: 'Busy' });
+
+  async function switchToGerman() {
+    await act(async () => usePreferencesStore.setState({ language: 'de' }));
+  }
+
+  async function openZoneOfSource(overrides: Partial<ZoneSource>) {
+    mockRules(undefined, [buildZoneSource(overrides)]);
     await renderApp();
-    await openScreen('CountryRules');
-    fireEvent.changeText(screen.getByLabelText('Search countries'), 'moroc');
-    fireEvent.press(await screen.findByRole('button', { name: /Morocco/ }, WAIT_OPTIONS));
-    expect(await screen.findByText('Flying for fun is banned everywhere in this country.')).toBeOnTheScreen();
+    await openScreen('ZoneDetail', { zone });
+    await switchToGerman();
+  }
+
+  it('translates the texts of a zone and the name of its source', async () => {
+    await openZoneOfSource({ name: 'Airports', translations });
+    for (const text of ['Pisten von Buochs', 'Turm', 'Viel Verkehr', 'Flughäfen']) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
   });
 
-  it('offers Retry when the rules fail to load', async () => {
-    apiMock.onGet('/spots').reply(200, buildSpotList([]));
-    apiMock.onGet('/country-rules').networkError();
-    await renderApp();
-    await openScreen('CountryRule', { countryCode: 'CH' });
-    const retryButton = await screen.findByRole('button', { name: 'Retry' });
-    mockRules();
-    fireEvent.press(retryButton);
-    expect(await screen.findByText('Stay below 120 m')).toBeOnTheScreen();
+  it('names the source of the reviewers', async () => {
+    await openZoneOfSource({ kind: 'reviewer', name: 'Hoverspot reviewers' });
+    expect(await screen.findByText('Hoverspot-Prüfteam')).toBeOnTheScreen();
+  });
+
+  it('translates a reason of the check', async () => {
+    mockRules(undefined, [buildZoneSource({ translations })]);
+    apiMock.onGet('/zones').reply(200, buildZoneList([zone]));
+    await openCheck();
+    await switchToGerman();
+    expect(await screen.findByRole('button', { name: 'Pisten von Buochs' })).toHaveTextContent(/Turm/);
   });
 });

@@ -18,6 +18,12 @@ const COVERAGE: ZoneCoverage = { publishedCountryCodes: ['CH', 'FJ'], fetchedAtM
 const RULES = [buildCountryRule(), buildCountryRule({ countryCode: 'FJ' })];
 /** About 8 m west of the edge between two cells. */
 const CELL_EDGE_POINT = { lat: 46.875, lng: 8.2499 };
+const ZONE_WITH_HOLE = buildZone({
+  geometry: {
+    type: 'Polygon',
+    coordinates: [900, 300].flatMap((halfWidthM) => buildSquare(SWISS_POINT, halfWidthM).coordinates),
+  },
+});
 
 /** Distributes `zones` over the cells around `point`, as the server does. */
 function buildCells(point: PointWithAccuracy, zones: Zone[], coverage = COVERAGE) {
@@ -43,11 +49,21 @@ describe('containment', () => {
     expect(runCheck({ lat, lng }, [zone]).verdict.status).toBe('restricted');
   });
 
-  it('counts a point in a hole as outside, and measures to the edge of the hole', () => {
-    const coordinates = [900, 300].flatMap((halfWidthM) => buildSquare(SWISS_POINT, halfWidthM).coordinates);
-    const check = runCheck(SWISS_POINT, [buildZone({ geometry: { type: 'Polygon', coordinates } })]);
-    expect(check.verdict.status).toBe('allowed');
-    expect(check.nearbyZones[0]?.distanceM).toBeCloseTo(300, 0);
+  it('counts a point in a hole as outside', () => {
+    expect(runCheck(SWISS_POINT, [ZONE_WITH_HOLE]).verdict.status).toBe('allowed');
+  });
+
+  it.each([180, -180])('finds a zone that is split at 180 degrees from longitude %d', (lng) => {
+    const parts = [1, -1].map((sign) => {
+      const ring = [
+        [180 * sign, -16.9],
+        [179.9 * sign, -16.8],
+        [180 * sign, -16.7],
+        [180 * sign, -16.9],
+      ];
+      return buildZone({ geometry: { type: 'Polygon', coordinates: [ring] } });
+    });
+    expect(runCheck({ lat: -16.8, lng }, parts).verdict.status).toBe('restricted');
   });
 
   it.each([
@@ -85,12 +101,63 @@ describe('missing cells', () => {
   });
 });
 
+describe('data of different ages', () => {
+  const zone = buildZone({ type: 'prohibited', geometry: buildSquare(CELL_EDGE_POINT, 5000) });
+
+  it.each([
+    ['later', NOW_MS, 'prohibited'],
+    ['earlier', NOW_MS - 2 * DAY_MS, 'allowed'],
+  ])('evaluates a zone that only a neighbouring cell holds, fetched %s', (_name, fetchedAtMs, expectedStatus) => {
+    const cells = buildCells(CELL_EDGE_POINT, [zone], { ...COVERAGE, fetchedAtMs });
+    const ownCell = indexCell({ ...COVERAGE, zones: [], fetchedAtMs: NOW_MS - DAY_MS });
+    cells.set(getCellKey(getCellAt(CELL_EDGE_POINT)), ownCell);
+    expect(runCheck(CELL_EDGE_POINT, [], { cells }).verdict.status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['later', NOW_MS + 1, 'prohibited'],
+    ['earlier', NOW_MS - 1, 'allowed'],
+  ])('evaluates a zone that only the spot at the point holds, fetched %s', (_name, fetchedAtMs, expectedStatus) => {
+    const spotZones = { zones: [zone], coverage: { ...COVERAGE, fetchedAtMs } };
+    expect(runCheck({ ...CELL_EDGE_POINT, spotZones }, []).verdict.status).toBe(expectedStatus);
+  });
+
+  it.each([
+    ['with', COVERAGE, 'allowed'],
+    ['without', null, 'unknown'],
+  ])('evaluates a spot %s coverage whose cell is missing', (_name, coverage, expectedStatus) => {
+    const point = { ...SWISS_POINT, spotZones: { zones: [], coverage } };
+    expect(runCheck(point, [], { cells: new Map() }).verdict.status).toBe(expectedStatus);
+  });
+});
+
 describe('accuracy radius', () => {
   it.each([
     [90, 'allowed'],
     [110, 'unknown'],
   ])('of %d m gives %s at 100 m from a zone', (accuracyM, expectedStatus) => {
     expect(runCheck({ ...SWISS_POINT, accuracyM }, [buildZoneToTheEast(100)]).verdict.status).toBe(expectedStatus);
+  });
+
+  it.each([
+    [90, 120],
+    [110, 30],
+  ])('of %d m gives the altitude %d m at 100 m from an advisory zone', (accuracyM, expectedAltitudeM) => {
+    const zones = [buildZoneToTheEast(100, { type: 'advisory', maxAltitudeM: 30 })];
+    expect(runCheck({ ...SWISS_POINT, accuracyM }, zones).verdict.maxAltitudeM).toBe(expectedAltitudeM);
+  });
+
+  it('gives the lower altitude of the next square of a controlled grid', () => {
+    const zones = [
+      buildZone({ type: 'controlled', maxAltitudeM: 90 }),
+      buildZoneToTheEast(500, { type: 'controlled', maxAltitudeM: 0 }),
+    ];
+    expect(runCheck({ ...SWISS_POINT, accuracyM: 600 }, zones).verdict.maxAltitudeM).toBe(0);
+  });
+
+  it('ignores a zone that has not started', () => {
+    const zones = [buildZoneToTheEast(100, { validFrom: '2028-01-01T00:00:00Z' })];
+    expect(runCheck({ ...SWISS_POINT, accuracyM: 500 }, zones).verdict.status).toBe('allowed');
   });
 
   it('ignores an advisory zone', () => {
@@ -117,6 +184,10 @@ describe('nearby zones', () => {
       buildZoneToTheEast(400, { name: 'First' }),
     ];
     expect(runCheck(SWISS_POINT, zones).nearbyZones.map(({ zone }) => zone.name)).toEqual(['First', 'Second']);
+  });
+
+  it('include the edge of a hole', () => {
+    expect(runCheck(SWISS_POINT, [ZONE_WITH_HOLE]).nearbyZones[0]?.distanceM).toBeCloseTo(300, 0);
   });
 
   it('include a zone beyond 180 degrees', () => {

@@ -1,6 +1,7 @@
 import { buildZone, buildZoneList, SWISS_POINT } from '@test/airspace-fixtures';
 import { apiMock, buildErrorBody } from '@test/api-mock';
 import { createMemoryFileStore } from '@test/memory-file-store';
+import { QueryObserver } from '@tanstack/react-query';
 
 import { queryClient } from '@/services/query-client';
 
@@ -113,4 +114,31 @@ it('invalidates only the cells that intersect the bounds', async () => {
   await invalidateZoneCells({ west: 8.1, south: 46.8, east: 8.2, north: 46.9 });
   const states = cells.map((cell) => queryClient.getQueryState(zoneCellQuery(files, cell).queryKey));
   expect(states.map((state) => state?.isInvalidated)).toEqual([true, false]);
+});
+
+describe('a first response that predates an invalidation', () => {
+  const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
+
+  beforeEach(async () => {
+    const sendResponse = jest.fn();
+    apiMock.onGet('/zones').replyOnce(() => new Promise((resolve) => sendResponse.mockImplementation(resolve)));
+    apiMock.onGet('/zones').replyOnce(200, buildZoneList([ZONE]));
+    const unsubscribe = new QueryObserver(queryClient, zoneCellQuery(files, CELL)).subscribe(jest.fn());
+    await flushPromises();
+
+    const invalidation = invalidateZoneCells();
+    await flushPromises();
+    sendResponse([200, buildZoneList([])]);
+    await invalidation;
+    await flushPromises();
+    unsubscribe();
+  });
+
+  it('is not shown', () => {
+    expect(queryClient.getQueryData(zoneCellQuery(files, CELL).queryKey)?.zones).toEqual([ZONE]);
+  });
+
+  it('is not saved', async () => {
+    expect((await readSavedCell(files, CELL))?.zones).toEqual([ZONE]);
+  });
 });

@@ -19,12 +19,13 @@ import { useTheme } from '@/hooks/use-theme';
 
 import type { CheckedPoint } from '../checked-point';
 import { usePointCheck } from '../hooks/use-point-check';
+import { BorderNotices } from './BorderNotices';
 import { CheckActions } from './CheckActions';
-import { CheckNotices } from './CheckNotices';
 import { CheckStats } from './CheckStats';
 import { CountryRuleSection } from './CountryRuleSection';
 import { DataSources } from './DataSources';
 import { PointLabel } from './PointLabel';
+import { SavedDataNotice } from './SavedDataNotice';
 import { UnknownExplanation } from './UnknownExplanation';
 import { VerdictHeader, VerdictHeaderSkeleton } from './VerdictHeader';
 import { ZoneList } from './ZoneList';
@@ -48,7 +49,7 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
     <>
       <View>
         <View style={tw`flex-row items-start`}>
-          {check ? <VerdictHeader verdict={check.verdict} /> : <VerdictHeaderSkeleton />}
+          {check ? <VerdictHeader check={check} /> : <VerdictHeaderSkeleton />}
           <IconButton icon={XIcon} color="textMuted" label={t('common.close')} onPress={onClose} style={tw`-mr-2`} />
         </View>
         <PointLabel point={point} />
@@ -56,11 +57,13 @@ export function CheckContent({ point, onClose, onLinesChange }: CheckContentProp
       </View>
       {check ? (
         <>
-          <CheckNotices point={point} check={check} error={error} isFetching={isFetching} />
+          <SavedDataNotice check={check} error={error} isFetching={isFetching} />
           <ZoneAnnouncements check={check} timeZone={timeZone} />
+          {check.verdict.status === 'allowed' && <BorderNotices point={point} />}
           <UnknownExplanation check={check} error={error} />
           <CheckStats point={point} check={check} timeZone={timeZone} />
           <ZoneList verdict={check.verdict} title={t('legality.why')} timeZone={timeZone} showsNotes={false} />
+          {check.verdict.status !== 'allowed' && <BorderNotices point={point} />}
           <RoomToFly check={check} accuracyM={point.accuracyM} timeZone={timeZone} />
           {check.verdict.status !== 'allowed' && (
             <NearestAllowedSpots point={point} atMs={check.verdictInput.evaluatedAtMs} />

@@ -6,6 +6,7 @@ import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
 import { useLightStats } from '@/features/planning/hooks/use-light-stats';
 import { useNearestZoneStat } from '@/features/planning/hooks/use-nearest-zone-stat';
+import { findNearestZone } from '@/features/planning/room-to-fly';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -19,7 +20,7 @@ function getAltitudeLabelKey({ verdict, rule }: PointCheck) {
   return verdict.maxAltitudeM === (rule?.defaultMaxAltitudeM ?? null) ? 'legality.generalLimit' : 'legality.zoneLimit';
 }
 
-/** The three figures below the verdict. A prohibited point has none, because nothing is left to plan there. */
+/** The three figures below the verdict. A prohibited point has none, and neither has one where only the light is known. */
 export function CheckStats({ point, check, timeZone }: { point: MapPoint; check: PointCheck; timeZone: string }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
@@ -27,7 +28,8 @@ export function CheckStats({ point, check, timeZone }: { point: MapPoint; check:
   const nearestZoneStat = useNearestZoneStat(check);
   const { nextEventStat } = useLightStats(point, check.verdictInput.evaluatedAtMs, timeZone);
   const { status, maxAltitudeM } = check.verdict;
-  if (status === 'prohibited') return null;
+  const isOnlyLightKnown = maxAltitudeM === null && !findNearestZone(check);
+  if (status === 'prohibited' || isOnlyLightKnown) return null;
 
   const altitudeStat = {
     label: t(getAltitudeLabelKey(check)),

@@ -17,6 +17,8 @@ import type { CheckedPoint } from '../checked-point';
 /** Beyond this distance the label gives the distance to the town. */
 const NEAR_TOWN_DISTANCE_M = 5_000;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const ORIGIN_ICONS: Record<CheckedPoint['origin'], LucideIcon> = {
   position: NavigationIcon,
   mapCentre: CrosshairIcon,
@@ -40,10 +42,11 @@ export function PointLabel({ point }: { point: CheckedPoint }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
   const Icon = ORIGIN_ICONS[point.origin];
+  const accuracy = point.accuracyM && formatDistance(Math.ceil(point.accuracyM));
   const parts = [
     point.name ?? t(`legality.origin.${point.origin}`),
     usePlaceText(point),
-    point.accuracyM && t('legality.accuracy', { accuracy: formatDistance(Math.ceil(point.accuracyM)) }),
+    accuracy && t('legality.accuracy', { accuracy }).replaceAll(' ', NO_BREAK_SPACE),
   ];
   return (
     <View style={tw`mt-2.5 flex-row items-center gap-1.5 px-1`}>

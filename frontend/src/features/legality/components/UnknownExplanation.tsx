@@ -10,6 +10,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 import { getErrorMessage } from '@/services/error-message';
 
+import { findMissingData } from '../missing-data';
 import type { PointCheck } from '../point-check';
 import { openWebPage } from '../services/open-web-page';
 import { retryCheck } from '../services/retry-check';
@@ -23,24 +24,29 @@ export function UnknownExplanation({ check, error }: { check: PointCheck; error:
   if (!unknownReason) return null;
 
   const officialMapUrl = check.rule?.officialMapUrl;
-  const areRulesMissing = unknownReason === 'noCountryRule' && error !== null;
-  const isDataMissing = areRulesMissing || unknownReason === 'noZoneData' || unknownReason === 'outdatedZoneData';
-  const cause = isOnline ? error && getErrorMessage(error) : t('legality.unknown.offlineCause');
+  const missingData = findMissingData(check, error);
+  // The offline label above already explains outdated zones.
+  const offlineCause = unknownReason !== 'outdatedZoneData' && t('legality.unknown.offlineCause');
+  const cause = isOnline ? error && getErrorMessage(error) : offlineCause;
   return (
     <ListSection title={t('legality.unknown.title')}>
       <View style={tw`gap-3 p-3.5`}>
         <Text>
-          {t(areRulesMissing ? 'legality.unknown.rulesNotLoadedMessage' : `legality.unknown.${unknownReason}.message`)}
+          {t(
+            missingData === 'rules'
+              ? 'legality.unknown.rulesNotLoadedMessage'
+              : `legality.unknown.${unknownReason}.message`,
+          )}
         </Text>
-        {isDataMissing && cause ? (
+        {missingData && cause ? (
           <Text variant="secondary" color="textMuted">
             {cause}
           </Text>
         ) : null}
-        {isDataMissing ? (
+        {missingData ? (
           <Button variant="secondary" isCompact icon={RefreshIcon} label={t('common.retry')} onPress={retryCheck} />
         ) : null}
-        {!isDataMissing && officialMapUrl ? (
+        {!missingData && officialMapUrl ? (
           <Button
             role="link"
             variant="secondary"

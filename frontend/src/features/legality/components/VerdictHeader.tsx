@@ -9,15 +9,24 @@ import { useTheme } from '@/hooks/use-theme';
 import { playOutcomeHaptic } from '@/services/haptics';
 
 import { VERDICT_ICONS } from '../icons';
-import type { Verdict } from '../verdict';
+import type { PointCheck } from '../point-check';
 
 const ICON_SIZE = 30;
 const HAPTIC_OUTCOMES = { allowed: 'success', restricted: 'warning', prohibited: 'error', unknown: 'warning' } as const;
 
+function getMeaningKey({ verdict: { status, unknownReason }, verdictInput }: PointCheck) {
+  if (unknownReason) return `legality.unknown.${unknownReason}.title` as const;
+  const isPlanned = verdictInput.evaluatedAtMs > verdictInput.nowMs;
+  return status === 'allowed' && isPlanned
+    ? 'legality.meaning.allowedAsPlanned'
+    : (`legality.meaning.${status}` as const);
+}
+
 /** Shows the verdict, and signals it by haptics and to screen readers when it appears or changes. */
-export function VerdictHeader({ verdict: { status, unknownReason } }: { verdict: Verdict }) {
+export function VerdictHeader({ check }: { check: PointCheck }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
+  const { status } = check.verdict;
   const Icon = VERDICT_ICONS[status];
   const label = t(`legality.status.${status}`);
 
@@ -38,7 +47,7 @@ export function VerdictHeader({ verdict: { status, unknownReason } }: { verdict:
           {label}
         </Text>
         <Text variant="control" color="textMuted">
-          {unknownReason ? t(`legality.unknown.${unknownReason}.title`) : t(`legality.meaning.${status}`)}
+          {t(getMeaningKey(check))}
         </Text>
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { MapViewport } from '@/adapters/map/map-adapter';
+import { useZoneSources } from '@/features/rules/hooks/use-zone-sources';
 
 import { getCellKey, listCellsInBounds, type GridCell } from '../grid';
 import { isZoneActive } from '../verdict';
@@ -39,6 +40,8 @@ export function useViewportZones(
 ): ViewportZones {
   const gridCells = useMemo(() => listViewportCells(viewport), [viewport]);
   const { cells, errors } = useZoneCells(gridCells);
+  // An offline check names, translates and marks its zones from the saved sources.
+  useZoneSources();
   const timeMs = useEvaluationTimeMs(plannedAtMs);
   const drawing = useMemo(() => {
     if (!viewport) return { polygons: [], hasOmittedZones: false };

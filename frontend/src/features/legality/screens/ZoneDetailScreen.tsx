@@ -42,8 +42,8 @@ function ZoneLimits({ zone, timeZone }: { zone: ZoneSummary; timeZone?: string }
       {zone.type !== 'prohibited' && maxAltitudeM !== null && (
         <ListRow
           icon={ArrowUpToLineIcon}
-          title={t('legality.maxAltitude')}
-          subtitle={t('legality.zone.floorAt.ground', { altitude: formatAltitude(maxAltitudeM) })}
+          title={t('legality.zoneLimit')}
+          subtitle={t('legality.zone.limitDetail', { altitude: formatAltitude(maxAltitudeM) })}
         />
       )}
       <ListRow
@@ -93,9 +93,9 @@ export function ZoneDetailScreen({ route }: RootScreenProps<'ZoneDetail'>) {
         {source?.kind === 'estimated' && (
           <Banner icon={CircleDashedIcon} tone="restricted" message={t('legality.zone.approximateNote')} />
         )}
+        <ZoneLimits zone={zone} timeZone={timeZone} />
         <TextSection title={t('legality.zone.notes')} text={notes} />
         <TextSection title={t('legality.zone.conditions')} text={zone.conditions} />
-        <ZoneLimits zone={zone} timeZone={timeZone} />
         {authority || zone.authorityUrl ? (
           <ListSection title={t('rules.authority')}>
             <LinkRow icon={LandmarkIcon} title={authority || t('rules.authority')} url={zone.authorityUrl} />

@@ -6,6 +6,6 @@ import { getValidated } from './validated-request';
 export async function fetchCell(cell: GridCell, signal: AbortSignal): Promise<CellData> {
   const { west, south, east, north } = getCellBounds(cell);
   const params = { bbox: [west, south, east, north].join(',') };
-  const zoneList = await getValidated('/zones', zoneListSchema, { params, signal });
+  const zoneList = await getValidated('/zones', zoneListSchema, params, signal);
   return { zones: zoneList.items, ...createCoverage(zoneList.publishedCountryCodes) };
 }

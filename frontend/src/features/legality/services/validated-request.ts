@@ -1,4 +1,3 @@
-import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
 import { apiClient } from '@/services/api-client';
@@ -8,9 +7,10 @@ import { ApiError } from '@/services/api-error';
 export async function getValidated<Body>(
   path: string,
   schema: z.ZodType<Body>,
-  config?: AxiosRequestConfig,
+  params?: object,
+  signal?: AbortSignal,
 ): Promise<Body> {
-  const response = await apiClient.get<unknown>(path, config);
+  const response = await apiClient.get<unknown>(path, { params, signal });
   const result = schema.safeParse(response.data);
   if (!result.success) throw new ApiError('malformed_response', response.status);
   return result.data;

@@ -1,6 +1,7 @@
 import { buildCountryRule, buildZone } from '@test/airspace-fixtures';
 
 import { MINUTE_MS } from '@/features/legality/time-units';
+import type { VerdictInput } from '@/features/legality/verdict';
 import type { Zone } from '@/services/api-schema.gen';
 
 import { listAnnouncements } from '../announcements';
@@ -8,15 +9,16 @@ import { listAnnouncements } from '../announcements';
 const NOW_MS = Date.parse('2027-03-01T12:00:00Z');
 const formatOffset = (minutes: number) => new Date(NOW_MS + minutes * MINUTE_MS).toISOString();
 
-function describeAnnouncements(zones: Partial<Zone>[], rule = buildCountryRule()): string[] {
+function describeAnnouncements(zones: Partial<Zone>[], overrides: Partial<VerdictInput> = {}): string[] {
   const coverage = { publishedCountryCodes: ['CH'], fetchedAtMs: NOW_MS };
   const input = {
     zones: zones.map(buildZone),
     coverage,
     countryCode: 'CH',
-    rule,
+    rule: buildCountryRule(),
     evaluatedAtMs: NOW_MS,
     nowMs: NOW_MS,
+    ...overrides,
   };
   return listAnnouncements(input).map(({ type, atMs }) => `${type} ${(atMs - NOW_MS) / MINUTE_MS}`);
 }
@@ -45,5 +47,10 @@ it.each<[string, Partial<Zone>[], string[]]>([
 
 it('announces no opening when the verdict becomes unknown', () => {
   const zones = [{ validTo: formatOffset(40) }];
-  expect(describeAnnouncements(zones, buildCountryRule({ published: false }))).toEqual(['ends 40']);
+  expect(describeAnnouncements(zones, { rule: buildCountryRule({ published: false }) })).toEqual(['ends 40']);
+});
+
+it('announces no opening when a zone within the accuracy radius has started by then', () => {
+  const zonesWithinAccuracy = [buildZone({ validFrom: formatOffset(20) })];
+  expect(describeAnnouncements([{ validTo: formatOffset(40) }], { zonesWithinAccuracy })).toEqual(['ends 40']);
 });

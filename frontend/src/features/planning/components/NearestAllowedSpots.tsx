@@ -20,11 +20,11 @@ export function NearestAllowedSpots({ point, atMs }: { point: MapPoint; atMs: nu
       <Text role="heading" variant="label" color="textMuted" style={tw`px-1`}>
         {t('planning.allowedSpots')}
       </Text>
-      {spots.map(({ item: spot, distanceM }) => (
+      {spots.map((spot) => (
         <SpotRow
           key={spot.id}
           spot={spot}
-          distanceM={distanceM}
+          distanceM={spot.distanceM}
           badge={<VerdictBadge verdict={spot.verdict} showsAltitude />}
         />
       ))}

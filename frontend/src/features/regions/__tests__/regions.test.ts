@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { getCellAt } from '@/features/legality/grid';
+import { DAY_MS } from '@/features/legality/time-units';
 import { WORLD_BOUNDS } from '@/features/map/geometry';
 import { getSpotThumbnailPath } from '@/features/media/media-file';
+import type { RegionTile } from '@/services/api-schema.gen';
+import { useServerClockStore } from '@/services/server-clock';
+import type { AppDependencies } from '@/shell/dependencies';
 import { startServices } from '@/shell/start-services';
 import { buildCountryRule, buildSquare, buildZone, SWISS_POINT } from '@test/airspace-fixtures';
 import { apiMock } from '@test/api-mock';
@@ -12,7 +16,7 @@ import { createTestDependencies } from '@test/test-dependencies';
 
 import { addRegion, cancelDownload, deleteRegion, downloadRegion, pauseDownload } from '../region-actions';
 import { listRegionPlaces, listRegionSpotAreas, readRegionCell } from '../region-reader';
-import { findRegion, useTransferStore } from '../store';
+import { findRegion, useTransferStore, type RegionArea } from '../store';
 
 const BRIENZ = { name: 'Brienz', region: 'Bern', countryCode: 'CH', lat: 46.75, lng: 8.04, population: 3000 };
 const EMPTY_TILE = { zones: [], spots: [], places: [], publishedCountryCodes: ['CH'] };
@@ -24,15 +28,16 @@ const PLAN = {
 };
 const SWISS_CELL = getCellAt(SWISS_POINT);
 
-let files;
-let dependencies;
-let tileReplies;
+let files: ReturnType<typeof createMemoryFileStore>;
+let dependencies: AppDependencies;
+/** The status and the body for a tile, by its western longitude. */
+let tileReplies: Record<number, () => [number, unknown?]>;
 
-function serveWestTile(content) {
+function serveWestTile(content: Partial<RegionTile>) {
   tileReplies[8] = () => [200, { ...EMPTY_TILE, ...content }];
 }
 
-async function downloadArea(area = { countryCode: 'CH' }) {
+async function downloadArea(area: RegionArea = { countryCode: 'CH' }) {
   const regionId = await addRegion(randomUUID, { area, townName: null });
   await downloadRegion(dependencies, regionId);
   return regionId;
@@ -40,7 +45,7 @@ async function downloadArea(area = { countryCode: 'CH' }) {
 
 const listSpotNames = async () =>
   (await listRegionSpotAreas(files, WORLD_BOUNDS)).flatMap(({ spots }) => spots.map(({ name }) => name));
-const countTileRequests = (west) => apiMock.history.get.filter(({ params }) => params?.west === west).length;
+const countTileRequests = (west: number) => apiMock.history.get.filter(({ params }) => params?.west === west).length;
 const listRegionPaths = () => [...files.contents.keys()].filter((path) => /^(regions|thumbnails)\//.test(path));
 
 beforeEach(() => {
@@ -48,7 +53,7 @@ beforeEach(() => {
   dependencies = createTestDependencies({ files });
   tileReplies = { 8: () => [200, EMPTY_TILE], 9: () => [200, EMPTY_TILE] };
   apiMock.onGet('/regions/plan').reply(200, PLAN);
-  apiMock.onGet('/regions/tile').reply(({ params }) => tileReplies[params.west]());
+  apiMock.onGet('/regions/tile').reply(({ params }) => tileReplies[params.west]?.() ?? [404]);
   apiMock.onGet('/country-rules').reply(200, { items: [buildCountryRule()] });
   apiMock.onGet('/zone-sources').reply(200, { items: [] });
 });
@@ -59,7 +64,7 @@ it('supplies only the zones of the requested cell', async () => {
 
   await downloadArea();
 
-  expect((await readRegionCell(files, SWISS_CELL)).zones.map(({ id }) => id)).toEqual(['near']);
+  expect((await readRegionCell(files, SWISS_CELL))?.zones.map(({ id }) => id)).toEqual(['near']);
 });
 
 it('supplies no cell just outside the region', async () => {
@@ -81,7 +86,7 @@ it('fails the download when a tile has no zone list', async () => {
 
   const regionId = await downloadArea();
 
-  expect(useTransferStore.getState()[regionId].error).toMatchObject({ code: 'malformed_response' });
+  expect(useTransferStore.getState()[regionId]?.error).toMatchObject({ code: 'malformed_response' });
 });
 
 it('resumes with the missing tiles only', async () => {
@@ -92,7 +97,31 @@ it('resumes with the missing tiles only', async () => {
   await downloadRegion(dependencies, regionId);
 
   expect([countTileRequests(8), countTileRequests(9)]).toEqual([1, 2]);
-  expect(findRegion(regionId).partial).toBeNull();
+  expect(findRegion(regionId)?.partial).toBeNull();
+});
+
+it('downloads every tile again when it resumes after more than 7 days', async () => {
+  tileReplies[9] = () => [503];
+  const regionId = await downloadArea();
+  useServerClockStore.setState({ offsetMs: 8 * DAY_MS });
+
+  await downloadRegion(dependencies, regionId);
+
+  expect(countTileRequests(8)).toBe(2);
+});
+
+it('supplies the last fetched tile of two regions, whichever started first', async () => {
+  tileReplies[8] = () => [503];
+  const resumedRegionId = await downloadArea();
+  useServerClockStore.setState({ offsetMs: DAY_MS });
+  serveWestTile({ zones: [] });
+  await downloadArea({ bounds: PLAN.bounds });
+  useServerClockStore.setState({ offsetMs: 2 * DAY_MS });
+  serveWestTile({ zones: [buildZone()] });
+
+  await downloadRegion(dependencies, resumedRegionId);
+
+  expect((await readRegionCell(files, SWISS_CELL))?.zones).toHaveLength(1);
 });
 
 it('leaves a paused download unfinished and without an error', async () => {
@@ -104,7 +133,7 @@ it('leaves a paused download unfinished and without an error', async () => {
 
   await downloadRegion(dependencies, regionId);
 
-  expect(findRegion(regionId).current).toBeNull();
+  expect(findRegion(regionId)?.current).toBeNull();
   expect(useTransferStore.getState()[regionId]).toBeUndefined();
 });
 

@@ -23,7 +23,7 @@ import { hasRuleExpired } from '@/features/legality/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
-import type { CountryRule } from '@/services/api-schema.gen';
+import type { CountryRule, ZoneSource } from '@/services/api-schema.gen';
 
 import { AltitudeRow } from '../components/AltitudeRow';
 import { RegimeBadge } from '../components/RegimeBadge';
@@ -32,13 +32,12 @@ import { useCountryRules } from '../hooks/use-country-rules';
 import { useRegistrationText } from '../hooks/use-registration-text';
 import { useZoneSources } from '../hooks/use-zone-sources';
 
-function RuleDetails({ rule }: { rule: CountryRule }) {
+function RuleDetails({ rule, sources }: { rule: CountryRule; sources: ZoneSource[] }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatter();
   const getCountryName = useCountryName();
   const registrationText = useRegistrationText(rule);
-  const sources = useZoneSources().filter(({ countryCodes }) => countryCodes.includes(rule.countryCode));
   const isExpired = hasRuleExpired(rule, useCurrentTimeMs());
   return (
     <>
@@ -90,11 +89,12 @@ export function CountryRuleScreen({ route }: RootScreenProps<'CountryRule'>) {
   const { t } = useTranslation();
   const getCountryName = useCountryName();
   const { data: rules, error, refetch } = useCountryRules();
+  const sources = useZoneSources().filter(({ countryCodes }) => countryCodes.includes(countryCode));
 
   function renderContent() {
     if (!rules) return error ? <ErrorState error={error} onRetry={refetch} /> : <RuleSkeleton />;
     const rule = rules.find((candidate) => candidate.countryCode === countryCode);
-    if (rule) return <RuleDetails rule={rule} />;
+    if (rule) return <RuleDetails rule={rule} sources={sources} />;
     return <EmptyState icon={BookXIcon} title={getCountryName(countryCode)} message={t('rules.noRuleMessage')} />;
   }
 
