@@ -60,6 +60,7 @@ test.describe('list', () => {
     await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
     await openRegions(page);
     await expect(page.getByText(/^Your downloaded regions keep working/)).toBeVisible();
+    await expect(page.getByText(/^Hoverspot can’t be reached/)).toBeHidden();
     await captureScreen(page, 'regions-lapsed');
   });
 
@@ -94,6 +95,13 @@ test.describe('preview', () => {
     await previewCountry(page, 'Iceland');
     await expect(page.getByText('Size')).toBeVisible();
     await captureScreen(page, 'regions-preview');
+  });
+
+  test('country without official zones', async ({ page }) => {
+    await openRegionsAsPlusPilot(page);
+    await previewCountry(page, 'Peru');
+    await expect(page.getByText(/never says Allowed/)).toBeVisible();
+    await captureScreen(page, 'regions-preview-unpublished');
   });
 
   test('loading', async ({ page }) => {

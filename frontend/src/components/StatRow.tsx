@@ -4,13 +4,13 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './Text';
 
-/** Labelled figures in a row. A column is as wide as its text and wraps whole, so large text splits no word. */
+/** Labelled figures in three columns. A column widens for its text and wraps whole, so large text splits no word. */
 export function StatRow({ stats }: { stats: { label: string; value: string }[] }) {
   const { tw } = useTheme();
   return (
     <View style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2`}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible style={tw`max-w-full grow gap-0.5`}>
+        <View key={label} accessible style={tw`min-w-[30%] max-w-full gap-0.5`}>
           <Text variant="secondary" color="textMuted">
             {label}
           </Text>

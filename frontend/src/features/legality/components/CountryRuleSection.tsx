@@ -19,7 +19,7 @@ export function CountryRuleSection({ rule }: { rule: CountryRule }) {
   return (
     <ListSection title={t('rules.rulesIn', { country: getCountryName(countryCode) })}>
       {defaultMaxAltitudeM !== null && <AltitudeRow altitudeM={defaultMaxAltitudeM} />}
-      <RegistrationRow rule={rule} />
+      {rule.regime !== 'banned' && <RegistrationRow rule={rule} />}
       <RuleSummary rule={rule} />
       <ListRow
         icon={LandmarkIcon}

@@ -40,6 +40,14 @@ describe('preview', () => {
   });
 });
 
+it('says before the download that a country without a rule is never allowed', async () => {
+  mockRules([]);
+  apiMock.onGet('/regions/plan').reply(200, PLAN);
+  await renderSignedInApp();
+  await openScreen('RegionPreview', SWITZERLAND);
+  expect(await screen.findByText(/so a check here never says Allowed\.$/)).toBeOnTheScreen();
+});
+
 it('warns about a region that is over 28 days old', async () => {
   await openSavedRegion({ plus: true, ageMs: 29 * DAY_MS });
   expect(screen.getByText(/^Over 28 days old/)).toBeOnTheScreen();

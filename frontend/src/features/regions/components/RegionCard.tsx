@@ -1,9 +1,11 @@
+import CheckIcon from 'lucide-react-native/icons/check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -21,16 +23,27 @@ import { useRegionActions } from '../hooks/use-region-actions';
 import { useRegionText } from '../hooks/use-region-text';
 import { useTransferStore, type CompleteRegionCopy, type Region, type Transfer } from '../store';
 
-function CopySummary({ copy }: { copy: CompleteRegionCopy }) {
+function CopySummary({ copy }: { copy: CompleteRegionCopy | null }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { formatSize } = useRegionText();
-  const spotCount = t('regions.spotCount', { count: copy.spotCount });
+  const details = copy
+    ? [formatSize(copy.sizeBytes), t('regions.spotCount', { count: copy.spotCount }), formatDate(copy.startedAtMs)]
+    : [t('regions.notReady')];
   return (
     <Text variant="secondary" color="textMuted">
-      {[formatSize(copy.sizeBytes), spotCount, formatDate(copy.startedAtMs)].join(' · ')}
+      {details.join(' · ')}
     </Text>
   );
+}
+
+function CopyValidity({ copy }: { copy: CompleteRegionCopy }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const expiresAtMs = copy.startedAtMs + MAX_ZONE_DATA_AGE_MS;
+  const isOutdated = useCurrentTimeMs() > expiresAtMs;
+  if (isOutdated) return <Banner icon={ClockIcon} tone="restricted" message={t('regions.outdated')} />;
+  return <Badge icon={CheckIcon} tone="accent" label={t('regions.readyUntil', { date: formatDate(expiresAtMs) })} />;
 }
 
 function TransferStatus({ transfer }: { transfer: Transfer | undefined }) {
@@ -64,14 +77,12 @@ function TransferStatus({ transfer }: { transfer: Transfer | undefined }) {
 export function RegionCard({ region }: { region: Region }) {
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const nowMs = useCurrentTimeMs();
   const name = useRegionText().getRegionName(region);
   const actions = useRegionActions(region.id, name);
   const transfer = useTransferStore((transfers) => transfers[region.id]);
   const { current } = region;
   const isSettled = current !== null && region.partial === null && !transfer;
-  const isOutdated = current !== null && nowMs - current.startedAtMs > MAX_ZONE_DATA_AGE_MS;
-  const buttonProps = { variant: 'secondary', isCompact: true, style: tw`flex-1` } as const;
+  const buttonProps = { variant: 'secondary', isCompact: true, style: tw`min-w-2/5 grow` } as const;
 
   return (
     <Card style={tw`gap-3 p-3.5`}>
@@ -79,18 +90,18 @@ export function RegionCard({ region }: { region: Region }) {
         <IconTile icon={'countryCode' in region.area ? GlobeIcon : MapIcon} />
         <View style={tw`flex-1`}>
           <Text variant="heading">{name}</Text>
-          {current && <CopySummary copy={current} />}
+          <CopySummary copy={current} />
         </View>
       </View>
-      {isOutdated && <Banner icon={ClockIcon} tone="restricted" message={t('regions.outdated')} />}
+      {current && <CopyValidity copy={current} />}
       {!isSettled && <TransferStatus transfer={transfer} />}
       {isSettled ? (
-        <View style={tw`flex-row gap-2`}>
+        <View style={tw`flex-row flex-wrap gap-2`}>
           <Button {...buttonProps} label={t('regions.update')} onPress={actions.download} />
           <Button {...buttonProps} variant="destructive" label={t('common.delete')} onPress={actions.remove} />
         </View>
       ) : (
-        <View style={tw`flex-row gap-2`}>
+        <View style={tw`flex-row flex-wrap gap-2`}>
           {transfer && !transfer.error ? (
             <Button {...buttonProps} label={t('regions.pause')} onPress={actions.pause} />
           ) : (

@@ -10,12 +10,14 @@ import { StatRow } from '@/components/StatRow';
 import { Text } from '@/components/Text';
 import { WORLD_CAMERA } from '@/features/map/camera';
 import { ThemedMap } from '@/features/map/components/ThemedMap';
+import { NoOfficialZonesNotice } from '@/features/rules/components/NoOfficialZonesNotice';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { Bounds, RegionPlan } from '@/services/api-schema.gen';
 
 import { sumTileBytes } from '../download-copy';
 import { useRegionText } from '../hooks/use-region-text';
+import type { RegionArea } from '../store';
 import { mergeTileColumns } from '../tile';
 
 const MAP_MARGIN = 16;
@@ -36,7 +38,7 @@ export function RegionPlanSkeleton() {
   );
 }
 
-export function RegionPlanSummary({ plan }: { plan: RegionPlan }) {
+export function RegionPlanSummary({ area, plan }: { area: RegionArea; plan: RegionPlan }) {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -69,6 +71,7 @@ export function RegionPlanSummary({ plan }: { plan: RegionPlan }) {
           ]}
         />
       </Card>
+      {'countryCode' in area && <NoOfficialZonesNotice countryCode={area.countryCode} />}
       <Text color="textMuted">{t('regions.contents')}</Text>
       <Banner icon={InfoIcon} tone="accent" message={t('regions.baseMapNote')} />
     </>

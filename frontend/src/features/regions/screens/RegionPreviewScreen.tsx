@@ -31,7 +31,7 @@ export function RegionPreviewScreen({ navigation, route }: RootScreenProps<'Regi
   }
 
   function renderContent() {
-    if (plan) return <RegionPlanSummary plan={plan} />;
+    if (plan) return <RegionPlanSummary area={route.params.area} plan={plan} />;
     if (!error) return <RegionPlanSkeleton />;
     if (!hasErrorCode(error, 'region_too_large')) return <ErrorState error={error} onRetry={refetch} />;
     return (

@@ -5,7 +5,6 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
@@ -17,15 +16,13 @@ import { Text } from '@/components/Text';
 import { LinkRow } from '@/features/legality/components/LinkRow';
 import { SourceRow } from '@/features/legality/components/SourceRow';
 import { useCountryName } from '@/features/legality/hooks/use-country-name';
-import { useCurrentTimeMs } from '@/features/legality/hooks/use-current-time';
-import { VERDICT_ICONS } from '@/features/legality/icons';
-import { hasRuleExpired } from '@/features/legality/verdict';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
 import type { CountryRule, ZoneSource } from '@/services/api-schema.gen';
 
 import { AltitudeRow } from '../components/AltitudeRow';
+import { NoOfficialZonesNotice } from '../components/NoOfficialZonesNotice';
 import { RegimeBadge } from '../components/RegimeBadge';
 import { RuleSummary } from '../components/RuleSummary';
 import { useCountryRules } from '../hooks/use-country-rules';
@@ -38,7 +35,6 @@ function RuleDetails({ rule, sources }: { rule: CountryRule; sources: ZoneSource
   const { formatCalendarDate } = useFormatter();
   const getCountryName = useCountryName();
   const registrationText = useRegistrationText(rule);
-  const isExpired = hasRuleExpired(rule, useCurrentTimeMs());
   return (
     <>
       <View style={tw`gap-2`}>
@@ -48,12 +44,12 @@ function RuleDetails({ rule, sources }: { rule: CountryRule; sources: ZoneSource
         <RegimeBadge regime={rule.regime} />
         <Text color="textMuted">{t(`rules.regimeMeaning.${rule.regime}`)}</Text>
       </View>
-      {rule.regime === 'open' && (!rule.published || isExpired) && (
-        <Banner icon={VERDICT_ICONS.unknown} message={t('rules.noOfficialZones')} />
-      )}
+      <NoOfficialZonesNotice countryCode={rule.countryCode} />
       <ListSection title={t('rules.generalRules')}>
         {rule.defaultMaxAltitudeM !== null && <AltitudeRow altitudeM={rule.defaultMaxAltitudeM} />}
-        <ListRow icon={IdCardIcon} title={t('rules.registration.title')} subtitle={registrationText} />
+        {rule.regime !== 'banned' && (
+          <ListRow icon={IdCardIcon} title={t('rules.registration.title')} subtitle={registrationText} />
+        )}
         <RuleSummary rule={rule} />
       </ListSection>
       <ListSection
