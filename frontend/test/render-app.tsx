@@ -8,8 +8,8 @@ import type { AppDependencies } from '@/shell/dependencies';
 
 import { createTestDependencies } from './test-dependencies';
 
-/** The tab navigator sets state on a 32 ms timer after each change, which must fire inside `act`. */
-async function settleNavigation() {
+/** The tab navigator and FlashList set state on short timers after each change, which must fire inside `act`. */
+export async function settleTimers() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 }
 
@@ -18,13 +18,13 @@ export async function renderApp(overrides: Partial<AppDependencies> = {}): Promi
   const dependencies = createTestDependencies(overrides);
   render(<App dependencies={dependencies} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 10_000 });
-  await settleNavigation();
+  await settleTimers();
   return dependencies;
 }
 
 export async function openScreen<Name extends keyof RootParamList>(name: Name, params?: RootParamList[Name]) {
   await act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params } }));
-  await settleNavigation();
+  await settleTimers();
 }
 
 export async function setOnline(isOnline: boolean) {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import * as zustand from 'zustand';
 
@@ -12,6 +12,9 @@ const { resetStores } = zustand as unknown as typeof import('../__mocks__/zustan
 
 // A screen test renders the whole app, which exceeds the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// By default react-query notifies its observers on a timer, which can fire after the `act` scope has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 // A finite gcTime leaves timers that keep the Jest worker alive.
 const { queries, mutations } = queryClient.getDefaultOptions();

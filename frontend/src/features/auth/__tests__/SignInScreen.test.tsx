@@ -5,8 +5,8 @@ import { apiMock, buildErrorBody } from '@test/api-mock';
 import { FakeRecordServer } from '@test/fake-record-server';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp } from '@test/render-app';
+import { typeText } from '@test/screen-actions';
 import { renderSignedInApp } from '@test/signed-in-app';
-import { typeInto } from '@test/type-into';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { saveRecord } from '@/features/offline/records';
@@ -18,8 +18,8 @@ import { getCurrentUser } from '../session-store';
 import { requireSignIn } from '../sign-in-gate';
 
 async function submitSignIn() {
-  await typeInto('Email', 'pilot@example.com');
-  await typeInto('Password', 'long enough');
+  await typeText('Email', 'pilot@example.com');
+  await typeText('Password', 'long enough');
   await pressButton('Sign in');
 }
 
@@ -94,7 +94,7 @@ describe('the form', () => {
   it('translates a field error after a change of language', async () => {
     await renderApp();
     await openScreen('SignIn');
-    await typeInto('Email', 'pilot');
+    await typeText('Email', 'pilot');
     await pressButton('Sign in');
     await selectGerman();
     expect(await screen.findByText(i18n.t('auth.errors.invalidEmail', { lng: 'de' }))).toBeOnTheScreen();

@@ -7,9 +7,9 @@ import { buildDrone } from '@test/account-builders';
 import { apiMock, buildErrorBody } from '@test/api-mock';
 import { createMemoryFileStore } from '@test/memory-file-store';
 import { pressButton } from '@test/press-button';
-import { openScreen, renderApp, setOnline } from '@test/render-app';
+import { openScreen, renderApp, setOnline, settleTimers } from '@test/render-app';
+import { typeText } from '@test/screen-actions';
 import { renderSignedInApp } from '@test/signed-in-app';
-import { typeInto } from '@test/type-into';
 import { buildDroneModel } from '@test/wallet-builders';
 
 jest.mock('@/features/media/pick-media');
@@ -31,8 +31,13 @@ async function openFleet(drones: Drone[] = [], options: Parameters<typeof render
   return app;
 }
 
-async function openNewDroneForm(modelName: RegExp) {
+async function openModelList() {
   await pressButton('Add drone');
+  await settleTimers();
+}
+
+async function openNewDroneForm(modelName: RegExp) {
+  await openModelList();
   await pressButton(modelName);
 }
 
@@ -84,7 +89,7 @@ describe('the catalogue', () => {
     const files = await createFilesWithCatalogue();
     apiMock.onGet('/drone-models').reply(200, { items: [NAZGUL], cursor: 'next' });
     await openFleet([], { dependencies: { files } });
-    await pressButton('Add drone');
+    await openModelList();
     expect(await screen.findByText('iFlight Nazgul')).toBeOnTheScreen();
     expect(apiMock.history.get.find(({ url }) => url === '/drone-models')?.params).toEqual({ since: CURSOR });
     expect(JSON.parse(files.contents.get('drone-models.json') ?? '')).toEqual({
@@ -96,14 +101,14 @@ describe('the catalogue', () => {
   it('lists the saved models when the request fails', async () => {
     apiMock.onGet('/drone-models').networkError();
     await openFleet([], { dependencies: { files: await createFilesWithCatalogue() } });
-    await pressButton('Add drone');
+    await openModelList();
     expect(await screen.findByText('DJI Mini 4 Pro')).toBeOnTheScreen();
   });
 
   it('offers Retry and Custom when it has never loaded', async () => {
     apiMock.onGet('/drone-models').reply(500, buildErrorBody('internal_error'));
     await openFleet();
-    await pressButton('Add drone');
+    await openModelList();
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Custom/ })).toBeOnTheScreen();
   });
@@ -113,9 +118,9 @@ describe('the form', () => {
   it('saves an edited weight and the camera switch', async () => {
     const { server } = await openFleet();
     await openNewDroneForm(/Mini 4 Pro/);
-    await typeInto('Nickname', 'Scout');
+    await typeText('Nickname', 'Scout');
     expect(screen.getByLabelText('Weight in grams')).toHaveDisplayValue('249');
-    await typeInto('Weight in grams', '262');
+    await typeText('Weight in grams', '262');
     fireEvent(screen.getByLabelText('Has a camera'), 'valueChange', false);
     await pressButton('Save');
     const expectedDrone = { nickname: 'Scout', modelId: MINI.id, weightG: 262, hasCamera: false };
@@ -141,8 +146,9 @@ describe('the form', () => {
     const drone = buildDrone();
     const { server } = await openFleet([drone]);
     await pressButton(/Travel Mini/);
-    await typeInto('Nickname', 'Racer');
+    await typeText('Nickname', 'Racer');
     await pressButton(/^Model,/);
+    await settleTimers();
     await pressButton(/Nazgul/);
     await pressButton('Save');
     const expectedDrone = { id: drone.id, nickname: 'Racer', modelId: NAZGUL.id, weightG: 435 };
@@ -152,7 +158,7 @@ describe('the form', () => {
   it('asks before discarding typed text', async () => {
     await openFleet([buildDrone()]);
     await pressButton(/Travel Mini/);
-    await typeInto('Nickname', 'Racer');
+    await typeText('Nickname', 'Racer');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -161,7 +167,7 @@ describe('the form', () => {
     await openFleet([buildDrone()]);
     await setOnline(false);
     await pressButton(/Travel Mini/);
-    await typeInto('Nickname', 'Racer');
+    await typeText('Nickname', 'Racer');
     await pressButton('Save');
     expect(await screen.findByTestId('drone-card')).toHaveTextContent(/Racer.*Waiting to sync/);
   });
@@ -181,7 +187,7 @@ describe('the form', () => {
     jest.mocked(pickMediaFiles).mockReturnValueOnce(new Promise(() => undefined));
     await openFleet([], options);
     await openNewDroneForm(/^Custom/);
-    await typeInto('Nickname', 'Scout');
+    await typeText('Nickname', 'Scout');
     await pressButton('Add a photo');
     await pressButton('Take a photo');
     screen.unmount();

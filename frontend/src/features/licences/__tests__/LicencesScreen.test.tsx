@@ -15,9 +15,9 @@ import { createFakeNotificationAdapter } from '@test/fake-notification-adapter';
 import { createMemoryFileStore } from '@test/memory-file-store';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp } from '@test/render-app';
+import { typeText } from '@test/screen-actions';
 import { renderSignedInApp } from '@test/signed-in-app';
 import { mockTimeZone, TEST_TIME_ZONES } from '@test/time-zone';
-import { typeInto } from '@test/type-into';
 import { buildLicence } from '@test/wallet-builders';
 
 const getDateFromToday = (dayCount: number) => addCalendarDays(toCalendarDate(new Date()), dayCount);
@@ -35,8 +35,8 @@ async function openLicences(
 async function fillNewLicence(issuedOn: string, expiresOn: string) {
   await pressButton('Add licence');
   fireEvent.press(screen.getByRole('radio', { name: 'Insurance' }));
-  await typeInto('Issuing authority', 'Alpine Mutual');
-  await typeInto('Number', 'LI-77');
+  await typeText('Issuing authority', 'Alpine Mutual');
+  await typeText('Number', 'LI-77');
   pickValue('Issue date', issuedOn);
   pickValue('Expiry date', expiresOn);
 }

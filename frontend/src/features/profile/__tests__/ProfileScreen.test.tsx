@@ -4,8 +4,8 @@ import { buildDroneInput } from '@test/account-builders';
 import { apiMock, buildErrorBody } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
 import { openScreen, setOnline } from '@test/render-app';
+import { typeText } from '@test/screen-actions';
 import { renderSignedInApp, TEST_TOKEN } from '@test/signed-in-app';
-import { typeInto } from '@test/type-into';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getCurrentUser } from '@/features/auth/session-store';
@@ -70,9 +70,9 @@ it('shares the export as a JSON file', async () => {
 it('keeps deletion disabled until the word is typed', async () => {
   await renderSignedInApp();
   await openScreen('DeleteAccount');
-  await typeInto('Password', 'long enough');
+  await typeText('Password', 'long enough');
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
-  await typeInto('Type DELETE to confirm', 'delete ');
+  await typeText('Type DELETE to confirm', 'delete ');
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled();
 });
 
@@ -80,8 +80,8 @@ it('keeps the session when the current password is wrong', async () => {
   const { user } = await renderSignedInApp();
   apiMock.onPost('/me/password').reply(403, buildErrorBody('invalid_credentials'));
   await openScreen('ChangePassword');
-  await typeInto('Current password', 'wrong password');
-  await typeInto('New password', 'long enough');
+  await typeText('Current password', 'wrong password');
+  await typeText('New password', 'long enough');
   await pressButton('Save');
   expect(await screen.findByText('That isn’t your password.')).toBeOnTheScreen();
   expect(getCurrentUser()).toEqual(user);
