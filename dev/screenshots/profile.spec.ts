@@ -20,11 +20,13 @@ test('guest and settings', async ({ page }) => {
 
 test('free pilot', async ({ page }) => {
   await openSignedInTab(page, await getDemoAccount('pilot'), 'Profile');
+  await expect(getButton(page, /^Favourites \d/)).toBeVisible();
   await captureScreen(page, 'account-free');
 });
 
 test('Plus pilot', async ({ page }) => {
   await openSignedInTab(page, await getDemoAccount('plus'), 'Profile');
+  await expect(getButton(page, /^Favourites \d/)).toBeVisible();
   await captureScreen(page, 'account-plus', { isInManual: true });
   await getButton(page, 'Delete account').scrollIntoViewIfNeeded();
   await captureScreen(page, 'account-rows');

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { SecureStore } from '@/adapters/secure-store/secure-store';
 import type { User } from '@/services/api-schema.gen';
+import { logError } from '@/services/logger';
 
 import type { ExpiredAccount } from './session-store';
 import { enqueueRevocation } from './token-revocation';
@@ -20,13 +21,14 @@ export async function writeProfile(profile: SavedProfile): Promise<void> {
 
 /** Deletes the saved token, and has it revoked on the server. */
 export async function discardToken(secureStore: SecureStore): Promise<void> {
-  const token = await secureStore.getItem(TOKEN_KEY);
-  if (!token) return;
   try {
-    await enqueueRevocation(secureStore, token);
-  } finally {
-    await secureStore.deleteItem(TOKEN_KEY);
+    const token = await secureStore.getItem(TOKEN_KEY);
+    if (token) await enqueueRevocation(secureStore, token);
+  } catch (error) {
+    // The token then expires on the server. It must leave the phone in any case.
+    logError('enqueue revocation', error);
   }
+  await secureStore.deleteItem(TOKEN_KEY);
 }
 
 export async function readSession(secureStore: SecureStore): Promise<SavedProfile & { token: string | null }> {

@@ -148,6 +148,12 @@ describe('sign-out', () => {
     expect(await dependencies.secureStore.getItem(UNREVOKED_TOKENS_KEY)).toBe('["first-token"]');
   });
 
+  it('deletes the token also when its revocation cannot be stored', async () => {
+    jest.spyOn(dependencies.secureStore, 'setItem').mockRejectedValueOnce(new Error('keychain is full'));
+    await signOut();
+    expect(await dependencies.secureStore.getItem(TOKEN_KEY)).toBeNull();
+  });
+
   it('removes a toast whose Retry would run for the next user', async () => {
     showErrorToast(new Error('failure'), jest.fn());
     await signOut();

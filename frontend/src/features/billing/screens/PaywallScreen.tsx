@@ -71,7 +71,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
             <SpotIllustration kind="other" seed="plus-12" />
           </View>
         </View>
-        <View style={tw`-mt-6 gap-3 rounded-t-sheet bg-background px-4 pb-2 pt-5`}>
+        <View style={tw`-mt-6 gap-3 rounded-t-sheet bg-background px-4 pb-3 pt-5`}>
           <View style={tw`gap-1`}>
             <Text role="heading" variant="display">
               {t('billing.title')}
@@ -87,7 +87,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         </View>
       </ScrollView>
       {/* The price is outside the scroll view, so it is visible whenever the purchase button is. */}
-      <View style={tw`gap-2 px-4 py-2`}>
+      <View style={tw`gap-2 border-t border-border px-4 pb-2 pt-3`}>
         {hasPlus ? (
           <>
             <Banner icon={CircleCheckIcon} tone="allowed" title={status} message={t('billing.manage')} />

@@ -8,13 +8,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListRow } from '@/components/ListRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { ListSkeleton } from '@/components/Skeleton';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { DroneModel } from '@/services/api-schema.gen';
 
 import { getModelName, searchModels } from '../drone-catalogue';
 import { useDroneModels } from '../hooks/use-drone-models';
+import { DroneModelListSkeleton } from './FleetSkeletons';
 
 function DroneModelRow({ model, onPress }: { model: DroneModel; onPress: () => void }) {
   const { tw } = useTheme();
@@ -49,7 +49,7 @@ export function DroneModelList({ query, onSelect }: { query: string; onSelect: (
             message={t('fleet.models.noMatchMessage')}
           />
         )}
-        {!models && (error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />)}
+        {!models && (error ? <ErrorState error={error} onRetry={refetch} /> : <DroneModelListSkeleton />)}
       </ScreenScrollView>
     );
   }

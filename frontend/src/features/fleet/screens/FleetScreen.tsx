@@ -12,6 +12,7 @@ import { requireCapacity } from '@/features/billing/plan-gate';
 import { RecordList } from '@/features/offline/components/RecordList';
 
 import { DroneCard } from '../components/DroneCard';
+import { DroneListSkeleton } from '../components/FleetSkeletons';
 import { useDrones } from '../hooks/use-drones';
 
 export function FleetScreen() {
@@ -36,6 +37,7 @@ export function FleetScreen() {
         records={records}
         renderEntry={(entry) => <DroneCard entry={entry} onPress={() => editDrone(entry)} />}
         onEdit={editDrone}
+        skeleton={<DroneListSkeleton />}
         footer={<PlanUsageRow collection="drones" />}
         emptyState={
           <EmptyState icon={DroneIcon} title={t('fleet.emptyTitle')} message={t('fleet.emptyMessage')}>

@@ -16,6 +16,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { ExpiryNotice } from '../components/ExpiryNotice';
 import { LicenceCard } from '../components/LicenceCard';
+import { LicenceListSkeleton } from '../components/LicenceListSkeleton';
 import { ReminderRow } from '../components/ReminderRow';
 import { useLicences } from '../hooks/use-licences';
 import { useToday } from '../hooks/use-today';
@@ -46,6 +47,7 @@ export function LicencesScreen() {
         records={records}
         renderEntry={(entry) => <LicenceCard entry={entry} today={today} onPress={() => editLicence(entry)} />}
         onEdit={editLicence}
+        skeleton={<LicenceListSkeleton cardCount={2} />}
         header={<ExpiryNotice licences={records.licences} today={today} />}
         footer={
           <>

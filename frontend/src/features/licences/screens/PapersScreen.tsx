@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { ListSkeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { ICON_SIZES } from '@/constants/theme';
@@ -17,6 +16,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { ThemeProvider } from '@/shell/ThemeProvider';
 
 import { DronePaper } from '../components/DronePaper';
+import { LicenceListSkeleton } from '../components/LicenceListSkeleton';
 import { LicencePaper } from '../components/LicencePaper';
 import { useLicences } from '../hooks/use-licences';
 import { usePresentationMode } from '../hooks/use-presentation-mode';
@@ -35,7 +35,7 @@ interface PapersSectionProps {
 /** "None saved" would misinform an inspector while the list is unknown. */
 function EmptySection({ records }: Pick<PapersSectionProps, 'records'>) {
   const { t } = useTranslation();
-  if (records.isLoading) return <ListSkeleton rowCount={1} />;
+  if (records.isLoading) return <LicenceListSkeleton cardCount={1} />;
   return (
     <Text variant="bodyLarge" color="textMuted">
       {t(records.error ? 'licences.papers.notLoaded' : 'licences.papers.none')}

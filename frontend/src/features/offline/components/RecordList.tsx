@@ -20,11 +20,15 @@ interface RecordListProps<Entry> {
   /** Opens the form that can correct a refused edit. */
   onEdit?: (entry: Entry) => void;
   emptyState: ReactNode;
+  /** The loading state. It defaults to rows with a thumbnail. */
+  skeleton?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
 }
 
-function RecordListPlaceholder({ records, emptyState }: Pick<RecordListProps<unknown>, 'records' | 'emptyState'>) {
+type PlaceholderProps = Pick<RecordListProps<unknown>, 'records' | 'emptyState' | 'skeleton'>;
+
+function RecordListPlaceholder({ records, emptyState, skeleton = <ListSkeleton rowCount={3} /> }: PlaceholderProps) {
   const isSignedIn = useCurrentUser() !== null;
   if (records.error) {
     return (
@@ -36,16 +40,16 @@ function RecordListPlaceholder({ records, emptyState }: Pick<RecordListProps<unk
   return (
     <ScreenScrollView onRefresh={isSignedIn ? records.refetch : undefined}>
       {isSignedIn ? <OfflineBanner /> : <ExpiredSessionBanner />}
-      {records.isLoading ? <ListSkeleton rowCount={3} /> : emptyState}
+      {records.isLoading ? skeleton : emptyState}
     </ScreenScrollView>
   );
 }
 
 /** The user's records of one collection, with the loading, empty, error, offline and refused states. */
 export function RecordList<Entry extends RecordEntry>(props: RecordListProps<Entry>) {
-  const { records, renderEntry, onEdit, emptyState, header, footer } = props;
+  const { records, renderEntry, onEdit, header, footer } = props;
   const { tw } = useTheme();
-  if (records.entries.length === 0) return <RecordListPlaceholder records={records} emptyState={emptyState} />;
+  if (records.entries.length === 0) return <RecordListPlaceholder {...props} />;
   return (
     <FlashList
       data={records.entries}

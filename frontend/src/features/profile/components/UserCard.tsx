@@ -28,12 +28,14 @@ export function UserCard({ user }: { user: User }) {
           <Text variant="heading" style={tw`shrink`}>
             {user.displayName}
           </Text>
-          {hasPlus(user) ? (
-            <Badge tone="accent" icon={SparklesIcon} label={t('profile.plus')} />
-          ) : (
-            <Badge tone="unknown" label={t('profile.free')} />
-          )}
-          {user.role === 'reviewer' && <Badge tone="allowed" label={t('profile.reviewer')} />}
+          <View style={tw`flex-row gap-1`}>
+            {hasPlus(user) ? (
+              <Badge tone="accent" icon={SparklesIcon} label={t('profile.plus')} />
+            ) : (
+              <Badge tone="unknown" label={t('profile.free')} />
+            )}
+            {user.role === 'reviewer' && <Badge tone="allowed" label={t('profile.reviewer')} />}
+          </View>
         </View>
         <Text variant="secondary" color="textMuted">
           {user.email}

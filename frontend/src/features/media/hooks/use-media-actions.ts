@@ -1,5 +1,0 @@
-import { discardMedia } from '../discard-media';
-
-export function useMediaActions() {
-  return { discardMedia };
-}
