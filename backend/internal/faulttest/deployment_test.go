@@ -22,7 +22,8 @@ import (
 type deployment struct {
 	*testenv.Env
 	services
-	server *process
+	server  *process
+	logPath string
 }
 
 func (s services) startDeployment(t *testing.T) deployment {
@@ -51,7 +52,7 @@ func (s services) startDeployment(t *testing.T) deployment {
 		s.redis.start(t)
 	})
 	server.start(t)
-	return deployment{Env: env, services: s, server: server}
+	return deployment{Env: env, services: s, server: server, logPath: log.Name()}
 }
 
 // createServerLog returns a file whose content is printed when the test fails.

@@ -1,11 +1,14 @@
 //go:build faults
 
-// Package faulttest_test stops PostgreSQL, Redis and the server binary while they are in use. It starts its own
-// processes on loopback, and needs pg_config, PostGIS, redis-server and redis-cli.
+// Package faulttest_test stops and suspends PostgreSQL, Redis and the server binary while they are in use. It starts
+// its own processes on loopback, and needs pg_config, PostGIS, redis-server and redis-cli.
 package faulttest_test
 
 import (
+	"bytes"
+	"encoding/json"
 	"net/http"
+	"os"
 	"slices"
 	"syscall"
 	"testing"
@@ -56,8 +59,16 @@ func TestFaults(t *testing.T) {
 		runSubtest("WritesSurvive"+injected.name, injected.testWritesSurvive)
 	}
 	runSubtest("LostCommitLeavesNoFile", testLostCommitLeavesNoFile)
+	runSubtest("ServerCrashBeforeCommitLeavesNoFile", testServerCrashBeforeCommitLeavesNoFile)
+	runSubtest("FailedDeletionIsRetriedAfterLossOfRedis", testFailedDeletionIsRetriedAfterLossOfRedis)
+	runSubtest("BrowsingWorksWhileRedisHangs", testBrowsingWorksWhileRedisHangs)
+	runSubtest("WritesSucceedWhileRedisHangs", testWritesSucceedWhileRedisHangs)
+	runSubtest("ServerShutsDownWhileRedisHangs", testServerShutsDownWhileRedisHangs)
+	runSubtest("RequestsTimeOutWhilePostgresHangs", testRequestsTimeOutWhilePostgresHangs)
+	runSubtest("UploadTimesOutWhileCommitHangs", testUploadTimesOutWhileCommitHangs)
 	runSubtest("BrowsingWorksAfterStartWithoutRedis", testBrowsingWorksAfterStartWithoutRedis)
 	runSubtest("TaskQueuedWithoutRedisRunsAfterRestart", testTaskQueuedWithoutRedisRunsAfterRestart)
+	runSubtest("LogStaysJSONWithoutRedis", testLogStaysJSONWithoutRedis)
 	runSubtest("LiveEventsResumeAfterRedisRestart", testLiveEventsResumeAfterRedisRestart)
 	runSubtest("DownloadIsUnavailableWithoutMediaDirectory", testDownloadIsUnavailableWithoutMediaDirectory)
 }
@@ -78,27 +89,8 @@ func (f fault) testWritesSurvive(d deployment, t *testing.T) {
 	d.assertNoOrphanedFile(t)
 }
 
-func testLostCommitLeavesNoFile(d deployment, t *testing.T) {
-	pilot := d.SignUp()
-	require.NoError(t, d.DB.Exec(`
-		CREATE FUNCTION delay_commit() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN PERFORM pg_sleep(60); RETURN NULL; END';
-		CREATE CONSTRAINT TRIGGER delay_commit AFTER INSERT ON media INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION delay_commit()`).Error)
-	responses := make(chan testenv.Response, 1)
-	go func() {
-		defer close(responses)
-		responses <- pilot.SendUpload(testenv.NewPhotoUpload(t, media.SpotPhoto, 8, 8))
-	}()
-	d.waitUntilCount(t, 1, "SELECT count(*) FROM pg_stat_activity WHERE wait_event = 'PgSleep'")
-	require.NotEmpty(t, d.ListMediaFiles())
-
-	d.postgres.kill(t)
-	d.postgres.start(t)
-
-	assert.Equal(t, http.StatusServiceUnavailable, (<-responses).Status)
-	d.assertNoOrphanedFile(t)
-}
-
-func testBrowsingWorksAfterStartWithoutRedis(d deployment, t *testing.T) {
+// readPublicData stores a country with a zone and a spot, and returns the response to each request of a guest by path.
+func (d deployment) readPublicData() map[string][]byte {
 	d.CreateCountry("CH", geo.Bounds{West: 6, South: 45, East: 10, North: 48})
 	d.CreateCountryRule("CH")
 	d.ReplaceZones(testenv.NewOfficialSource("ch", "CH"), testenv.NewZoneDraft("Airport", testenv.NewRectangle(6.5, 45.5, 7.5, 46.5)))
@@ -110,14 +102,23 @@ func testBrowsingWorksAfterStartWithoutRedis(d deployment, t *testing.T) {
 	} {
 		expectedBodies[path] = d.Get(path).RequireStatus(http.StatusOK).Body
 	}
+	return expectedBodies
+}
+
+func (d deployment) assertPublicData(t *testing.T, expectedBodies map[string][]byte) {
+	for path, expectedBody := range expectedBodies {
+		assert.JSONEq(t, string(expectedBody), string(d.Get(path).Body), path)
+	}
+}
+
+func testBrowsingWorksAfterStartWithoutRedis(d deployment, t *testing.T) {
+	expectedBodies := d.readPublicData()
 
 	d.redis.kill(t)
 	shutDownServer(d, t)
 	d.server.start(t)
 
-	for path, expectedBody := range expectedBodies {
-		assert.JSONEq(t, string(expectedBody), string(d.Get(path).Body), path)
-	}
+	d.assertPublicData(t, expectedBodies)
 }
 
 func testTaskQueuedWithoutRedisRunsAfterRestart(d deployment, t *testing.T) {
@@ -143,11 +144,14 @@ func testLiveEventsResumeAfterRedisRestart(d deployment, t *testing.T) {
 	assert.Equal(t, []live.Event{{Type: live.SubmissionsChanged}}, socket.ReceiveEvents())
 }
 
-func testDownloadIsUnavailableWithoutMediaDirectory(d deployment, t *testing.T) {
-	pilot := d.SignUp()
-	photoID := pilot.UploadPhoto(media.SpotPhoto)
+func testLogStaysJSONWithoutRedis(d deployment, t *testing.T) {
+	d.redis.kill(t)
+	d.SignUp()
+	shutDownServer(d, t)
 
-	d.breakMediaDirectory(t)
-
-	pilot.Download(photoID).RequireError(http.StatusServiceUnavailable, apperror.Unavailable)
+	log, err := os.ReadFile(d.logPath)
+	require.NoError(t, err)
+	for line := range bytes.Lines(log) {
+		assert.True(t, json.Valid(line), "%s", line)
+	}
 }

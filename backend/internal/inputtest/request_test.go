@@ -43,6 +43,7 @@ var malformedBodies = []any{
 	rawBody{"application/json", "\xff\x00"},
 	rawBody{"application/json", strings.Repeat("[", 100_000)},
 	rawBody{"application/json", strings.Repeat(" ", 1<<20) + "{}"},
+	rawBody{multipartType + "; boundary=part", "--part\r\n\r\n" + strings.Repeat("a", 11<<20) + "\r\n--part--"},
 	rawBody{"application/x-www-form-urlencoded", "name=a"},
 	rawBody{"text/plain;;", "{}"},
 	rawBody{multipartType, "--part--"},

@@ -20,7 +20,7 @@ const specialText = "🚁 ' \" % _ \\ ? @id $1\r\n{{.}} <b>"
 var (
 	wrongTypeValues = []any{nil, true, 1, "text", []any{}, object{}}
 
-	textValues = []any{"", "   ", specialText, "a\x00b", "a\xffb", json.RawMessage(`"a\ud800b"`)}
+	textValues = []any{"", "   ", specialText, "a\x00b", "a\xffb", json.RawMessage(`"a\ud800b"`), strings.Repeat("a b", 30_000)}
 
 	numberValues = []any{
 		0, -1, 0.5, math.MaxInt32 + 1, math.MaxInt64, math.MaxFloat64, math.SmallestNonzeroFloat64,
@@ -59,7 +59,8 @@ func deriveObjects(schema *openapi3.Schema, valid object) (values []any) {
 	for _, name := range slices.Sorted(maps.Keys(schema.Properties)) {
 		withoutProperty := maps.Clone(valid)
 		delete(withoutProperty, name)
-		values = append(values, withoutProperty)
+		// encoding/json matches a key in any case, and the validator does not.
+		values = append(values, withoutProperty, replaceProperty(withoutProperty, strings.ToUpper(name), math.MaxInt64))
 		for _, value := range deriveValues(schema.Properties[name].Value, valid[name]) {
 			values = append(values, replaceProperty(valid, name, value))
 		}
