@@ -72,14 +72,16 @@ func (h csvHeader) readRows(reader *csv.Reader) ([]Record, error) {
 }
 
 func (h csvHeader) buildRecord(line int, cells []string) Record {
-	if len(cells) > len(h.cells) && !isBlank(cells[len(h.cells):]) {
-		return Record{Line: line, err: fmt.Errorf("the row has %d cells and the header has %d: quote values that contain the delimiter", len(cells), len(h.cells))}
-	}
 	values := map[field]string{}
 	for name, column := range h.columnByField {
 		if column < len(cells) {
 			values[name] = cells[column]
 		}
+	}
+	// An unquoted decimal comma splits 46,5 into two whole numbers, and moves empty cells past the last column.
+	hasWholeDegrees := !strings.ContainsAny(values[latField]+values[lngField], ".,")
+	if len(cells) > len(h.cells) && (hasWholeDegrees || !isBlank(cells[len(h.cells):])) {
+		return Record{Line: line, err: fmt.Errorf("the row has %d cells and the header has %d: quote values that contain the delimiter", len(cells), len(h.cells))}
 	}
 	return Record{Line: line, values: values}
 }

@@ -95,6 +95,13 @@ func TestRejectedRowNamesLineAndCause(t *testing.T) {
 	}
 }
 
+func TestUnquotedDecimalCommasAreRejectedBeforeEmptyCells(t *testing.T) {
+	report := buildPlan(t, testenv.New(t), "name,lat,lng,kind,description\nLake,46,5,7,2,,\n").Report
+
+	require.Len(t, report.Rejections, 1)
+	assert.Contains(t, report.Rejections[0].Cause, "the row has 7 cells")
+}
+
 func TestRejectedFeatureNamesLine(t *testing.T) {
 	content := `{"type":"FeatureCollection","features":[
 		{"properties":{"name":"Lake"},

@@ -9,6 +9,7 @@ import (
 	"unicode/utf8"
 
 	"golang.org/x/net/html"
+	"golang.org/x/text/unicode/norm"
 )
 
 // Lengths in code points.
@@ -87,9 +88,9 @@ func stripMarkup(value text) string {
 	return collapseWhitespace(builder.String())
 }
 
-// collapseWhitespace also drops control characters and invalid UTF-8, which PostgreSQL refuses.
+// collapseWhitespace also composes accents, and drops control characters and invalid UTF-8, which PostgreSQL refuses.
 func collapseWhitespace(content string) string {
-	words := strings.FieldsFunc(strings.ToValidUTF8(content, ""), func(character rune) bool {
+	words := strings.FieldsFunc(norm.NFC.String(strings.ToValidUTF8(content, "")), func(character rune) bool {
 		return unicode.IsSpace(character) || unicode.IsControl(character)
 	})
 	return strings.Join(words, " ")

@@ -15,6 +15,7 @@ func TestParseReadsName(t *testing.T) {
 		"list of strings":     {`["North field"]`, "North field"},
 		"English translation": {`[{"text":"Norra","lang":"se-SE"},{"text":"North","lang":"en-GB"}]`, "North"},
 		"no English":          {`[{"text":"","lang":"en-GB"},{"text":"Norra","lang":"se-SE"}]`, "Norra"},
+		"decomposed accent":   {`"He\u0301liport"`, "Héliport"},
 		"number":              {`12`, "12"},
 		"NUL":                 {`"North\u0000field"`, "North field"},
 		"HTML":                {`"<b>N</b>orth &amp; south"`, "North & south"},
