@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/url"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -12,6 +13,7 @@ import (
 
 	"hoverspot/internal/config"
 	"hoverspot/internal/database"
+	"hoverspot/internal/live"
 )
 
 // Environment holds the resources of a running command.
@@ -23,6 +25,10 @@ type Environment struct {
 	Redis  *redis.Client
 	Logger *slog.Logger
 	Now    func() time.Time
+}
+
+func (e Environment) newPublisher() *live.Publisher {
+	return live.NewPublisher(e.Redis, e.Config.RedisPrefix, e.Logger)
 }
 
 // RunFunc is the body of a command.
@@ -50,11 +56,10 @@ func withUnmigratedEnvironment(run RunFunc) func(*cobra.Command, []string) error
 		if err != nil {
 			return err
 		}
-		redisOptions, err := redis.ParseURL(settings.RedisURL)
+		redisOptions, err := parseRedisURL(settings.RedisURL)
 		if err != nil {
-			return fmt.Errorf("parse REDIS_URL: %w", err)
+			return err
 		}
-		redisOptions.ContextTimeoutEnabled = true
 		db, err := database.Open(command.Context(), settings.DatabaseURL, settings.DatabaseMaxConnections)
 		if err != nil {
 			return err
@@ -68,4 +73,17 @@ func withUnmigratedEnvironment(run RunFunc) func(*cobra.Command, []string) error
 		}
 		return errors.Join(run(command, arguments, environment), environment.Redis.Close(), database.Close(db))
 	}
+}
+
+func parseRedisURL(address string) (*redis.Options, error) {
+	options, err := redis.ParseURL(address)
+	// The text of a url.Error repeats the address with its password.
+	if urlError, isURLError := errors.AsType[*url.Error](err); isURLError {
+		err = urlError.Err
+	}
+	if err != nil {
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
+	}
+	options.ContextTimeoutEnabled = true
+	return options, nil
 }

@@ -8,6 +8,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	redislogging "github.com/redis/go-redis/v9/logging"
 	"github.com/spf13/cobra"
 
 	"hoverspot/internal/mail"
@@ -53,6 +54,8 @@ func NewRootCommand(options Options) *cobra.Command {
 
 // Execute runs the command that the process arguments name, until SIGINT or SIGTERM, and returns the exit code.
 func Execute(options Options) int {
+	// go-redis prints each failed connection as plain text, and also returns the error to a caller that logs it.
+	redislogging.Disable()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	if err := NewRootCommand(options).ExecuteContext(ctx); err != nil {

@@ -33,8 +33,7 @@ func newServeCommand(options Options) *cobra.Command {
 			if err != nil {
 				return err
 			}
-			publisher := live.NewPublisher(environment.Redis, environment.Config.RedisPrefix, environment.Logger)
-			hub := live.NewHub(publisher, environment.DB, environment.Now)
+			hub := live.NewHub(environment.newPublisher(), environment.DB, environment.Now)
 			router, err := httpapi.NewRouter(httpapi.Dependencies{
 				Config: environment.Config,
 				// Requests in progress outlive the context of the command during shutdown.

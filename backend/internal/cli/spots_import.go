@@ -35,8 +35,7 @@ func newSpotsImportCommand() *cobra.Command {
 				if err := plan.Apply(environment.DB, environment.Now()); err != nil {
 					return err
 				}
-				publisher := live.NewPublisher(environment.Redis, environment.Config.RedisPrefix, environment.Logger)
-				publisher.Publish(command.Context(), live.Event{Type: live.SpotsChanged})
+				environment.newPublisher().Publish(command.Context(), live.Event{Type: live.SpotsChanged})
 			}
 			printSpotReport(command, plan.Report, isDryRun)
 			if len(plan.Rejections) == len(records) {

@@ -7,7 +7,6 @@ import (
 
 	"github.com/spf13/cobra"
 
-	"hoverspot/internal/live"
 	"hoverspot/internal/zoneimport"
 	"hoverspot/internal/zoneimport/zonefile"
 )
@@ -37,7 +36,7 @@ func newZonesImportCommand() *cobra.Command {
 			}
 			command.Print(report.FormatText(isVerbose))
 			if !options.DryRun {
-				zoneimport.PublishChange(command.Context(), newZonePublisher(environment))
+				zoneimport.PublishChange(command.Context(), environment.newPublisher())
 			}
 			return nil
 		}),
@@ -60,10 +59,6 @@ func importZoneFile(environment Environment, filePath string, options zoneimport
 	}
 	options.FileDate = info.ModTime()
 	return zoneimport.Import(environment.DB, content, options, environment.Now())
-}
-
-func newZonePublisher(environment Environment) *live.Publisher {
-	return live.NewPublisher(environment.Redis, environment.Config.RedisPrefix, environment.Logger)
 }
 
 // zoneSourceFlags are the flags that describe a source, in `zones import` and `zones sources add`.

@@ -17,7 +17,7 @@ func newZoneRefresher(environment Environment) zoneimport.Refresher {
 	return zoneimport.Refresher{
 		DB:         environment.DB,
 		HTTPClient: zoneimport.NewHTTPClient(),
-		Publisher:  newZonePublisher(environment),
+		Publisher:  environment.newPublisher(),
 		Logger:     environment.Logger,
 		Now:        environment.Now,
 	}
@@ -109,7 +109,7 @@ func newZoneSourcesRemoveCommand() *cobra.Command {
 				return err
 			}
 			command.Printf("Removed %s and %d polygons. Kept %d that a reviewer changed.\n", sourceID, changes.Removed, changes.Kept)
-			zoneimport.PublishChange(command.Context(), newZonePublisher(environment))
+			zoneimport.PublishChange(command.Context(), environment.newPublisher())
 			return nil
 		}),
 	}

@@ -75,6 +75,7 @@ func (w *Worker) Run(ctx context.Context) error {
 		Queues:            map[string]int{w.queue: 1},
 		TaskCheckInterval: taskCheckInterval,
 		RetryDelayFunc:    computeRetryDelay,
+		Logger:            asynqLogger{w.logger.With("library", "asynq")},
 		LogLevel:          asynq.WarnLevel,
 		ErrorHandler: asynq.ErrorHandlerFunc(func(ctx context.Context, _ *asynq.Task, err error) {
 			w.logger.ErrorContext(ctx, "task failed", "error", err)
