@@ -1,4 +1,5 @@
-// Command devserver is the server with the development stand-ins and the demo seed. It is never deployed.
+// Command devserver is the server with a fake receipt verifier, console mail and the demo seed.
+// It is never deployed.
 package main
 
 import (

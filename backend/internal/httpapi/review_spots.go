@@ -75,7 +75,7 @@ func (h *handler) decideSpot(ctx context.Context, decision review.Decision) (ope
 	}
 	var publicBounds *live.Bounds
 	if decision.From == spot.Approved || decision.To == spot.Approved {
-		publicBounds = live.PointBounds(decided.Lat, decided.Lng)
+		publicBounds = live.NewPointBounds(decided.Lat, decided.Lng)
 	}
 	h.publishSpotChange(ctx, decided.OwnerID, publicBounds)
 	return convertSpot(decided), nil

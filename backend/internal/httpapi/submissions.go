@@ -42,7 +42,7 @@ func (h *handler) PutSpot(ctx context.Context, request openapi.PutSpotRequestObj
 		// Only the position that was published is public. The new one is hidden until it is approved.
 		var publicBounds *live.Bounds
 		if previous := result.Previous; previous != nil && previous.Content.Status == spot.Approved {
-			publicBounds = live.PointBounds(previous.Content.Lat, previous.Content.Lng)
+			publicBounds = live.NewPointBounds(previous.Content.Lat, previous.Content.Lng)
 		}
 		h.publishSpotChange(ctx, &ownerID, publicBounds)
 	}

@@ -75,7 +75,7 @@ func TestOnlyApprovalReachesGuests(t *testing.T) {
 	reviewer.RequireDecision("reject", owner.SubmitSpot("Rejected"))
 	reviewer.RequireDecision("approve", owner.SubmitSpot("Approved"))
 
-	assert.Equal(t, []live.Event{{Type: live.SpotsChanged, Bounds: live.PointBounds(46, 7)}}, socket.ReceiveEvents())
+	assert.Equal(t, []live.Event{{Type: live.SpotsChanged, Bounds: live.NewPointBounds(46, 7)}}, socket.ReceiveEvents())
 }
 
 func TestEditOfApprovedSpotRevealsOnlyPublishedPosition(t *testing.T) {
@@ -87,7 +87,7 @@ func TestEditOfApprovedSpotRevealsOnlyPublishedPosition(t *testing.T) {
 
 	owner.Put("spots", approved.ID, edit).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []live.Event{{Type: live.SpotsChanged, Bounds: live.PointBounds(46, 7)}}, socket.ReceiveEvents())
+	assert.Equal(t, []live.Event{{Type: live.SpotsChanged, Bounds: live.NewPointBounds(46, 7)}}, socket.ReceiveEvents())
 }
 
 func TestRequestWithoutUpgradeIsRefused(t *testing.T) {

@@ -34,8 +34,8 @@ type Bounds struct {
 	North float64 `json:"north"`
 }
 
-// PointBounds returns the bounds of one point.
-func PointBounds(lat, lng float64) *Bounds {
+// NewPointBounds returns the bounds of one point.
+func NewPointBounds(lat, lng float64) *Bounds {
 	return &Bounds{West: lng, South: lat, East: lng, North: lat}
 }
 

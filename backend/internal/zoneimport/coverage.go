@@ -9,7 +9,7 @@ import (
 	"hoverspot/internal/airspace"
 )
 
-// minCoveredAirportPercent separates the published files: the complete ones cover every airport, the excerpts 8 to 42%,
+// minCoveredAirportPercent separates the published files: the complete ones cover every airport, the excerpts at most 42%,
 // and the German control zones 79%.
 const minCoveredAirportPercent = 80
 

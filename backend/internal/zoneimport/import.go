@@ -99,14 +99,6 @@ func storeZones(tx *gorm.DB, source airspace.Source, drafts []airspace.ZoneDraft
 	return airspace.ReplaceSourceZones(tx, source, drafts, now)
 }
 
-// lockSource serializes the writers of one source, so that each checks a file against the zones that it replaces.
-func lockSource(tx *gorm.DB, sourceID string) error {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", "zone-source:"+sourceID).Error; err != nil {
-		return fmt.Errorf("lock source %q: %w", sourceID, err)
-	}
-	return nil
-}
-
 func convertDocument(tx *gorm.DB, document *zonefile.Document, countryCode string, now time.Time) (*conversion, error) {
 	// The repair of a ring with very many self-intersections takes quadratic time.
 	if err := tx.Exec("SET LOCAL statement_timeout = '2min'").Error; err != nil {
