@@ -18,14 +18,14 @@ export interface BaseMapColors {
 }
 
 /** A tile and its square on the canvas, in CSS pixels. */
-export interface PlacedTile {
+export interface CanvasTile {
   tile: DrawableTile;
   left: number;
   top: number;
   size: number;
 }
 
-interface PlacedTown {
+interface CanvasTown {
   x: number;
   y: number;
   population: number;
@@ -65,7 +65,7 @@ export function getBaseMapColors(colorScheme: ColorScheme, layer: MapLayer): Bas
 }
 
 /** Returns the towns on or near the canvas, highest priority first. */
-function placeTowns(tiles: PlacedTile[], width: number, height: number): PlacedTown[] {
+function projectTowns(tiles: CanvasTile[], width: number, height: number): CanvasTown[] {
   return tiles
     .flatMap(({ tile, left, top, size }) =>
       tile.towns.map(([x, y, population, priority, name]) => ({
@@ -81,7 +81,7 @@ function placeTowns(tiles: PlacedTile[], width: number, height: number): PlacedT
 }
 
 /** The data has no outlines of built-up areas, so each town is a soft disc whose area follows its population. */
-function drawTownAreas(context: CanvasRenderingContext2D, towns: PlacedTown[], zoom: number, color: string): void {
+function drawTownAreas(context: CanvasRenderingContext2D, towns: CanvasTown[], zoom: number, color: string): void {
   const pixelsPerMeter = (256 * 2 ** zoom) / EQUATOR_LENGTH_M;
   for (const { x, y, population } of towns) {
     if (population < MIN_TOWN_AREA_POPULATION) continue;
@@ -94,8 +94,13 @@ function drawTownAreas(context: CanvasRenderingContext2D, towns: PlacedTown[], z
   }
 }
 
-function drawShapes(context: CanvasRenderingContext2D, placed: PlacedTile, zoom: number, colors: BaseMapColors): void {
-  const { tile, left, top, size } = placed;
+function drawShapes(
+  context: CanvasRenderingContext2D,
+  canvasTile: CanvasTile,
+  zoom: number,
+  colors: BaseMapColors,
+): void {
+  const { tile, left, top, size } = canvasTile;
   const scale = size / TILE_EXTENT;
   context.save();
   context.beginPath();
@@ -117,7 +122,7 @@ function drawShapes(context: CanvasRenderingContext2D, placed: PlacedTile, zoom:
   context.restore();
 }
 
-function drawLabels(context: CanvasRenderingContext2D, towns: PlacedTown[], zoom: number, colors: BaseMapColors): void {
+function drawLabels(context: CanvasRenderingContext2D, towns: CanvasTown[], zoom: number, colors: BaseMapColors): void {
   const majorPopulation = 40_000_000 / 2.2 ** zoom;
   const width = context.canvas.clientWidth;
   const drawnLabels: { x: number; y: number; halfWidth: number }[] = [];
@@ -147,7 +152,7 @@ function drawLabels(context: CanvasRenderingContext2D, towns: PlacedTown[], zoom
 /** Draws on a transparent canvas, above a background in the land colour. */
 export function drawBaseMap(
   canvas: HTMLCanvasElement,
-  tiles: PlacedTile[],
+  tiles: CanvasTile[],
   map: LeafletMap,
   colors: BaseMapColors,
 ): void {
@@ -159,9 +164,9 @@ export function drawBaseMap(
   const context = canvas.getContext('2d');
   if (!context) throw new Error('draw base map: the canvas has no 2d context');
   context.scale(devicePixelRatio, devicePixelRatio);
-  const towns = placeTowns(tiles, clientWidth, clientHeight);
+  const towns = projectTowns(tiles, clientWidth, clientHeight);
   if (zoom >= MIN_TOWN_AREA_ZOOM) drawTownAreas(context, towns, zoom, colors.town);
-  for (const placed of tiles) drawShapes(context, placed, zoom, colors);
+  for (const canvasTile of tiles) drawShapes(context, canvasTile, zoom, colors);
   drawGraticule(context, map, colors.minorLabel);
   drawLabels(context, towns, zoom, colors);
 }

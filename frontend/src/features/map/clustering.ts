@@ -39,7 +39,8 @@ export function listMarkerGroups<Item>(
   viewport: Pick<MapViewport, 'bounds' | 'zoom'>,
 ): MarkerGroup<Item>[] {
   const bbox = addOverscan(viewport.bounds);
-  let zoom = Math.round(viewport.zoom);
+  // The clusters of a higher zoom would overlap. The margin absorbs the rounding error of a native camera.
+  let zoom = Math.floor(viewport.zoom + 0.1);
   let features = index.getClusters(bbox, zoom);
   while (features.length > MAX_GROUP_COUNT && zoom > 0) features = index.getClusters(bbox, --zoom);
 

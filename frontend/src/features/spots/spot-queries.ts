@@ -18,8 +18,9 @@ const TILE_KEY_PREFIX = ['spots', 'tile'];
 
 const getTileKey = (tile: Bounds) => [...TILE_KEY_PREFIX, formatBbox(tile)];
 
-async function loadTile(files: FileStore, tile: Bounds): Promise<SpotArea> {
-  const area = await fetchSpotArea(tile);
+/** Without `signal`, a response that a live update has superseded could be saved over the one that replaced it. */
+async function loadTile(files: FileStore, tile: Bounds, signal: AbortSignal): Promise<SpotArea> {
+  const area = await fetchSpotArea(tile, signal);
   runInBackground('cache visited spots', saveVisitedArea(files, area));
   return area;
 }
@@ -27,15 +28,15 @@ async function loadTile(files: FileStore, tile: Bounds): Promise<SpotArea> {
 export function createTileQuery(files: FileStore, tile: Bounds) {
   return queryOptions({
     queryKey: getTileKey(tile),
-    queryFn: () => loadTile(files, tile),
+    queryFn: ({ signal }) => loadTile(files, tile, signal),
     staleTime: TILE_STALE_TIME_MS,
     refetchInterval: TILE_STALE_TIME_MS,
     structuralSharing: false,
   });
 }
 
-async function loadSpot(files: FileStore, spotId: string): Promise<SpotSnapshot> {
-  const spot = await fetchSpot(spotId);
+async function loadSpot(files: FileStore, spotId: string, signal: AbortSignal): Promise<SpotSnapshot> {
+  const spot = await fetchSpot(spotId, signal);
   // The cache outlives the session, so it never holds an unpublished spot.
   if (spot.status === 'approved')
     runInBackground('cache visited spot', saveVisitedArea(files, createSingleSpotArea(spot)));
@@ -45,7 +46,7 @@ async function loadSpot(files: FileStore, spotId: string): Promise<SpotSnapshot>
 export function createSpotQuery(files: FileStore, spotId: string) {
   return queryOptions({
     queryKey: ['spots', 'detail', spotId],
-    queryFn: () => loadSpot(files, spotId),
+    queryFn: ({ signal }) => loadSpot(files, spotId, signal),
     staleTime: 0,
     refetchInterval: TILE_STALE_TIME_MS,
     meta: { suppressErrorToast: true },

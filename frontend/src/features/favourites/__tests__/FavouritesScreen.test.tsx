@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 import type { Favourite, Spot } from '@/services/api-schema.gen';
 import { queryClient } from '@/services/query-client';
 import { buildCountryRule } from '@test/airspace-fixtures';
+import { wrapAnimationFramesInAct } from '@test/animation-frames';
 import { apiMock } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp, setOnline } from '@test/render-app';
@@ -16,9 +17,16 @@ function buildFavourite(spot: Spot | null = buildSpot()): Favourite {
   return { spotId: (spot ?? buildSpot()).id, spot, createdAt: SPOT.createdAt };
 }
 
+async function waitForQueries() {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+}
+
 async function openSpotDetail() {
   apiMock.onGet(`/spots/${SPOT.id}`).reply(200, { ...SPOT, publishedCountryCodes: ['CH'] });
-  await openScreen('SpotDetail', { spotId: SPOT.id });
+  // The detail requests its zones after the spot has arrived, which is later than `openScreen` waits.
+  act(() => navigationRef.navigate('SpotDetail', { spotId: SPOT.id }));
+  await screen.findByText(SPOT.description);
+  await waitForQueries();
 }
 
 async function openFavourites(favourites: Favourite[]) {
@@ -26,6 +34,8 @@ async function openFavourites(favourites: Favourite[]) {
   await openScreen('Favourites');
   return app;
 }
+
+beforeAll(wrapAnimationFramesInAct);
 
 it('shows the empty state', async () => {
   await openFavourites([]);
@@ -77,7 +87,7 @@ it('opens the Paywall for the sixth favourite', async () => {
   await openSpotDetail();
   await pressButton('Save to favourites');
   expect(navigationRef.getCurrentRoute()?.name).toBe('Paywall');
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForQueries();
 });
 
 it('opens a favourite with the verdict of its row when the request for the spot fails', async () => {
@@ -87,5 +97,6 @@ it('opens a favourite with the verdict of its row when the request for the spot 
   await openScreen('Favourites');
   await screen.findByText('Allowed');
   await pressButton(/Raven Ridge/);
+  await waitForQueries();
   expect(await screen.findByText('Allowed up to 120 m')).toBeOnTheScreen();
 });

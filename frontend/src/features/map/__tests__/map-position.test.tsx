@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SWISS_POINT } from '@test/airspace-fixtures';
 import { apiMock } from '@test/api-mock';
@@ -88,6 +88,16 @@ describe('location banner', () => {
     await renderApp();
 
     expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
+  it('moves the crosshair down, so that it does not cover it', async () => {
+    await renderApp();
+    await screen.findByText('Location access is off');
+    const initialPadding = getMapProps().padding?.top ?? 0;
+
+    fireEvent(screen.getByTestId('location-banner'), 'layout', { nativeEvent: { layout: { height: 190 } } });
+
+    expect(getMapProps().padding?.top).toBe(initialPadding + 190);
   });
 
   it('returns after a dismissal when the position button fails', async () => {

@@ -33,7 +33,7 @@ export function MapNotice({ icon: Icon, message, action }: MapNoticeProps) {
         {message}
       </Text>
       {action && (
-        <Text variant="label" color="accent" style={tw`ml-1 max-w-2/5 shrink-0`}>
+        <Text variant="label" color="accent" style={tw`ml-1 max-w-1/2 shrink-0`}>
           {action.label}
         </Text>
       )}

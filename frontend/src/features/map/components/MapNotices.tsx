@@ -65,20 +65,27 @@ interface MapNoticesProps {
   zones: ViewportZones;
   /** A small phone has no room for both the location banner and the card. */
   isCardOpen: boolean;
+  /** Reports the height that the location banner covers, which is 0 without one. */
+  onBannerHeightChange: (height: number) => void;
 }
 
-export function MapNotices({ spots, zones, isCardOpen }: MapNoticesProps) {
+export function MapNotices({ spots, zones, isCardOpen, onBannerHeightChange }: MapNoticesProps) {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const locationStatus = useLocationStore((state) => state.status);
   const isBannerDismissed = useMapStore((state) => state.dismissedLocationStatus === locationStatus);
   const isCameraUnset = useMapStore((state) => state.cameraMode === 'initial');
   return (
-    <View pointerEvents="box-none" style={tw`gap-2 px-4 pt-0.5`}>
-      {!isBannerDismissed && !isCardOpen && (
-        <LocationBanner onDismiss={() => useMapStore.setState({ dismissedLocationStatus: locationStatus })} />
-      )}
-      <View pointerEvents="box-none" style={tw`items-center gap-2`}>
+    <View pointerEvents="box-none" style={tw`px-4`}>
+      <View
+        testID="location-banner"
+        onLayout={({ nativeEvent }) => onBannerHeightChange(Math.round(nativeEvent.layout.height))}
+      >
+        {!isBannerDismissed && !isCardOpen && (
+          <LocationBanner onDismiss={() => useMapStore.setState({ dismissedLocationStatus: locationStatus })} />
+        )}
+      </View>
+      <View pointerEvents="box-none" style={tw`items-center gap-2 pt-2`}>
         <ZonesNotice zones={zones} />
         {isCameraUnset ? <MapNotice message={t('map.locating')} /> : <SpotsNotice spots={spots} />}
       </View>

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
-import type { MapViewHandle } from '@/adapters/map/map-adapter';
+import type { MapPadding, MapViewHandle } from '@/adapters/map/map-adapter';
 
 import { useMapStore } from '../store';
 
 /** Returns the ref of the Map tab's view, and applies the store's camera requests to it. */
-export function useCameraRequests(bottomPadding: number) {
+export function useCameraRequests({ top, bottom }: Pick<MapPadding, 'top' | 'bottom'>) {
   const mapRef = useRef<MapViewHandle>(null);
   const isFocused = useIsFocused();
   const cameraRequest = useMapStore((state) => state.cameraRequest);
@@ -15,7 +15,7 @@ export function useCameraRequests(bottomPadding: number) {
   useEffect(() => {
     const { viewport } = useMapStore.getState();
     if (viewport) mapRef.current?.animateToCamera({ center: viewport.center, zoom: viewport.zoom });
-  }, [bottomPadding]);
+  }, [top, bottom]);
 
   useEffect(() => {
     if (!cameraRequest || !isFocused) return;

@@ -48,6 +48,7 @@ export function MapScreen() {
   const plannedAtMs = usePlannedTimeStore((state) => state.plannedAtMs);
   const [screenHeight, setScreenHeight] = useState(0);
   const [controlsHeight, setControlsHeight] = useState(INITIAL_CONTROLS_HEIGHT);
+  const [bannerHeight, setBannerHeight] = useState(0);
   const [lines, setLines] = useState<MapLine[]>([]);
 
   const position = useDevicePosition();
@@ -63,8 +64,8 @@ export function MapScreen() {
   });
   const padding = checkedPoint
     ? { top: insets.top, bottom: Math.round(screenHeight * SHEET_HEIGHT_FRACTION) }
-    : { top: insets.top + HEADER_HEIGHT, bottom: controlsHeight };
-  const mapRef = useCameraRequests(padding.bottom);
+    : { top: insets.top + HEADER_HEIGHT + bannerHeight, bottom: controlsHeight };
+  const mapRef = useCameraRequests(padding);
 
   usePositionUpdates(useIsFocused());
   useAutomaticCamera();
@@ -96,7 +97,12 @@ export function MapScreen() {
       {!checkedPoint && (
         <SearchPanel isFloating onSelectSpot={(spot) => selectSpot(spot, POINT_ZOOM)} onSelectPoint={checkChosenPoint}>
           <SpotFilterChips />
-          <MapNotices spots={spots} zones={zones} isCardOpen={selectedSpot !== undefined} />
+          <MapNotices
+            spots={spots}
+            zones={zones}
+            isCardOpen={selectedSpot !== undefined}
+            onBannerHeightChange={setBannerHeight}
+          />
           <MapControls checkTarget={checkTarget} selectedSpot={selectedSpot} onHeightChange={setControlsHeight} />
         </SearchPanel>
       )}

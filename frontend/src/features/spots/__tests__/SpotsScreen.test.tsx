@@ -1,6 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { buildZone, offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
+import { wrapAnimationFramesInAct } from '@test/animation-frames';
 import { apiMock } from '@test/api-mock';
 import { mockDeviceLocation } from '@test/device-location';
 import { mockSpotApi, panMap, quitAndDisconnect } from '@test/discovery';
@@ -37,6 +38,8 @@ async function listRowNames(): Promise<string[]> {
   const rows = await screen.findAllByTestId('spot-row');
   return rows.map((row) => within(row).getByText(/Ridge|Quarry/).props.children);
 }
+
+beforeAll(wrapAnimationFramesInAct);
 
 beforeEach(() => {
   mockDeviceLocation(SWISS_POINT);

@@ -2,12 +2,14 @@ import fc from 'fast-check';
 
 import { computeViewport } from '@/adapters/map/map-camera';
 import { isPointInBounds, WORLD_BOUNDS } from '@/features/map/geometry';
+import { queryClient } from '@/services/query-client';
 import { apiMock } from '@test/api-mock';
 import { createMemoryFileStore } from '@test/memory-file-store';
 import { buildSpot, buildSpotList } from '@test/spot-fixtures';
 
 import { fetchSpotArea } from '../services/spots.api';
 import { findSpotInAreas, mergeSpotAreas, type SpotArea } from '../spot-area';
+import { createTileQuery } from '../spot-queries';
 import { listSpotTiles } from '../spot-tiles';
 import { listVisitedAreas, MAX_CACHED_AREA_COUNT, saveVisitedArea } from '../visited-spot-cache';
 
@@ -88,6 +90,20 @@ describe('visited spot cache', () => {
     const times = (await listVisitedAreas(files, WORLD_BOUNDS)).map(({ fetchedAtMs }) => fetchedAtMs);
     expect(times).toHaveLength(MAX_CACHED_AREA_COUNT);
     expect(times).not.toContain(0);
+  });
+
+  it('does not save the response to a cancelled request', async () => {
+    const files = createMemoryFileStore();
+    const query = createTileQuery(files, TILE);
+    apiMock.onGet('/spots').reply(async () => {
+      await queryClient.cancelQueries({ queryKey: query.queryKey });
+      return [200, buildSpotList([buildSpot()])];
+    });
+
+    await queryClient.prefetchQuery(query);
+    await new Promise((resolve) => setImmediate(resolve));
+
+    expect(await listVisitedAreas(files, TILE)).toEqual([]);
   });
 
   it('skips a corrupt file', async () => {

@@ -12,15 +12,15 @@ function assertVerdictInputs(spots: Spot[], publishedCountryCodes: string[]): vo
   if (!hasZones || !Array.isArray(publishedCountryCodes)) throw new ApiError('malformed_response', 200);
 }
 
-export async function fetchSpotArea(bounds: Bounds): Promise<SpotArea> {
-  const response = await apiClient.get<SpotList>('/spots', { params: { bbox: formatBbox(bounds) } });
+export async function fetchSpotArea(bounds: Bounds, signal?: AbortSignal): Promise<SpotArea> {
+  const response = await apiClient.get<SpotList>('/spots', { params: { bbox: formatBbox(bounds) }, signal });
   const { items, truncated, publishedCountryCodes } = response.data;
   assertVerdictInputs(items, publishedCountryCodes);
   return { bounds, spots: items, isComplete: !truncated, ...createCoverage(publishedCountryCodes) };
 }
 
-export async function fetchSpot(spotId: string): Promise<SpotSnapshot> {
-  const { data } = await apiClient.get<SpotDetail>(`/spots/${encodeURIComponent(spotId)}`);
+export async function fetchSpot(spotId: string, signal?: AbortSignal): Promise<SpotSnapshot> {
+  const { data } = await apiClient.get<SpotDetail>(`/spots/${encodeURIComponent(spotId)}`, { signal });
   const { publishedCountryCodes, ...spot } = data;
   assertVerdictInputs([spot], publishedCountryCodes);
   return { ...spot, coverage: createCoverage(publishedCountryCodes) };
