@@ -1,14 +1,23 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
-import type { FavouriteList } from '@/services/api-schema.gen';
+import type { FavouriteList, User } from '@/services/api-schema.gen';
 
-import { createAccount, type Account } from './support/api';
+import { createAccount, createPlusAccount, type Account } from './support/api';
 import { openApp } from './support/app';
 import { signIn, submitSignInForm } from './support/session';
 import { listAlpineSpots, openSignedInTab } from './support/wallet';
 
 async function listFavouriteIds({ api }: Account): Promise<string[]> {
   return (await api.get<FavouriteList>('/favourites')).data.items.map((favourite) => favourite.spotId);
+}
+
+async function openListWithFavourite(page: Page) {
+  const account = await createAccount();
+  const [spot] = await listAlpineSpots(account);
+  await account.api.put(`/favourites/${spot.id}`);
+  await openSignedInTab(page, account, 'Profile');
+  await page.getByRole('button', { name: /^Favourites/ }).click();
+  return { account, spot };
 }
 
 test('a guest saves a favourite from the spot detail by signing in', async ({ page }) => {
@@ -23,13 +32,14 @@ test('a guest saves a favourite from the spot detail by signing in', async ({ pa
   await expect.poll(() => listFavouriteIds(account)).toEqual([spot.id]);
 });
 
-test('a favourite is listed in Profile and removed there', async ({ page }) => {
-  const account = await createAccount();
-  const [spot] = await listAlpineSpots(account);
-  await account.api.put(`/favourites/${spot.id}`);
-  await openSignedInTab(page, account, 'Profile');
-  await page.getByRole('button', { name: /^Favourites/ }).click();
+test('a favourite is listed in Profile', async ({ page }) => {
+  const { spot } = await openListWithFavourite(page);
+
   await expect(page.getByTestId('spot-row')).toContainText(spot.name);
+});
+
+test('a favourite is removed in its list', async ({ page }) => {
+  const { account } = await openListWithFavourite(page);
 
   await page.getByRole('button', { name: 'Remove from favourites' }).click();
 
@@ -48,4 +58,16 @@ test('the sixth favourite of a free user opens the Paywall', async ({ page }) =>
 
   await expect(page.getByRole('heading', { name: 'Hoverspot Plus' })).toBeVisible();
   expect(await listFavouriteIds(account)).toHaveLength(5);
+});
+
+test('a Plus user saves a sixth favourite', async ({ page }) => {
+  const account = await createPlusAccount();
+  const [spot, ...otherSpots] = await listAlpineSpots(account);
+  for (const { id } of otherSpots.slice(0, 5)) await account.api.put(`/favourites/${id}`);
+  await signIn(page, { ...account, user: (await account.api.get<User>('/me')).data });
+  await openApp(page, { path: `/spots/${spot.id}` });
+
+  await page.getByRole('button', { name: 'Save to favourites' }).click();
+
+  await expect.poll(() => listFavouriteIds(account)).toHaveLength(6);
 });

@@ -1,9 +1,17 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { API_URL } from './support/api';
 import { openApp, openTab } from './support/app';
-import { getMarkers, getPin, setClientAddress, SWISS_IP_ADDRESS, visitInterlaken } from './support/discovery';
+import {
+  findSpotId,
+  getMarkers,
+  getPin,
+  revisitInterlakenOffline,
+  setClientAddress,
+  SWISS_IP_ADDRESS,
+  visitInterlaken,
+} from './support/discovery';
 import { expectVerdict, getSheet } from './support/legality';
+import { failRequests } from './support/network';
 
 async function dragMap(page: Page, deltaX: number) {
   const startX = deltaX > 0 ? 20 : 370;
@@ -45,8 +53,13 @@ test('the world view has clusters and at most 150 markers', async ({ page }) => 
   await openApp(page);
 
   await expect(getMarkers(page, 'cluster-').first()).toBeVisible();
-  await expect(page.getByText('Zoom in to see zones')).toBeVisible();
   expect(await getMarkers(page, '').count()).toBeLessThanOrEqual(150);
+});
+
+test('the world view says that it draws no zones', async ({ page }) => {
+  await openApp(page);
+
+  await expect(page.getByText('Zoom in to see zones')).toBeVisible();
 });
 
 test('a pin opens its card, and the card opens the spot detail', async ({ page }) => {
@@ -129,16 +142,21 @@ test('the map shows the spots across the antimeridian', async ({ page }) => {
   await expect(getPin(page, 'Lavena Coast')).toBeInViewport();
 });
 
-test('visited spots open after a restart without a connection', async ({ page, context }) => {
-  await visitInterlaken(page);
-  await page.route(`${API_URL}/**`, (route) => route.abort());
-  await page.reload();
-  await expect(getPin(page, 'Niederhorn')).toBeVisible();
-  await context.setOffline(true);
+test('visited spots open after a restart without a connection', async ({ page }) => {
+  await revisitInterlakenOffline(page);
 
   await openTab(page, 'Spots');
   await page.getByTestId('spot-row').filter({ hasText: 'Harder Kulm' }).click();
 
   await expect(page.getByRole('button', { name: /^Allowed up to 120 m/ })).toBeVisible();
   await expect(page.getByText(/Offline – data from/).last()).toBeVisible();
+});
+
+test('the check of a spot agrees with its detail when the zones around it are unavailable', async ({ page }) => {
+  await failRequests(page, '/zones');
+  await openApp(page, { path: `/spots/${await findSpotId('Niederhorn')}` });
+
+  await page.getByRole('button', { name: /^Allowed up to 120 m/ }).click();
+
+  await expectVerdict(page, 'Allowed');
 });

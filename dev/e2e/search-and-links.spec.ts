@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from '@playwright/test';
 
 import { openApp, openTab } from './support/app';
-import { findSpotId, getMarkers, getPin, INTERLAKEN, typeSearch } from './support/discovery';
+import { findSpotId, getMarkers, getPin, INTERLAKEN, OPEN_SEA, typeSearch } from './support/discovery';
 
 test('a spot that is found by name opens its card', async ({ page }) => {
   await openApp(page, { position: INTERLAKEN });
@@ -15,7 +15,7 @@ test('a spot that is found by name opens its card', async ({ page }) => {
 });
 
 test('a place that is chosen in the Spots tab moves the list and the map', async ({ page }) => {
-  await openApp(page, { position: { lat: -45, lng: -120 } });
+  await openApp(page, { position: OPEN_SEA });
   await openTab(page, 'Spots');
   await expect(page.getByText('No spots in this area – zoom out or add one.')).toBeVisible();
 

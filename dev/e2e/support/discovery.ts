@@ -9,8 +9,12 @@ import { createApprovedSpot, createPhoto } from './submissions';
 
 /** On the shore of Lake Brienz, with allowed and restricted catalogue spots around it. */
 export const INTERLAKEN = { lat: 46.69, lng: 7.9 };
+/** In the South Pacific, far from every spot. */
+export const OPEN_SEA = { lat: -45, lng: -120 };
 /** An address in a Swiss network. It is only sent as a header value, to the test server. */
 export const SWISS_IP_ADDRESS = '130.59.0.1';
+/** A name of the maximum length. */
+export const LONG_SPOT_NAME = 'The long red dunes behind the old stock route and salt lakes';
 
 export async function findSpotId(name: string): Promise<string> {
   const { items } = (await axios.get<SearchResultList>(`${API_URL}/search`, { params: { q: name } })).data;
@@ -19,7 +23,7 @@ export async function findSpotId(name: string): Promise<string> {
   return spot.id;
 }
 
-/** Publishes a spot with two photos and a name of the maximum length. */
+/** Publishes a spot with two photos and LONG_SPOT_NAME. */
 export async function createGallerySpot(owner: Account, point: Position) {
   const uploads = [0, 1].map(async (index) => {
     const form = new FormData();
@@ -27,8 +31,7 @@ export async function createGallerySpot(owner: Account, point: Position) {
     form.append('file', new Blob([new Uint8Array(createPhoto(index).buffer)], { type: 'image/png' }), 'photo.png');
     return (await owner.api.post<Media>('/media', form)).data.id;
   });
-  const name = 'The long red dunes behind the old stock route and salt lakes';
-  return createApprovedSpot(owner, point, { name, photoIds: await Promise.all(uploads) });
+  return createApprovedSpot(owner, point, { name: LONG_SPOT_NAME, photoIds: await Promise.all(uploads) });
 }
 
 /** The test server trusts X-Forwarded-For from loopback. */
@@ -74,4 +77,13 @@ export async function visitInterlaken(page: Page) {
   await expect
     .poll(() => listSavedPaths(page))
     .toEqual(expect.arrayContaining(patterns.map((pattern) => expect.stringMatching(pattern))));
+}
+
+/** Visits INTERLAKEN, and starts the app again with a server that does not answer. */
+export async function revisitInterlakenOffline(page: Page) {
+  await visitInterlaken(page);
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.reload();
+  await expect(getPin(page, 'Niederhorn')).toBeVisible();
+  await page.context().setOffline(true);
 }
