@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { API_URL } from '../e2e/support/api';
 import { pressButton } from '../e2e/support/buttons';
-import { failRequests, holdRequests } from '../e2e/support/network';
+import { failRequests, holdRequests, rewriteResponse } from '../e2e/support/network';
 import { test } from '../e2e/support/review-fixtures';
 import { openProfileRow } from '../e2e/support/submission-actions';
 import { captureScreen } from './capture';
@@ -51,10 +50,10 @@ test('queue offline', async ({ page, context, reviewer }) => {
 });
 
 test('queue after the session has expired', async ({ page, reviewer }) => {
-  await page.route(`${API_URL}/review/spots`, (route) =>
-    route.continue({ headers: { authorization: 'Bearer expired' } }),
-  );
   await openProfileRow(page, reviewer, 'Review queue');
+  await expect(page.getByTestId('spot-row').first()).toBeVisible();
+  await reviewer.api.post('/auth/logout');
+  await pressButton(page, /^Lac des Fées/);
   await expect(page.getByRole('button', { name: /^Sign in/ })).toBeVisible();
   await captureScreen(page, 'review-signed-out');
 });

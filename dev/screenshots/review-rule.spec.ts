@@ -4,6 +4,7 @@ import type { CountryRuleList } from '@/services/api-schema.gen';
 
 import { type Account } from '../e2e/support/api';
 import { getButton, pressButton } from '../e2e/support/buttons';
+import { rewriteResponse } from '../e2e/support/network';
 import { test } from '../e2e/support/review-fixtures';
 import { openProfileRow } from '../e2e/support/submission-actions';
 import { captureScreen } from './capture';

@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
 
+import { settleTimers } from './render-app';
+
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
@@ -18,4 +20,5 @@ export function typeText(label: string, text: string): Promise<void> {
 /** Waits until every screen above the tabs has closed. */
 export async function waitUntilClosed(): Promise<void> {
   await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Map'));
+  await settleTimers();
 }

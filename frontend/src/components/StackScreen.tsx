@@ -38,7 +38,7 @@ export function StackScreen({ title, dismissal = 'back', onDismiss, action, foot
             label={t(`common.${dismissal}`)}
             onPress={onDismiss ?? (() => navigation.goBack())}
           />
-          <Text role="heading" variant="heading" numberOfLines={2} style={tw`flex-1 text-center`}>
+          <Text role="heading" variant="heading" numberOfLines={2} style={tw`min-w-0 flex-1 text-center`}>
             {title}
           </Text>
           <View style={tw`min-w-11`}>{action}</View>

@@ -1,14 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { invalidateEventData } from '@/features/live/invalidation';
 import { navigationRef } from '@/navigation/stack';
 import type { Report } from '@/services/api-schema.gen';
+import { queryClient } from '@/services/query-client';
 import { buildCountryRule, SWISS_POINT } from '@test/airspace-fixtures';
 import { apiMock, buildErrorBody } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
 import { openScreen } from '@test/render-app';
 import { renderReviewerApp } from '@test/reviewer-app';
-import { waitUntilClosed, emitEvent } from '@test/screen-actions';
+import { emitEvent, waitUntilClosed } from '@test/screen-actions';
 import { renderSignedInApp } from '@test/signed-in-app';
 import { buildSpot, buildSpotList } from '@test/spot-fixtures';
 
@@ -53,6 +54,8 @@ it('closes the staff screens when the session expires', async () => {
   apiMock.onGet('/review/spots').reply(401, buildErrorBody('unauthenticated'));
   await renderReviewerApp();
   await openScreen('ReviewQueue');
+  // The end of the session also refetches the map below.
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await waitUntilClosed();
 });
 

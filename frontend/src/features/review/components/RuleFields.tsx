@@ -1,3 +1,5 @@
+import SquareIcon from 'lucide-react-native/icons/square';
+import SquareCheckIcon from 'lucide-react-native/icons/square-check';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +17,12 @@ function FlagChip({ form, name }: { form: RuleForm; name: 'registrationIncludesT
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name });
   return (
-    <Chip label={t(`review.rule.${name}`)} isSelected={field.value} onPress={() => field.onChange(!field.value)} />
+    <Chip
+      label={t(`review.rule.${name}`)}
+      icon={field.value ? SquareCheckIcon : SquareIcon}
+      isSelected={field.value}
+      onPress={() => field.onChange(!field.value)}
+    />
   );
 }
 

@@ -42,7 +42,7 @@ function InstantField({ form, name, timeZone }: { form: ZoneForm; name: 'validFr
         />
       </View>
       {local && (
-        <View style={tw`w-1/3`}>
+        <View style={tw`w-28`}>
           <TimeField
             label={t(`review.zone.${name}.time`)}
             value={local.time}

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { pickMediaFiles } from '@/features/media/pick-media';
 import { navigationRef } from '@/navigation/stack';
 import { queryClient } from '@/services/query-client';
+import { apiMock, buildErrorBody } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
-import { openScreen } from '@test/render-app';
+import { openScreen, settleTimers } from '@test/render-app';
 import { typeText, waitUntilClosed } from '@test/screen-actions';
 import { renderSignedInApp } from '@test/signed-in-app';
 import { buildSpot } from '@test/spot-fixtures';
@@ -92,4 +93,28 @@ it('the draft of an edit is deleted with its spot', async () => {
   await pressButton('Delete');
   await screen.findByText('No spots submitted yet');
   expect(await dependencies.files.readText(getDraftPath(user.id, spot.id))).toBeNull();
+});
+
+it('the form stays open while photos are being encoded', async () => {
+  await openNewSpotForm();
+  await fillDetails();
+  jest.mocked(pickMediaFiles).mockImplementationOnce((_dependencies, { onProcessingStart }) => {
+    onProcessingStart?.();
+    return new Promise(jest.fn());
+  });
+  await pressButton('Choose from library');
+  await pressButton('Close');
+  expect(screen.getByText('One moment, your photos are being added.')).toBeOnTheScreen();
+  expect(screen.queryByText('Keep this as a draft?')).toBeNull();
+});
+
+it('a draft stays on disk after the session expires', async () => {
+  const { user, dependencies } = await openNewSpotForm();
+  await fillDetails();
+  apiMock.onGet('/me/spots').reply(401, buildErrorBody('unauthenticated'));
+  await act(() => queryClient.refetchQueries({ queryKey: ['records', 'spots'] }));
+  await screen.findByText(/Your drafts are kept/);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await settleTimers();
+  expect(await dependencies.files.readText(getDraftPath(user.id))).toContain('Old Quarry');
 });

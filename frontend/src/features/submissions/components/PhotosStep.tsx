@@ -21,7 +21,7 @@ const SOURCE_ICONS = { camera: CameraIcon, library: ImagesIcon };
 function SourceTiles({ photos }: { photos: PhotoField }) {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
-  const tileStyle = tw`min-h-28 flex-1 items-center justify-center gap-2 border-dashed border-accent/50 p-3`;
+  const tileStyle = tw`min-h-28 flex-1 items-center gap-2 border-dashed border-accent/50 px-3 py-5`;
   if (photos.isProcessing) {
     return (
       <Card role="status" style={tileStyle}>

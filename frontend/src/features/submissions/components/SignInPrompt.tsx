@@ -6,18 +6,20 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StackScreen } from '@/components/StackScreen';
+import { useSessionStore } from '@/features/auth/session-store';
 
 /** Replaces a submission screen for a guest, and when the session expires while it is open. */
 export function SignInPrompt({ title }: { title: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasSessionExpired = useSessionStore((session) => session.expiredAccount !== null);
   return (
     <StackScreen title={title}>
       <ScreenScrollView>
         <EmptyState
           icon={MapPinPlusIcon}
           title={t('submissions.signedOut.title')}
-          message={t('submissions.signedOut.message')}
+          message={t(hasSessionExpired ? 'submissions.signedOut.expired' : 'submissions.signedOut.message')}
         >
           <Button label={t('submissions.signedOut.action')} onPress={() => navigation.navigate('SignIn')} />
         </EmptyState>

@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import { useRecord } from '@/features/offline/hooks/use-records';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
+import { showToast } from '@/services/toast';
 
 import { usePhotoField } from '../hooks/use-photo-field';
 import type { SpotDraftHandle } from '../hooks/use-spot-draft';
@@ -39,7 +40,11 @@ export function SpotFormSteps({ title, initialDraft, draftHandle, startPoint }: 
   const { t } = useTranslation();
   const { form, values, step, setStep, hasChanges, ...actions } = useSpotForm(initialDraft, draftHandle);
   const photos = usePhotoField(form);
-  const frameProps = { title, dismissal: 'close', onDismiss: actions.closeForm } as const;
+  // Photos reach the draft only after they are encoded, so closing sooner would lose them.
+  const onDismiss = photos.isProcessing
+    ? () => showToast({ message: t('submissions.photos.wait') })
+    : actions.closeForm;
+  const frameProps = { title, dismissal: 'close', onDismiss } as const;
   const spotId = initialDraft.recordId;
   // A reviewer can decide while the form is open.
   const storedSpot = useRecord('spots', spotId)?.record;

@@ -40,7 +40,7 @@ function SubmissionSummary({ entry }: { entry: RecordEntry<'spots'> }) {
     <Touchable onPress={openSpot} style={tw`flex-row items-center gap-3`}>
       <SpotThumbnail spot={spot} />
       <View style={tw`flex-1 gap-1`}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {spot.name}
         </Text>
         <Text variant="secondary" color="textMuted">
@@ -100,7 +100,8 @@ export function SubmissionCard({ entry, userId }: { entry: RecordEntry<'spots'>;
       <SubmissionSummary entry={entry} />
       {uploadFraction !== null && <ProgressBar fraction={uploadFraction} label={t('submissions.uploadProgress')} />}
       <RejectionReason reason={entry.record.rejectReason} />
-      <SubmissionActions spot={entry.record} userId={userId} />
+      {/* The notice below a refused edit has its own actions. */}
+      {entry.syncState !== 'refused' && <SubmissionActions spot={entry.record} userId={userId} />}
     </Card>
   );
 }
