@@ -9,6 +9,7 @@ import {
   expectVerdict,
   getSheet,
   openLinkedCheck,
+  quitAndAdvanceClock,
   test,
   waitForSheet,
 } from '../e2e/support/legality';
@@ -178,7 +179,7 @@ test.describe('saved data', () => {
   });
 
   async function reopenOffline(page: Page, elapsedMs: number) {
-    await page.clock.setSystemTime(Date.now() + elapsedMs);
+    await quitAndAdvanceClock(page, elapsedMs);
     await openOfflineCheck(page);
   }
 
@@ -208,7 +209,7 @@ test.describe('saved data', () => {
 
   test('slow update', async ({ page }) => {
     await holdRequests(page, '/zones', '/spots', '/country-rules', '/zone-sources', '/geocode/reverse', '/geo/ip');
-    await page.clock.setSystemTime(Date.now() + DAY_MS / 2);
+    await quitAndAdvanceClock(page, DAY_MS / 2);
     const sheet = await openLinkedCheck(page, ALLOWED_POINT);
     await expect(sheet.getByText(/^Updating/)).toBeVisible();
     await captureScreen(page, 'check-updating');

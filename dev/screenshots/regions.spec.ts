@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { API_URL } from '../e2e/support/api';
+import { quitAndAdvanceClock } from '../e2e/support/legality';
 import { failRequests, holdRequests } from '../e2e/support/network';
 import {
   finishDownload,
@@ -57,7 +58,7 @@ test.describe('list', () => {
     await previewCountry(page, 'Luxembourg');
     await finishDownload(page);
     await page.route(`${API_URL}/**`, (route) => route.abort());
-    await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
+    await quitAndAdvanceClock(page, 60 * DAY_MS);
     await openRegions(page);
     await expect(page.getByText(/^Your downloaded regions keep working/)).toBeVisible();
     await expect(page.getByText(/^Hoverspot can’t be reached/)).toBeHidden();

@@ -65,3 +65,9 @@ export async function openCountryRules(page: Page) {
   await openTab(page, 'Profile');
   await page.getByRole('button', { name: 'Rules by country' }).click();
 }
+
+/** Closes the app and sets the device clock ahead. A running app would correct the change from its next response. */
+export async function quitAndAdvanceClock(page: Page, elapsedMs: number) {
+  await page.goto('about:blank');
+  await page.clock.setSystemTime(Date.now() + elapsedMs);
+}

@@ -8,9 +8,9 @@ import { Text } from './Text';
 export function StatRow({ stats }: { stats: { label: string; value: string }[] }) {
   const { tw } = useTheme();
   return (
-    <View style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2`}>
+    <View style={tw`flex-row flex-wrap gap-x-2.5 gap-y-2`}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible style={tw`min-w-[30%] max-w-full gap-0.5`}>
+        <View key={label} accessible style={tw`min-w-[29%] max-w-full gap-0.5`}>
           <Text variant="secondary" color="textMuted">
             {label}
           </Text>

@@ -3,7 +3,7 @@ import type { Bounds } from '@/services/api-schema.gen';
 
 import { splitAtAntimeridian } from './geodesy';
 
-export const CELL_SIZE_DEGREES = 0.25;
+const CELL_SIZE_DEGREES = 0.25;
 const LAST_COLUMN = 180 / CELL_SIZE_DEGREES - 1;
 const LAST_ROW = 90 / CELL_SIZE_DEGREES - 1;
 
