@@ -43,10 +43,8 @@ func RegisterFeed(db *gorm.DB, settings SourceSettings, address string) error {
 			return err
 		}
 		// The publication ends now, because the download may never succeed.
-		if source.Partial {
-			if err := tx.Model(&source).Updates(map[string]any{"partial": true, "publishes_rules": false}).Error; err != nil {
-				return fmt.Errorf("declare source %q partial: %w", source.ID, err)
-			}
+		if err := applyPartialDeclaration(tx, source, settings.CountryCode, tx.NowFunc()); err != nil {
+			return err
 		}
 		previous, err := findFeed(tx, settings.SourceID)
 		if err != nil {

@@ -69,6 +69,9 @@ func importDocument(tx *gorm.DB, document *zonefile.Document, options Options, n
 		}
 	}
 
+	if err := applyPartialDeclaration(tx, source, options.CountryCode, now); err != nil {
+		return Report{}, err
+	}
 	previousDataDate := source.DataDate
 	source.DataDate = selectDataDate(document.DataDate, options.FileDate, now)
 	source.PublishesRules = !source.Partial && converted.unreadCount == 0

@@ -6,6 +6,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"hoverspot/internal/airspace"
+	"hoverspot/internal/review"
 	"hoverspot/internal/zoneimport"
 	"hoverspot/internal/zoneimport/zonefile"
 	fixture "hoverspot/internal/zoneimport/zonefixture"
@@ -115,5 +117,22 @@ func TestDeleteSourceKeepsWithdrawalByReviewer(t *testing.T) {
 
 	d.importZones(buildZones(t, "A1")...)
 
+	assert.Empty(t, d.listPublishedCountries())
+}
+
+func TestRuleEditOpenedBeforePartialImportIsRefused(t *testing.T) {
+	d := newDeployment(t)
+	d.importZones(buildZones(t, "A1")...)
+	opened, err := airspace.FindCountryRule(d.DB, "FR", d.Now())
+	require.NoError(t, err)
+	d.options.Partial = new(true)
+	d.importZones(buildZones(t, "A1")...)
+
+	_, err = review.PutCountryRule(d.DB, review.RuleEdit{
+		CountryCode: "FR", Version: opened.Version, Published: opened.Published, DefaultMaxAltitudeM: opened.DefaultMaxAltitudeM,
+		Registration: opened.Registration, Summary: "Edited", Authority: opened.Authority,
+	}, d.Now())
+
+	assert.ErrorContains(t, err, "version")
 	assert.Empty(t, d.listPublishedCountries())
 }

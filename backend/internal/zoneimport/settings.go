@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -76,4 +77,20 @@ func checkCountryExists(db *gorm.DB, countryCode string) error {
 			ErrRefused, countryCode)
 	}
 	return nil
+}
+
+// applyPartialDeclaration stores that source is partial, when it is. If the source has published its country until now,
+// this also revokes the publication, so that a reviewer's edit that is still open cannot restore it.
+func applyPartialDeclaration(tx *gorm.DB, source airspace.Source, countryCode string, now time.Time) error {
+	if !source.Partial {
+		return nil
+	}
+	err := tx.Model(&airspace.Source{ID: source.ID}).Updates(map[string]any{"partial": true, "publishes_rules": false}).Error
+	if err != nil {
+		return fmt.Errorf("declare source %q partial: %w", source.ID, err)
+	}
+	if !source.PublishesRules {
+		return nil
+	}
+	return airspace.RevokePublication(tx, countryCode, now)
 }
