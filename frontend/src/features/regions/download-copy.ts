@@ -1,6 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { getMediaUrl, getSpotThumbnailPath } from '@/features/media/media-file';
 import { countryRulesQuery, zoneSourcesQuery } from '@/features/rules/services/rule-queries';
 import type { RegionPlan } from '@/services/api-schema.gen';
+import { logError } from '@/services/logger';
 import { queryClient } from '@/services/query-client';
 import type { AppDependencies } from '@/shell/dependencies';
 
@@ -24,13 +27,24 @@ export function sumTileBytes(tiles: RegionPlan['tiles']): number {
   return tiles.reduce((sum, tile) => sum + tile.sizeBytes, 0);
 }
 
-async function downloadTile({ apiUrl, files }: RegionDependencies, tile: Tile, { copy, signal }: DownloadOptions) {
+/** A missing photo must not withhold the zones of its region. The next update tries it again. */
+async function downloadThumbnail({ apiUrl, files }: RegionDependencies, mediaId: string, signal: AbortSignal) {
+  const path = getSpotThumbnailPath(mediaId);
+  if ((await files.getSizeBytes(path)) !== null) return;
+  try {
+    await files.download(path, { url: getMediaUrl(apiUrl, mediaId, 'thumbnail'), signal });
+  } catch (error) {
+    if (signal.aborted || !onlineManager.isOnline()) throw error;
+    logError('download region thumbnail', error);
+  }
+}
+
+async function downloadTile(dependencies: RegionDependencies, tile: Tile, { copy, signal }: DownloadOptions) {
+  const { files } = dependencies;
   if ((await files.getSizeBytes(getContentPath(copy, tile))) !== null) return;
   const { airspace, content } = await fetchTile(tile, signal);
   for (const mediaId of content.spots.flatMap((spot) => spot.photoIds)) {
-    const path = getSpotThumbnailPath(mediaId);
-    const isStored = (await files.getSizeBytes(path)) !== null;
-    if (!isStored) await files.download(path, { url: getMediaUrl(apiUrl, mediaId, 'thumbnail'), signal });
+    await downloadThumbnail(dependencies, mediaId, signal);
   }
   await files.writeText(getAirspacePath(copy, tile), JSON.stringify(airspace));
   await files.writeText(getContentPath(copy, tile), JSON.stringify(content));

@@ -178,6 +178,15 @@ it('deletes the files and thumbnails of a deleted region', async () => {
   expect(listRegionPaths()).toEqual([]);
 });
 
+it('completes a download whose thumbnail is missing on the server', async () => {
+  serveWestTile({ spots: [buildSpot({ photoIds: ['photo-1'] })] });
+  files.download.mockRejectedValue(new Error('response has status 404'));
+
+  await downloadArea();
+
+  expect(await readRegionCell(files, SWISS_CELL)).not.toBeNull();
+});
+
 it('keeps a thumbnail that another region uses', async () => {
   serveWestTile({ spots: [buildSpot({ photoIds: ['photo-1'] })] });
   const regionId = await downloadArea();
