@@ -227,6 +227,14 @@ describe('in German', () => {
     expect(await screen.findByText('Hoverspot-Prüfteam')).toBeOnTheScreen();
   });
 
+  it('translates the authority of a country rule', async () => {
+    mockRules([buildCountryRule({ authority: 'Tower' })], [buildZoneSource({ translations })]);
+    await renderApp();
+    await openScreen('CountryRule', { countryCode: 'CH' });
+    await switchToGerman();
+    expect(await screen.findByText('Turm')).toBeOnTheScreen();
+  });
+
   it('translates a reason of the check', async () => {
     mockRules(undefined, [buildZoneSource({ translations })]);
     apiMock.onGet('/zones').reply(200, buildZoneList([zone]));

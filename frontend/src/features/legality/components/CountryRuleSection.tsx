@@ -10,11 +10,13 @@ import { RuleSummary } from '@/features/rules/components/RuleSummary';
 import type { CountryRule } from '@/services/api-schema.gen';
 
 import { useCountryName } from '../hooks/use-country-name';
+import { useSourceTranslation } from '../hooks/use-source-translation';
 
 export function CountryRuleSection({ rule }: { rule: CountryRule }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getCountryName = useCountryName();
+  const { translateAuthority } = useSourceTranslation();
   const { countryCode, defaultMaxAltitudeM } = rule;
   return (
     <ListSection title={t('rules.rulesIn', { country: getCountryName(countryCode) })}>
@@ -24,7 +26,7 @@ export function CountryRuleSection({ rule }: { rule: CountryRule }) {
       <ListRow
         icon={LandmarkIcon}
         title={t('rules.details')}
-        subtitle={rule.authority}
+        subtitle={translateAuthority(rule.authority)}
         onPress={() => navigation.navigate('CountryRule', { countryCode })}
       />
     </ListSection>

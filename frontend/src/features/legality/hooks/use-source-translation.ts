@@ -27,5 +27,10 @@ export function useSourceTranslation() {
     };
   }
 
-  return { translateZone, translateSource };
+  /** A country rule has no source, but its authority often appears in the zones of one. */
+  function translateAuthority(authority: string): string {
+    return sources.map(({ translations }) => translations?.[i18n.language]?.[authority]).find(Boolean) ?? authority;
+  }
+
+  return { translateZone, translateSource, translateAuthority };
 }

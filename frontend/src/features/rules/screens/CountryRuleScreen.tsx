@@ -16,6 +16,7 @@ import { Text } from '@/components/Text';
 import { LinkRow } from '@/features/legality/components/LinkRow';
 import { SourceRow } from '@/features/legality/components/SourceRow';
 import { useCountryName } from '@/features/legality/hooks/use-country-name';
+import { useSourceTranslation } from '@/features/legality/hooks/use-source-translation';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useTheme } from '@/hooks/use-theme';
 import type { RootScreenProps } from '@/navigation/route-params';
@@ -34,6 +35,7 @@ function RuleDetails({ rule, sources }: { rule: CountryRule; sources: ZoneSource
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatter();
   const getCountryName = useCountryName();
+  const { translateAuthority } = useSourceTranslation();
   const registrationText = useRegistrationText(rule);
   return (
     <>
@@ -56,7 +58,7 @@ function RuleDetails({ rule, sources }: { rule: CountryRule; sources: ZoneSource
         title={t('legality.sources')}
         footer={t('rules.reviewed', { date: formatCalendarDate(rule.reviewedOn) })}
       >
-        <LinkRow icon={LandmarkIcon} title={rule.authority} url={rule.authorityUrl} />
+        <LinkRow icon={LandmarkIcon} title={translateAuthority(rule.authority)} url={rule.authorityUrl} />
         {rule.officialMapUrl ? (
           <LinkRow icon={MapIcon} title={t('rules.officialMap')} url={rule.officialMapUrl} />
         ) : null}
