@@ -26,13 +26,13 @@ async function expectNoSeriousAccessibilityFault(page: Page, name: string) {
 }
 
 /** Switches the language without a reload, through the function that the browser entry point exposes. */
-async function setLanguage(page: Page, language: 'de' | 'system') {
+async function setLanguage(page: Page, language: 'de' | 'fr' | 'system') {
   await page.evaluate((value) => window.setPreviewLanguage(value), language);
 }
 
 /**
- * Saves the current screen in light and dark, and audits its accessibility. Then saves it in German on a small phone:
- * in light, and in dark with text at 130%.
+ * Saves the current screen in light and dark, and audits its accessibility. Then saves it on a small phone: in French,
+ * in German, and in German and dark with text at 130%.
  * Screens of the manual go to docs/screenshots. Everything else goes to .local/screenshots, which git ignores.
  */
 export async function captureScreen(page: Page, name: string, { isInManual = false } = {}) {
@@ -43,8 +43,10 @@ export async function captureScreen(page: Page, name: string, { isInManual = fal
   }
   const viewport = page.viewportSize() ?? SMALL_VIEWPORT;
   await page.setViewportSize(SMALL_VIEWPORT);
-  await setLanguage(page, 'de');
-  await saveScreenshot(page, REVIEW_DIRECTORY, `${name}-small-de`);
+  for (const language of ['fr', 'de'] as const) {
+    await setLanguage(page, language);
+    await saveScreenshot(page, REVIEW_DIRECTORY, `${name}-small-${language}`);
+  }
   await page.emulateMedia({ colorScheme: 'dark' });
   const restoreText = await enlargeText(page);
   await saveScreenshot(page, REVIEW_DIRECTORY, `${name}-small-de-large-text`);
