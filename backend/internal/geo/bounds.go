@@ -80,6 +80,14 @@ func (b Bounds) Split() []Bounds {
 	return []Bounds{{b.West, b.South, 180, b.North}, {-180, b.South, b.East, b.North}}
 }
 
+// BuildRectangleCondition returns the SQL condition that the geometry in column intersects a rectangle.
+// A geometry whose bounding box is inside the rectangle skips the exact test, which costs several times more. PostGIS
+// rounds the boxes outwards, so the condition can include a geometry within 2 m of the rectangle, and omits none.
+func BuildRectangleCondition(column string, rectangle clause.Expr) clause.Expr {
+	geometry := clause.Column{Name: column}
+	return gorm.Expr("(? && ? AND (? @ ? OR ST_Intersects(?, ?)))", geometry, rectangle, geometry, rectangle, geometry, rectangle)
+}
+
 // BuildIntersectsCondition returns the SQL condition that the geometry in column intersects b.
 func (b Bounds) BuildIntersectsCondition(column string) clause.Expr {
 	// ST_MakeEnvelope accepts west > east and then selects the opposite side of the Earth.
@@ -87,8 +95,9 @@ func (b Bounds) BuildIntersectsCondition(column string) clause.Expr {
 	var conditions []string
 	var arguments []any
 	for _, part := range b.Split() {
-		conditions = append(conditions, "ST_Intersects(?, ST_Envelope(ST_MakeEnvelope(?, ?, ?, ?, 4326)))")
-		arguments = append(arguments, clause.Column{Name: column}, part.West, part.South, part.East, part.North)
+		area := gorm.Expr("ST_Envelope(ST_MakeEnvelope(?, ?, ?, ?, 4326))", part.West, part.South, part.East, part.North)
+		conditions = append(conditions, "?")
+		arguments = append(arguments, BuildRectangleCondition(column, area))
 	}
 	return gorm.Expr("("+strings.Join(conditions, " OR ")+")", arguments...)
 }

@@ -10,6 +10,7 @@ import (
 
 	"hoverspot/internal/airspace"
 	"hoverspot/internal/apperror"
+	"hoverspot/internal/geo"
 	"hoverspot/internal/openapi"
 	"hoverspot/internal/testenv"
 )
@@ -91,4 +92,19 @@ func TestListZonesAcceptsBboxWithoutArea(t *testing.T) {
 	for _, bbox := range []string{"2.5,48.5,2.5,48.5", "2.5,48.2,2.5,48.8", "2.2,48.5,2.8,48.5"} {
 		assert.Equal(t, []string{"zone"}, listZoneNames(env.Client, bbox), bbox)
 	}
+}
+
+func TestListZonesOmitsZoneWhoseBoundingBoxAloneIntersects(t *testing.T) {
+	env := testenv.New(t)
+	triangle := geo.Polygon{{{2, 48}, {3, 48}, {3, 49}, {2, 48}}}
+	env.ReplaceZones(frenchSource, testenv.NewZoneDraft("triangle", triangle))
+
+	assert.Empty(t, listZoneNames(env.Client, "2,48.75,2.25,49"))
+}
+
+func TestListZonesIncludesZoneThatOnlyTouchesBbox(t *testing.T) {
+	env := testenv.New(t)
+	env.ReplaceZones(frenchSource, testenv.NewZoneDraft("adjacent", testenv.NewRectangle(2.1, 48.1, 2.3, 48.3)))
+
+	assert.Equal(t, []string{"adjacent"}, listZoneNames(env.Client, "2.3,48.3,2.5,48.5"))
 }

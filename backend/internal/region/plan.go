@@ -7,11 +7,13 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"hoverspot/internal/airspace"
 	"hoverspot/internal/apperror"
+	"hoverspot/internal/database"
 	"hoverspot/internal/geo"
 	"hoverspot/internal/geocoding"
 	"hoverspot/internal/spot"
@@ -90,44 +92,58 @@ func ListTilesOfCountry(db *gorm.DB, countryCode string) ([]Tile, error) {
 	return tiles, nil
 }
 
+// tileContent is what a plan needs to know of one tile.
+type tileContent struct {
+	Tile
+	ZoneGroupIDs pq.StringArray     `gorm:"type:text[]"`
+	SpotIDs      database.UUIDArray `gorm:"column:spot_ids;type:uuid[]"`
+}
+
 // BuildPlan estimates the size of each tile, and counts the zones and spots of all of them.
 func BuildPlan(db *gorm.DB, tiles []Tile, now time.Time) (Plan, error) {
 	if len(tiles) > maxTileCount {
 		return Plan{}, apperror.New(apperror.RegionTooLarge, "the region has %d tiles, the limit is %d", len(tiles), maxTileCount)
 	}
+	contents, err := listTileContents(db, tiles, now)
+	if err != nil {
+		return Plan{}, err
+	}
+	plan := Plan{Bounds: computeEnclosingBounds(tiles)}
+	zoneGroupIDs, spotIDs := map[string]bool{}, map[uuid.UUID]bool{}
+	for _, content := range contents {
+		plan.Tiles = append(plan.Tiles, content.Tile)
+		for _, id := range content.ZoneGroupIDs {
+			zoneGroupIDs[id] = true
+		}
+		for _, id := range content.SpotIDs {
+			spotIDs[id] = true
+		}
+	}
+	plan.ZoneCount, plan.SpotCount = len(zoneGroupIDs), len(spotIDs)
+	return plan, nil
+}
+
+func listTileContents(db *gorm.DB, tiles []Tile, now time.Time) (contents []tileContent, err error) {
 	var wests, souths pq.Int64Array
 	for _, tile := range tiles {
 		wests, souths = append(wests, int64(tile.West)), append(souths, int64(tile.South))
 	}
-	areas := db.Raw(`
-		SELECT west, south, ST_MakeEnvelope(west, south, west + 1, south + 1, 4326) AS area
-		FROM unnest(?::integer[], ?::integer[]) AS corners (west, south)`, wests, souths)
-	selectZones := func(columns string, arguments ...any) *gorm.DB {
-		return db.Table("zones").Select(columns, arguments...).Scopes(airspace.UnexpiredAt(now)).Where("ST_Intersects(geometry, area)")
-	}
-	selectSpots := func(columns string, arguments ...any) *gorm.DB {
-		return db.Table("spots").Select(columns, arguments...).Scopes(spot.VisibleTo(nil)).Where("location && area")
-	}
-
-	plan := Plan{Bounds: computeEnclosingBounds(tiles)}
-	err := db.Raw(`
-		SELECT west, south, ? + (?) + (?) + (SELECT count(*) * ? FROM places WHERE location && area) AS size_bytes
-		FROM (?) AS tiles ORDER BY west, south`, emptyTileBytes,
-		selectZones("coalesce(sum(? + ST_NPoints(geometry) * ?), 0)", zoneBytes, vertexBytes),
-		selectSpots("coalesce(sum(? + cardinality(photo_ids) * ?), 0)", spotBytes, thumbnailBytes),
-		placeBytes, areas).Scan(&plan.Tiles).Error
-	if err != nil {
-		return Plan{}, fmt.Errorf("estimate tile sizes: %w", err)
-	}
+	zones := db.Table("zones").Scopes(airspace.UnexpiredAt(now)).
+		Select("coalesce(sum(? + ST_NPoints(geometry) * ?), 0) AS bytes, array_agg(group_id) AS ids", zoneBytes, vertexBytes).
+		Where(geo.BuildRectangleCondition("geometry", gorm.Expr("area")))
+	spots := db.Table("spots").Scopes(spot.VisibleTo(nil)).
+		Select("coalesce(sum(? + cardinality(photo_ids) * ?), 0) AS bytes, array_agg(id) AS ids", spotBytes, thumbnailBytes).
+		Where("location && area")
 	err = db.Raw(`
-		WITH tiles AS (?)
-		SELECT (SELECT count(DISTINCT group_id) FROM tiles, LATERAL (?) AS zones),
-			(SELECT count(DISTINCT id) FROM tiles, LATERAL (?) AS spots)`,
-		areas, selectZones("group_id"), selectSpots("id")).Row().Scan(&plan.ZoneCount, &plan.SpotCount)
+		SELECT west, south, zones.ids AS zone_group_ids, spots.ids AS spot_ids,
+			? + zones.bytes + spots.bytes + (SELECT count(*) * ? FROM places WHERE location && area) AS size_bytes
+		FROM unnest(?::integer[], ?::integer[]) AS corners (west, south),
+			ST_MakeEnvelope(west, south, west + 1, south + 1, 4326) AS area, LATERAL (?) AS zones, LATERAL (?) AS spots
+		ORDER BY west, south`, emptyTileBytes, placeBytes, wests, souths, zones, spots).Scan(&contents).Error
 	if err != nil {
-		return Plan{}, fmt.Errorf("count zones and spots of region: %w", err)
+		return nil, fmt.Errorf("measure %d tiles: %w", len(tiles), err)
 	}
-	return plan, nil
+	return contents, nil
 }
 
 // computeEnclosingBounds leaves out the widest gap between the columns of tiles, so the result can cross the antimeridian.
