@@ -17,7 +17,7 @@ interface ListRowProps extends Pick<TouchableProps, 'onPress' | 'role' | 'aria-c
   tone?: Tone;
   /** Muted text before the trailing icon. */
   value?: string;
-  /** Stands beside the text, and moves below it when both do not fit. */
+  /** Rendered next to the text, or below it when both do not fit. */
   badge?: ReactNode;
   /** A control or a short badge before the trailing icon. */
   accessory?: ReactNode;

@@ -2,7 +2,7 @@ import type { ZoneSource } from '@/services/api-schema.gen';
 
 const PLACEHOLDER = '{}';
 
-/** Returns the part of `text` that the placeholder of `key` stands for, or null when `key` does not match. */
+/** Returns the part of `text` that the placeholder of `key` matches, or null when `key` does not match. */
 function matchPlaceholder(key: string, text: string): string | null {
   const index = key.indexOf(PLACEHOLDER);
   if (index === -1) return null;

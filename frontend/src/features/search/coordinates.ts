@@ -16,7 +16,7 @@ const MAX_PAIR_LENGTH = 80;
 
 const URL_NUMBER = String.raw`[+-]?\d+(?:\.\d+)?`;
 /** In order of precedence: a marked point comes before the centre of the view. */
-const URL_PATTERNS = [
+const MAP_LINK_PATTERNS = [
   String.raw`^geo:0,0\?q=(${URL_NUMBER}), ?(${URL_NUMBER})`,
   String.raw`^geo:(?!0,0\?)(${URL_NUMBER}),(${URL_NUMBER})`,
   String.raw`.*!3d(${URL_NUMBER})!4d(${URL_NUMBER})`,
@@ -87,7 +87,7 @@ function parsePair(text: string): MapPoint | null {
 
 function parseUrl(url: string): MapPoint | null {
   const decodedUrl = url.replace(/%2C/gi, ',').replace(/%20/g, ' ').replace(/%2B/gi, '+').replace(/%21/g, '!');
-  for (const pattern of URL_PATTERNS) {
+  for (const pattern of MAP_LINK_PATTERNS) {
     const match = pattern.exec(decodedUrl);
     if (match) return { lat: Number(match[1]), lng: Number(match[2]) };
   }

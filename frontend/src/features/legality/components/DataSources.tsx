@@ -12,7 +12,7 @@ import type { PointCheck } from '../point-check';
 import { LinkRow } from './LinkRow';
 import { SourceRow } from './SourceRow';
 
-/** What the verdict rests on, and what it leaves out. */
+/** Lists the sources of the verdict, and what it does not check. */
 export function DataSources({ check }: { check: PointCheck }) {
   const { t } = useTranslation();
   const getAgeText = useAgeText();

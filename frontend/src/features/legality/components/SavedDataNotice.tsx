@@ -17,7 +17,7 @@ import { DAY_MS } from '../time-units';
 const MAX_UNLABELLED_AGE_MS = 2 * CHECK_REFETCH_INTERVAL_MS;
 const STALE_WARNING_AGE_MS = DAY_MS;
 
-/** Gives the date of the data when the verdict does not rest on a recent download. */
+/** Gives the date of the data when the verdict is not computed from a recent download. */
 export function SavedDataNotice({ check, error, isFetching }: PointCheckState & { check: PointCheck }) {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();

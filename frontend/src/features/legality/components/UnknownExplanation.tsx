@@ -15,7 +15,7 @@ import type { PointCheck } from '../point-check';
 import { openWebPage } from '../services/open-web-page';
 import { retryCheck } from '../services/retry-check';
 
-/** Says why the verdict is unknown, and offers the action that can settle it. */
+/** Says why the verdict is unknown, and offers the action that can resolve the cause. */
 export function UnknownExplanation({ check, error }: { check: PointCheck; error: Error | null }) {
   const { tw } = useTheme();
   const { t } = useTranslation();

@@ -24,7 +24,7 @@ export function RecordFormScreen({ title, isBusy, hasErrors, onSave, deletion, c
   const { t } = useTranslation();
   const footer = (
     <>
-      {/* A date field takes no focus, so its error can be below the fold or behind the keyboard. */}
+      {/* A date field takes no focus, so its error can be outside the viewport or behind the keyboard. */}
       {hasErrors && <Banner icon={CircleAlertIcon} tone="prohibited" message={t('offline.checkFields')} />}
       <Button label={t('common.save')} isLoading={isBusy} onPress={() => onSave()} />
     </>

@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { useNearbySpots } from '../hooks/use-nearby-spots';
 import { getStartCamera } from '../start-camera';
-import { CenterPin } from './CenterPin';
+import { FixedMapPin } from './FixedMapPin';
 import { DuplicateWarning } from './DuplicateWarning';
 import { LocationPicker } from './LocationPicker';
 import { PointVerdictCard } from './PointVerdictCard';
@@ -43,7 +43,7 @@ export function LocationStep({ spotId, initialPoint, onConfirm }: LocationStepPr
       {/* The minimum height keeps the pin clear of the coordinate field. The notices below scroll instead. */}
       <View style={tw`min-h-58 flex-1`}>
         <LocationPicker initialCamera={initialCamera} onCameraChange={setCamera} markers={markers}>
-          <CenterPin />
+          <FixedMapPin />
         </LocationPicker>
       </View>
       <ScreenScrollView style={tw`grow-0`} contentContainerStyle={tw`gap-2.5 pb-0 pt-3`}>

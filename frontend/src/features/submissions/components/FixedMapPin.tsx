@@ -8,7 +8,7 @@ const WIDTH = 40;
 const HEIGHT = 104;
 const PIN_PATH = 'M20 52C17 42 3 32 3 19a17 17 0 0 1 34 0c0 13-14 23-17 33Z';
 
-export function CenterPin() {
+export function FixedMapPin() {
   const { tw, colors } = useTheme();
   return (
     <View style={[tw`absolute inset-0 items-center justify-center`, { pointerEvents: 'none' }]}>
