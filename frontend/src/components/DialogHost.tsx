@@ -4,13 +4,12 @@ import { BackHandler, Keyboard, Pressable, ScrollView, View } from 'react-native
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MOTION_DURATIONS_MS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useDialogStore } from '@/services/dialog';
 
 import { Button } from './Button';
 import { Text } from './Text';
-
-const FADE_DURATION_MS = 150;
 
 /** An overlay instead of a native Modal: iOS cannot present a picker while a Modal is being dismissed. */
 export function DialogHost() {
@@ -32,7 +31,7 @@ export function DialogHost() {
   if (!dialog) return null;
   return (
     <Animated.View
-      entering={FadeIn.duration(FADE_DURATION_MS)}
+      entering={FadeIn.duration(MOTION_DURATIONS_MS.short)}
       style={[tw`absolute inset-0 justify-end bg-black/55`, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <Pressable accessible={false} tabIndex={-1} onPress={() => dialog.close(null)} style={tw`absolute inset-0`} />

@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
+import { MOTION_DURATIONS_MS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Card } from './Card';
-
-const PULSE_DURATION_MS = 800;
 
 /** A pulsing block in the shape that `style` gives it. Reanimated omits the pulse under reduced motion. */
 export function Skeleton({ style }: { style: StyleProp<ViewStyle> }) {
   const { tw } = useTheme();
   const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true)), [opacity]);
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.5, { duration: MOTION_DURATIONS_MS.pulse }), -1, true)),
+    [opacity],
+  );
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return <Animated.View style={[tw`rounded-field bg-border`, style, pulseStyle]} />;
 }

@@ -5,7 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FLOATING_SHADOW, ICON_SIZES } from '@/constants/theme';
+import { FLOATING_SHADOW, ICON_SIZES, MOTION_DURATIONS_MS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { hideToast, useToastStore } from '@/services/toast';
 
@@ -33,7 +33,7 @@ export function ToastHost() {
   const Icon = isError ? CircleAlertIcon : CircleCheckIcon;
   return (
     <Animated.View
-      entering={FadeInUp}
+      entering={FadeInUp.duration(MOTION_DURATIONS_MS.long)}
       style={[tw`absolute inset-x-4 mt-16`, { top: insets.top, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <View

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { MOTION_DURATIONS_MS } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const MAX_SCALE = 6;
@@ -39,7 +40,7 @@ export function ZoomableView({ children }: { children: ReactNode }) {
   const doubleTap = Gesture.Tap()
     .withTestId('zoom-double-tap')
     .numberOfTaps(2)
-    .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE)));
+    .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, { duration: MOTION_DURATIONS_MS.long })));
 
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [

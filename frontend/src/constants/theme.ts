@@ -83,5 +83,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const RADII = { field: 12, card: 16, sheet: 26 };
 export const ICON_SIZES = { badge: 13, small: 16, medium: 20, large: 24, hero: 52 };
+export const MOTION_DURATIONS_MS = { short: 150, medium: 200, long: 300, pulse: 800 };
 export const MAX_FONT_SCALE = 1.6;
 export const FLOATING_SHADOW = { boxShadow: '0 4px 14px rgba(4, 10, 24, 0.22)' };

@@ -9,7 +9,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
-import { FLOATING_SHADOW } from '@/constants/theme';
+import { FLOATING_SHADOW, MOTION_DURATIONS_MS } from '@/constants/theme';
 import type { CheckedPoint } from '@/features/legality/checked-point';
 import { measureDistanceM } from '@/features/legality/geodesy';
 import { useDevicePosition } from '@/features/location/store';
@@ -78,7 +78,10 @@ export function MapControls({ checkTarget, selectedSpot, onHeightChange }: MapCo
           />
         </View>
         {selectedSpot && (
-          <Animated.View entering={FadeInDown.duration(200)} style={[tw`rounded-card`, FLOATING_SHADOW]}>
+          <Animated.View
+            entering={FadeInDown.duration(MOTION_DURATIONS_MS.medium)}
+            style={[tw`rounded-card`, FLOATING_SHADOW]}
+          >
             <SpotVerdictRow
               spot={selectedSpot}
               distanceM={position ? measureDistanceM(position.point, selectedSpot) : undefined}

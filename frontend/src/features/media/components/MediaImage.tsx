@@ -4,13 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ICON_SIZES } from '@/constants/theme';
+import { ICON_SIZES, MOTION_DURATIONS_MS } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
 
 import { useMediaSources, type MediaRequest } from '../hooks/use-media-sources';
-
-const FADE_DURATION_MS = 150;
 
 interface MediaImageProps extends Partial<MediaRequest> {
   mediaId: string;
@@ -63,7 +61,7 @@ export function MediaImage({
           // The disk cache of expo-image outlives the session.
           cachePolicy={isPublic ? 'memory-disk' : 'memory'}
           contentFit={contentFit}
-          transition={FADE_DURATION_MS}
+          transition={MOTION_DURATIONS_MS.short}
           accessible={label !== ''}
           accessibilityLabel={label}
           onError={() => setFailedKeys((keys) => [...keys, getAttemptKey(source.uri)])}
