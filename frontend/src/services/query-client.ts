@@ -1,4 +1,4 @@
-import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryCache, QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 import { ApiError } from './api-error';
 import { logError, runInBackground } from './logger';
@@ -27,6 +27,11 @@ export const queryClient = new QueryClient({
     },
   }),
 });
+
+/** Cancels and invalidates. An invalidation alone keeps a query's first request, whose response can be outdated. */
+export async function restartQueries(filters: QueryFilters): Promise<void> {
+  await Promise.all([queryClient.cancelQueries(filters), queryClient.invalidateQueries(filters)]);
+}
 
 function retryFailedQueries(): void {
   const refetch = queryClient.refetchQueries({ type: 'active', predicate: (query) => query.state.status === 'error' });

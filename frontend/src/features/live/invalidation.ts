@@ -4,7 +4,7 @@ import { invalidateZoneCells } from '@/features/legality/services/zone-cell-quer
 import { invalidateCountryRules } from '@/features/rules/services/rule-queries';
 import type { LiveEvent } from '@/services/api-schema.gen';
 import { runInBackground } from '@/services/logger';
-import { queryClient } from '@/services/query-client';
+import { restartQueries } from '@/services/query-client';
 
 /** Every spot in a response carries its zones and the published countries. */
 const SPOT_QUERY_KEYS: QueryKey[] = [['spots'], ['records', 'spots'], ['records', 'favourites'], ['review']];
@@ -21,14 +21,9 @@ const QUERY_KEYS_BY_EVENT: Record<LiveEvent['type'], QueryKey[]> = {
   review: [['review']],
 };
 
-/** An invalidation alone keeps the first request of a query, whose response can predate the event. */
-function restartQueries(queryKey: QueryKey): Promise<unknown> {
-  return Promise.all([queryClient.cancelQueries({ queryKey }), queryClient.invalidateQueries({ queryKey })]);
-}
-
 /** Marks the data that `event` names as stale, which fetches it again where it is on screen. */
 export function invalidateEventData({ type, bounds }: LiveEvent): void {
-  const tasks = QUERY_KEYS_BY_EVENT[type].map(restartQueries);
+  const tasks = QUERY_KEYS_BY_EVENT[type].map((queryKey) => restartQueries({ queryKey }));
   if (type === 'zones') tasks.push(invalidateZoneCells(bounds));
   if (type === 'country_rules') tasks.push(invalidateCountryRules());
   runInBackground('invalidate live data', Promise.all(tasks));
@@ -37,5 +32,5 @@ export function invalidateEventData({ type, bounds }: LiveEvent): void {
 /** Invalidates everything that an event can name. A rule change covers all of it except the user's reports. */
 export function invalidateAllLiveData(): void {
   invalidateEventData({ type: 'country_rules' });
-  runInBackground('invalidate reports', restartQueries(['records', 'reports']));
+  runInBackground('invalidate reports', restartQueries({ queryKey: ['records', 'reports'] }));
 }

@@ -1,10 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { getMediaUrl, getSpotThumbnailPath } from '@/features/media/media-file';
-import { countryRulesQuery, zoneSourcesQuery } from '@/features/rules/services/rule-queries';
+import { refreshAirspaceReference } from '@/features/rules/services/rule-queries';
 import type { RegionPlan } from '@/services/api-schema.gen';
 import { logError } from '@/services/logger';
-import { queryClient } from '@/services/query-client';
 import type { AppDependencies } from '@/shell/dependencies';
 
 import { getAirspacePath, getContentPath, measureCopyBytes } from './region-files';
@@ -64,7 +63,6 @@ export async function downloadCopy(
     if (failure) throw failure.reason;
     options.onProgress(sumTileBytes(tiles.slice(0, endIndex)) / sumTileBytes(tiles));
   }
-  await queryClient.fetchQuery({ ...countryRulesQuery(files), staleTime: 0 });
-  await queryClient.fetchQuery({ ...zoneSourcesQuery(files), staleTime: 0 });
+  await refreshAirspaceReference(files);
   return { ...options.copy, bounds, spotCount, sizeBytes: await measureCopyBytes(files, options.copy) };
 }

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pickMediaFiles } from '@/features/media/pick-media';
+import { getAccountRecords } from '@/features/offline/store';
 import { navigationRef } from '@/navigation/stack';
 import type { Drone } from '@/services/api-schema.gen';
+import { useToastStore } from '@/services/toast';
 import { buildDrone } from '@test/account-builders';
 import { apiMock, buildErrorBody } from '@test/api-mock';
 import { createMemoryFileStore } from '@test/memory-file-store';
@@ -153,6 +155,16 @@ describe('the form', () => {
     await pressButton('Save');
     const expectedDrone = { id: drone.id, nickname: 'Racer', modelId: NAZGUL.id, weightG: 435 };
     await waitFor(() => expect(server.list('drones')).toMatchObject([expectedDrone]));
+  });
+
+  it('offers Save, and no Retry of outdated values, after a failed write', async () => {
+    await openFleet([buildDrone()]);
+    await pressButton(/Travel Mini/);
+    await typeText('Nickname', 'Racer');
+    jest.spyOn(getAccountRecords().editor, 'write').mockRejectedValueOnce(new Error('disk is full'));
+    await pressButton('Save');
+    await waitFor(() => expect(useToastStore.getState().toast?.isError).toBe(true));
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   it('asks before discarding typed text', async () => {

@@ -41,10 +41,11 @@ export function useRecordFormActions<Name extends FormCollection>(
       await write();
     } catch (error) {
       logError('write record', error);
-      return showErrorToast(error, () => writeAndClose(write, message));
+      // The form's own button retries, with the current values.
+      return showErrorToast(error);
     }
     allowRemoval();
-    // The Retry of a toast can run after the form has closed.
+    // The form can close during the write.
     if (navigation.isFocused()) navigation.goBack();
     showToast({ message });
   }

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { invalidateEventData } from '@/features/live/invalidation';
 import type { CountryRule } from '@/services/api-schema.gen';
 import { buildCountryRule, buildZoneSource } from '@test/airspace-fixtures';
-import { apiMock } from '@test/api-mock';
+import { apiMock, buildErrorBody } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
 import { openScreen } from '@test/render-app';
 import { listReviewBodies, renderReviewerApp } from '@test/reviewer-app';
@@ -67,4 +67,15 @@ it('blocks saving over the edit of another reviewer', async () => {
   await act(async () => invalidateEventData({ type: 'country_rules' }));
   await screen.findByText('Show the latest version');
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+it('sends the current values on Retry', async () => {
+  await openRuleEditor({ published: true });
+  apiMock.onPut('/review/country-rules/CH').reply(503, buildErrorBody('unavailable'));
+  await typeText(ALTITUDE_LABEL, '100');
+  await pressButton('Save');
+  await screen.findByRole('button', { name: 'Retry' });
+  await typeText(ALTITUDE_LABEL, '90');
+  await pressButton('Retry');
+  expect(listReviewBodies('put')).toMatchObject([{ defaultMaxAltitudeM: 100 }, { defaultMaxAltitudeM: 90 }]);
 });

@@ -83,6 +83,17 @@ describe('a pending spot', () => {
     expect(listReviewBodies('post')).toEqual([{ version: 3 }, { version: 3 }]);
   });
 
+  it('is rejected with the current reason by the Retry of the toast', async () => {
+    apiMock.onPost(`${spotPath}/reject`).reply(503, buildErrorBody('unavailable'));
+    await openPendingSpot();
+    await typeText('Reason (needed to reject)', 'First reason');
+    await pressButton('Reject');
+    await screen.findByRole('button', { name: 'Retry' });
+    await typeText('Reason (needed to reject)', 'Second reason');
+    await pressButton('Retry');
+    expect(listReviewBodies('post')).toMatchObject([{ reason: 'First reason' }, { reason: 'Second reason' }]);
+  });
+
   it('says offline that a decision needs a connection', async () => {
     await openPendingSpot();
     await setOnline(false);

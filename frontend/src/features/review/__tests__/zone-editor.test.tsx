@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { invalidateEventData } from '@/features/live/invalidation';
+import { navigationRef } from '@/navigation/stack';
 import type { Zone, ZoneChange, ZoneInput } from '@/services/api-schema.gen';
+import { useToastStore } from '@/services/toast';
 import { buildSquare, buildZone, offsetPoint, SWISS_POINT } from '@test/airspace-fixtures';
 import { apiMock, buildErrorBody } from '@test/api-mock';
 import { pickValue } from '@test/fake-date-picker';
@@ -159,4 +161,31 @@ it('asks before a drawn outline is discarded', async () => {
   await tapMap(0, 0);
   await pressButton('Close');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('the Retry after a server failure', () => {
+  beforeEach(async () => {
+    await openZoneEditor(buildZone());
+    apiMock.onPut(/^\/review\/zones\//).reply(503, buildErrorBody('unavailable'));
+    await pressButton('Next');
+    await typeText('Name', 'First name');
+    await pressButton('Save zone');
+    await screen.findByRole('button', { name: 'Retry' });
+  });
+
+  it('sends the current values', async () => {
+    await typeText('Name', 'Second name');
+    await pressButton('Retry');
+    expect(listReviewBodies('put')).toMatchObject([{ name: 'First name' }, { name: 'Second name' }]);
+  });
+
+  it('sends nothing after the changes are discarded', async () => {
+    // The toast can time out while the editor closes.
+    const retry = useToastStore.getState().toast?.action?.onPress;
+    await act(async () => navigationRef.goBack());
+    await pressButton('Discard');
+    await waitUntilClosed();
+    await act(async () => retry?.());
+    expect(listReviewBodies('put')).toHaveLength(1);
+  });
 });

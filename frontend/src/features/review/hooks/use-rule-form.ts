@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCountryName } from '@/features/legality/hooks/use-country-name';
 import { useZoneSources } from '@/features/rules/hooks/use-zone-sources';
-import { countryRulesQuery } from '@/features/rules/services/rule-queries';
-import { useDependencies } from '@/hooks/use-dependencies';
+import { fetchCountryRules } from '@/features/rules/services/rule-queries';
 import { ApiError } from '@/services/api-error';
 import type { CountryRule, CountryRuleInput } from '@/services/api-schema.gen';
 import { deferText } from '@/services/deferred-text';
 import { requestConfirmation } from '@/services/dialog';
-import { queryClient } from '@/services/query-client';
 
 import { getRuleValues, hasOfficialCoverage, listCountrySources, ruleFormSchema } from '../rule-values';
 import { saveCountryRule } from '../services/review.api';
@@ -21,7 +19,6 @@ export type RuleForm = ReturnType<typeof useRuleForm>['form'];
 
 export function useRuleForm(rule: CountryRule) {
   const { t } = useTranslation();
-  const { files } = useDependencies();
   const country = useCountryName()(rule.countryCode);
   const sources = listCountrySources(useZoneSources(), rule.countryCode);
   const form = useForm({ resolver: zodResolver(ruleFormSchema), defaultValues: getRuleValues(rule) });
@@ -29,7 +26,7 @@ export function useRuleForm(rule: CountryRule) {
 
   /** An import can withdraw a rule without changing its version. Saving the outdated `published` would publish it. */
   async function sendRule(input: CountryRuleInput) {
-    const latestRules = await queryClient.fetchQuery({ ...countryRulesQuery(files), staleTime: 0 });
+    const latestRules = await fetchCountryRules();
     const latestRule = latestRules.find(({ countryCode }) => countryCode === rule.countryCode);
     if (latestRule?.published !== rule.published) throw new ApiError('version_conflict');
     await saveCountryRule(rule.countryCode, input);
@@ -40,6 +37,7 @@ export function useRuleForm(rule: CountryRule) {
     eventTypes: ['country_rules'],
     getSuccessMessage: () => t('review.rule.saved', { country }),
     onSuccess: () => closeEditor(),
+    resubmit: ({ published }) => void saveRule(published),
   });
 
   function confirmPublication(published: boolean): Promise<boolean> {

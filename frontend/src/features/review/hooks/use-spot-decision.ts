@@ -28,6 +28,9 @@ export function useSpotDecision(spot: { spotId: string; name: string; version: n
     getSuccessMessage: ({ action }) => t(`review.decided.${action}`, { name }),
     onSuccess: () => closeEditor(closedScreenCount),
     onRefusal: ({ code }) => setIsVersionRefused(code === 'version_conflict' || code === 'not_found'),
+    resubmit({ action }) {
+      if (action === 'approve' || parsedReason.success) sendDecision(action);
+    },
   });
 
   function sendDecision(action: SpotDecision['action']) {

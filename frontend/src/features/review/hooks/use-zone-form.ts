@@ -41,6 +41,10 @@ export function useZoneForm(zone?: Zone) {
     getSuccessMessage: () => t('review.zone.saved'),
     onSuccess: () => closeEditor(),
     onRefusal: showGeometryRefusal,
+    resubmit() {
+      // The outline can be invalid during its own step.
+      if (step === 'details') void submitZone();
+    },
   });
   const deletion = useReviewMutation({
     send: (version: number) => deleteZone(zoneId, version),
