@@ -5,11 +5,14 @@ import { isValidPoint, listContainingZones } from './containment';
 import { getCountryCode, listNeighbourCountryCodes } from './country';
 import { getBoundsAround } from './geodesy';
 import { getCellAt, getCellKey, listCellsInBounds, type GridCell } from './grid';
+import { mergeZones } from './merge-zones';
 import { computeVerdict, isCoverageCurrent, isZoneActive, type Verdict, type VerdictInput } from './verdict';
 import { listZonesWithin, type NearbyZone } from './zone-distance';
 import { searchZones, type IndexedCell } from './zone-index';
 
 export const NEARBY_RADIUS_M = 2_000;
+/** How far a check without its own cell looks for saved zones that extend to the point. */
+export const FALLBACK_RADIUS_M = 20_000;
 /** A position with a larger accuracy radius is never allowed. */
 const MAX_ACCURACY_M = 10_000;
 /** Near a pole, a short distance spans every column of the grid. */
@@ -71,15 +74,14 @@ function listZonesAtPoint({ point, cells }: PointCheckInput, ownCell: IndexedCel
   return listContainingZones(searchZones(sourceCells, getBoundsAround(point, 0)), point);
 }
 
-/** Adds the zones of a spot at the point, with their coverage, unless `ownCell` was fetched after them. */
+/** Adds the zones of a spot at the point, unless `ownCell` is known to be fetched after them. */
 function collectZones(input: PointCheckInput): Pick<VerdictInput, 'zones' | 'coverage'> {
   const { spotZones } = input.point;
   const ownCell = input.cells.get(getCellKey(getCellAt(input.point)));
   const cellZones = listZonesAtPoint(input, ownCell);
-  const isCellLater = ownCell && ownCell.fetchedAtMs >= (spotZones?.coverage?.fetchedAtMs ?? -Infinity);
+  const isCellLater = ownCell && spotZones?.coverage && ownCell.fetchedAtMs >= spotZones.coverage.fetchedAtMs;
   if (!spotZones || isCellLater) return { zones: cellZones, coverage: ownCell ?? null };
-  const otherZones = cellZones.filter((zone) => !spotZones.zones.some(({ id }) => id === zone.id));
-  return { zones: [...spotZones.zones, ...otherZones], coverage: spotZones.coverage };
+  return { zones: mergeZones(spotZones.zones, cellZones), coverage: spotZones.coverage ?? ownCell ?? null };
 }
 
 /** Lists the zones within the search radius, active or not, apart from `containingZones`. */

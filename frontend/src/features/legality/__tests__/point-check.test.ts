@@ -122,6 +122,18 @@ describe('data of different ages', () => {
     expect(runCheck({ ...CELL_EDGE_POINT, spotZones }, []).verdict.status).toBe(expectedStatus);
   });
 
+  it('evaluates a stricter version of a zone that the spot holds', () => {
+    const spotZones = { zones: [{ ...zone, type: 'advisory' as const }], coverage: COVERAGE };
+    const cells = buildCells(CELL_EDGE_POINT, [{ ...zone, version: zone.version + 1 }]);
+    cells.delete(getCellKey(getCellAt(CELL_EDGE_POINT)));
+    expect(runCheck({ ...CELL_EDGE_POINT, spotZones }, [], { cells }).verdict.status).toBe('prohibited');
+  });
+
+  it('evaluates a zone that only a spot without coverage holds', () => {
+    const spotZones = { zones: [zone], coverage: null };
+    expect(runCheck({ ...CELL_EDGE_POINT, spotZones }, []).verdict.status).toBe('prohibited');
+  });
+
   it.each([
     ['with', COVERAGE, 'allowed'],
     ['without', null, 'unknown'],

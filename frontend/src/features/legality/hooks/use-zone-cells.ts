@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { useDependencies } from '@/hooks/use-dependencies';
 
 import { getCellKey, type GridCell } from '../grid';
-import { zoneCellQuery } from '../services/zone-cell-query';
+import { savedCellReadQuery, zoneCellQuery } from '../services/zone-cell-query';
 import type { IndexedCell } from '../zone-index';
 
 export interface ZoneCells {
@@ -16,7 +16,10 @@ export interface ZoneCells {
 }
 
 /** Loads `gridCells` from the files and the server. The result is stable while `gridCells` and their data are. */
-export function useZoneCells(gridCells: readonly GridCell[], options: { refetchInterval?: number } = {}): ZoneCells {
+export function useZoneCells(
+  gridCells: readonly GridCell[],
+  options: { refetchInterval?: number; enabled?: boolean } = {},
+): ZoneCells {
   const { files } = useDependencies();
   const combine = useCallback(
     (results: UseQueryResult<IndexedCell>[]) => {
@@ -32,4 +35,12 @@ export function useZoneCells(gridCells: readonly GridCell[], options: { refetchI
     [gridCells],
   );
   return useQueries({ queries: gridCells.map((cell) => ({ ...zoneCellQuery(files, cell), ...options })), combine });
+}
+
+/** Returns those of `gridCells` that are in memory or saved, and downloads none. Memoize `gridCells`. */
+export function useSavedZoneCells(gridCells: readonly GridCell[]): Pick<ZoneCells, 'cells'> & { isReading: boolean } {
+  const { files } = useDependencies();
+  const { cells } = useZoneCells(gridCells, { enabled: false });
+  const reads = useQueries({ queries: gridCells.map((cell) => savedCellReadQuery(files, cell)) });
+  return { cells, isReading: reads.some(({ isPending }) => isPending) };
 }

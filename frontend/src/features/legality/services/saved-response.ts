@@ -1,4 +1,4 @@
-import type { QueryFunctionContext } from '@tanstack/react-query';
+import type { QueryClient, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 import type { FileStore } from '@/adapters/files/file-store';
@@ -20,6 +20,18 @@ export async function readSavedJson<Data>(files: FileStore, path: string, schema
   }
 }
 
+/** Puts the result of `readSaved` into the cache as stale data, unless the query already has data. */
+export async function publishSavedData<Data>(
+  client: QueryClient,
+  queryKey: QueryKey,
+  readSaved: () => Promise<Data | null>,
+) {
+  const savedData = client.getQueryData(queryKey) === undefined ? await readSaved() : null;
+  if (savedData && client.getQueryData(queryKey) === undefined) {
+    client.setQueryData(queryKey, savedData, { updatedAt: 0 });
+  }
+}
+
 interface SavedResponse<Data> {
   readSaved: () => Promise<Data | null>;
   download: (context: QueryFunctionContext) => Promise<Data>;
@@ -32,11 +44,7 @@ interface SavedResponse<Data> {
  */
 export function createSavedQueryFunction<Data>({ readSaved, download, save }: SavedResponse<Data>) {
   return async (context: QueryFunctionContext): Promise<Data> => {
-    const { client, queryKey } = context;
-    const savedData = client.getQueryData(queryKey) === undefined ? await readSaved() : null;
-    if (savedData && client.getQueryData(queryKey) === undefined) {
-      client.setQueryData(queryKey, savedData, { updatedAt: 0 });
-    }
+    await publishSavedData(context.client, context.queryKey, readSaved);
     const data = await download(context);
     // Saving first guarantees that whatever the pilot has seen is also there offline.
     await save(data).catch((error: unknown) => logFileError('save response', error));

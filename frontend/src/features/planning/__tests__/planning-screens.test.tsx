@@ -9,8 +9,11 @@ import { buildSpot } from '@test/spot-fixtures';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBoundsAround } from '@/features/legality/geodesy';
+import { getCellAt } from '@/features/legality/grid';
+import { saveCell } from '@/features/legality/services/cell-storage';
 import { DAY_MS } from '@/features/legality/time-units';
 import { saveVisitedArea } from '@/features/spots/visited-spot-cache';
+import type { Spot } from '@/services/api-schema.gen';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
 
@@ -48,20 +51,41 @@ describe('check', () => {
   });
 });
 
-it('offers no saved spot that lies in a zone of a later fetched cell', async () => {
-  const spots = [
-    buildSpot({ name: 'Inside', ...offsetPoint(SWISS_POINT, 100) }),
-    buildSpot({ name: 'Outside', ...offsetPoint(SWISS_POINT, 3000) }),
-  ];
-  const files = createMemoryFileStore();
-  const coverage = { publishedCountryCodes: ['CH'], fetchedAtMs: Date.now() - DAY_MS };
-  await saveVisitedArea(files, { bounds: getBoundsAround(SWISS_POINT, 5000), spots, isComplete: true, ...coverage });
-  mockRules();
-  apiMock.onGet('/zones').reply(200, buildZoneList([buildZone()]));
-  apiMock.onGet('/spots').networkError();
-  await openCheck(files);
-  await screen.findByText('Outside');
-  expect(screen.queryByText('Inside')).toBeNull();
+describe('the nearest allowed spots', () => {
+  const buildSpotToTheEast = (name: string, eastM: number) => buildSpot({ name, ...offsetPoint(SWISS_POINT, eastM) });
+
+  async function openCheckWithSavedSpots(spots: Spot[], files = createMemoryFileStore()) {
+    const coverage = { publishedCountryCodes: ['CH'], fetchedAtMs: Date.now() - DAY_MS };
+    await saveVisitedArea(files, { bounds: getBoundsAround(SWISS_POINT, 9000), spots, isComplete: true, ...coverage });
+    mockRules();
+    apiMock.onGet('/spots').networkError();
+    await openCheck(files);
+  }
+
+  it('omit a saved spot that lies in a zone of a later fetched cell', async () => {
+    apiMock.onGet('/zones').reply(200, buildZoneList([buildZone()]));
+    await openCheckWithSavedSpots([buildSpotToTheEast('Inside', 100), buildSpotToTheEast('Outside', 3000)]);
+    await screen.findByText('Outside');
+    expect(screen.queryByText('Inside')).toBeNull();
+  });
+
+  it('include the fourth spot when a later fetched cell restricts the nearest three', async () => {
+    apiMock.onGet('/zones').reply(200, buildZoneList([buildZone()]));
+    const restrictedSpots = [100, 200, 300].map((eastM) => buildSpotToTheEast('Inside', eastM));
+    await openCheckWithSavedSpots([...restrictedSpots, buildSpotToTheEast('Outside', 3000)]);
+    expect(await screen.findByText('Outside')).toBeOnTheScreen();
+  });
+
+  it('omit a spot without its own cell that lies in a zone of an adjacent cell', async () => {
+    apiMock.onGet('/zones').networkError();
+    const files = createMemoryFileStore();
+    const zones = [buildZone({ geometry: buildSquare(offsetPoint(SWISS_POINT, 6000), 7000) })];
+    const cellData = { zones, publishedCountryCodes: ['CH'], fetchedAtMs: Date.now() };
+    await saveCell(files, getCellAt(offsetPoint(SWISS_POINT, 12_000)), cellData);
+    await openCheckWithSavedSpots([buildSpotToTheEast('Inside', 100), buildSpotToTheEast('Outside', -3000)], files);
+    await screen.findByText('Outside');
+    expect(screen.queryByText('Inside')).toBeNull();
+  });
 });
 
 describe('a spot that is prohibited until the planned time', () => {

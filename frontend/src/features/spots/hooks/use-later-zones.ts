@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { MapPoint, MapViewport } from '@/adapters/map/map-adapter';
 import { getCellAt } from '@/features/legality/grid';
 import { listViewportCells } from '@/features/legality/hooks/use-viewport-zones';
-import { useZoneCells } from '@/features/legality/hooks/use-zone-cells';
+import { useSavedZoneCells, useZoneCells } from '@/features/legality/hooks/use-zone-cells';
 import type { SpotWithCoverage } from '@/features/legality/spot-verdict';
 
 import { addLaterZones } from '../later-zones';
@@ -14,6 +14,13 @@ type LocatedSpot = MapPoint & SpotWithCoverage;
 export function useSpotWithLaterZones<Item extends LocatedSpot>(spot: Item): Item {
   const { lat, lng } = spot;
   const { cells } = useZoneCells(useMemo(() => [getCellAt({ lat, lng })], [lat, lng]));
+  return useMemo(() => addLaterZones(spot, cells), [spot, cells]);
+}
+
+/** Like `useSpotWithLaterZones`, but without a download, for the rows of a list. Memoize `spot`. */
+export function useSpotWithSavedZones<Item extends LocatedSpot>(spot: Item): Item {
+  const { lat, lng } = spot;
+  const { cells } = useSavedZoneCells(useMemo(() => [getCellAt({ lat, lng })], [lat, lng]));
   return useMemo(() => addLaterZones(spot, cells), [spot, cells]);
 }
 
