@@ -1,9 +1,8 @@
 import { getCurrentUser } from '@/features/auth/session-store';
 import { requireSignIn } from '@/features/auth/sign-in-gate';
-import { buildRecordsQuery, getEntries } from '@/features/offline/records';
+import { getEntries, prefetchRecords } from '@/features/offline/records';
 import { useRecordStore } from '@/features/offline/store';
 import { openUntilClosed } from '@/navigation/open-until-closed';
-import { queryClient } from '@/services/query-client';
 
 import { countTowardLimit, FREE_LIMITS, hasPlus, type LimitedCollection } from './plan';
 
@@ -17,7 +16,7 @@ async function hasCapacity(collection: LimitedCollection): Promise<boolean> {
   if (hasPlus(getCurrentUser())) return true;
   // The count is unknown right after sign-in. When the fetch fails, the server still enforces the limit.
   if (useRecordStore.getState().snapshots[collection].fetchedAtMs === null) {
-    await queryClient.prefetchQuery(buildRecordsQuery(collection));
+    await prefetchRecords(collection);
   }
   return countTowardLimit(getEntries(collection)) < FREE_LIMITS[collection];
 }

@@ -1,12 +1,11 @@
 import { getCurrentUser } from '@/features/auth/session-store';
 import { requireSignIn } from '@/features/auth/sign-in-gate';
 import { requireCapacity } from '@/features/billing/plan-gate';
-import { buildRecordsQuery, getEntries, removeRecord, saveRecord } from '@/features/offline/records';
+import { getEntries, prefetchRecords, removeRecord, saveRecord } from '@/features/offline/records';
 import type { Spot } from '@/services/api-schema.gen';
 import { playSelectionHaptic } from '@/services/haptics';
 import { i18n } from '@/services/i18n';
 import { logError } from '@/services/logger';
-import { queryClient } from '@/services/query-client';
 import { showErrorToast, showToast } from '@/services/toast';
 
 async function saveFavourite(spot: Spot): Promise<void> {
@@ -24,7 +23,7 @@ export function addFavourite(spot: Spot): void {
   const wasGuest = getCurrentUser() === null;
   requireSignIn(async () => {
     // The account can already hold this spot, which must not open the Paywall.
-    if (wasGuest) await queryClient.prefetchQuery(buildRecordsQuery('favourites'));
+    if (wasGuest) await prefetchRecords('favourites');
     if (getEntries('favourites').some((entry) => entry.id === spot.id)) return;
     requireCapacity('favourites', () => saveFavourite(spot));
   });

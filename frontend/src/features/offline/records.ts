@@ -1,7 +1,7 @@
 import { getCurrentUser, useSessionStore } from '@/features/auth/session-store';
 import { openUntilClosed } from '@/navigation/open-until-closed';
 import { ApiError } from '@/services/api-error';
-import { runInBackground } from '@/services/logger';
+import { logError, runInBackground } from '@/services/logger';
 
 import { applyPendingEdits, type RecordEntry } from './apply-pending-edits';
 import type { Collection, RecordInputs } from './collections';
@@ -39,16 +39,20 @@ async function storeKeptMedia({ media }: AccountRecords, collection: Collection)
   await Promise.all(files.map((file) => media.storeFile(file)));
 }
 
+async function fetchRecords(collection: Collection): Promise<null> {
+  const { account } = useRecordStore.getState();
+  if (!account) return null;
+  await account.synchronizer.fetchCollection(collection);
+  if (!account.signal.aborted) runInBackground('store media', storeKeptMedia(account, collection));
+  return null;
+}
+
+/** Fetches `collection` and only logs a failure. It bypasses the query, which a live update can cancel. */
+export async function prefetchRecords(collection: Collection): Promise<void> {
+  await fetchRecords(collection).catch((error: unknown) => logError('prefetch records', error));
+}
+
 /** Describes the query that fetches `collection` into the record store. The query itself holds no records. */
 export function buildRecordsQuery(collection: Collection) {
-  return {
-    queryKey: ['records', collection],
-    async queryFn() {
-      const { account } = useRecordStore.getState();
-      if (!account) return null;
-      await account.synchronizer.fetchCollection(collection);
-      if (!account.signal.aborted) runInBackground('store media', storeKeptMedia(account, collection));
-      return null;
-    },
-  };
+  return { queryKey: ['records', collection], queryFn: () => fetchRecords(collection) };
 }

@@ -1,11 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { getCellAt } from '@/features/legality/grid';
+import { saveCell } from '@/features/legality/services/cell-storage';
 import { navigationRef } from '@/navigation/stack';
 import type { Favourite, Spot } from '@/services/api-schema.gen';
 import { queryClient } from '@/services/query-client';
-import { buildCountryRule } from '@test/airspace-fixtures';
+import { buildCountryRule, buildSquare, buildZone } from '@test/airspace-fixtures';
 import { wrapAnimationFramesInAct } from '@test/animation-frames';
 import { apiMock } from '@test/api-mock';
+import { createMemoryFileStore } from '@test/memory-file-store';
 import { pressButton } from '@test/press-button';
 import { openScreen, renderApp, setOnline } from '@test/render-app';
 import { renderSignedInApp } from '@test/signed-in-app';
@@ -99,4 +102,23 @@ it('opens a favourite with the verdict of its row when the request for the spot 
   await pressButton(/Raven Ridge/);
   await waitForQueries();
   expect(await screen.findByText('Allowed up to 120 m')).toBeOnTheScreen();
+});
+
+it('downloads no zones for its rows', async () => {
+  await renderSignedInApp({ records: { favourites: [buildFavourite(SPOT)] } });
+  await waitForQueries();
+  apiMock.resetHistory();
+  await openScreen('Favourites');
+  await screen.findByText(SPOT.name);
+  await waitForQueries();
+  expect(apiMock.history.get.map(({ url }) => url)).not.toContain('/zones');
+});
+
+it('applies a zone of a later saved cell to a row', async () => {
+  const files = createMemoryFileStore();
+  const zones = [buildZone({ type: 'prohibited', geometry: buildSquare(SPOT, 500) })];
+  await saveCell(files, getCellAt(SPOT), { zones, publishedCountryCodes: ['CH'], fetchedAtMs: Date.now() + 600_000 });
+  await renderSignedInApp({ records: { favourites: [buildFavourite(SPOT)] }, dependencies: { files } });
+  await openScreen('Favourites');
+  expect(await screen.findByText('Prohibited')).toBeOnTheScreen();
 });

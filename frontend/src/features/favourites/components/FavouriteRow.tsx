@@ -1,5 +1,6 @@
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import TrashIcon from 'lucide-react-native/icons/trash-2';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
@@ -13,7 +14,7 @@ import type { RecordEntry } from '@/features/offline/apply-pending-edits';
 import { SyncBadge } from '@/features/offline/components/SyncBadge';
 import { getEntryCoverage } from '@/features/offline/entry-coverage';
 import { SpotRow } from '@/features/spots/components/SpotRow';
-import { useSpotWithLaterZones } from '@/features/spots/hooks/use-later-zones';
+import { useSpotWithSavedZones } from '@/features/spots/hooks/use-later-zones';
 import type { Spot } from '@/services/api-schema.gen';
 
 import { removeFavourite } from '../favourites';
@@ -27,7 +28,11 @@ interface FavouriteRowProps {
 
 function PublishedSpotRow({ entry, fetchedAtMs, spot }: FavouriteRowProps & { spot: Spot }) {
   const position = useDevicePosition();
-  const verdict = useSpotVerdict(useSpotWithLaterZones({ ...spot, coverage: getEntryCoverage(entry, fetchedAtMs) }));
+  const spotWithCoverage = useMemo(
+    () => ({ ...spot, coverage: getEntryCoverage(entry, fetchedAtMs) }),
+    [spot, entry, fetchedAtMs],
+  );
+  const verdict = useSpotVerdict(useSpotWithSavedZones(spotWithCoverage));
   return (
     <SpotRow
       spot={spot}
