@@ -4,11 +4,21 @@ import { useTranslation } from 'react-i18next';
 import type { Billing } from '@/features/billing/billing';
 import { submitReceipt } from '@/features/billing/services/subscription.api';
 import { useDependencies } from '@/hooks/use-dependencies';
+import { hasErrorCode } from '@/services/api-error';
 import { getLanguage } from '@/services/i18n';
 
 import { fetchUser, updateUser } from '../services/account.api';
 import { updateSessionUser } from '../session';
 import { useCurrentUser } from '../session-store';
+
+async function renewSubscription(receipt: string): Promise<void> {
+  try {
+    await updateSessionUser(await submitReceipt(receipt));
+  } catch (error) {
+    // The entitlement belongs to the phone, so another user can have paid for it.
+    if (!hasErrorCode(error, 'receipt_refused')) throw error;
+  }
+}
 
 /** `signal` aborts when the session ends. Each write checks it, so it is never sent for the next user. */
 async function syncProfile(billing: Billing, signal: AbortSignal): Promise<null> {
@@ -18,7 +28,7 @@ async function syncProfile(billing: Billing, signal: AbortSignal): Promise<null>
   // The store renews a subscription without telling the server.
   const hasLapsed = !user.plus && user.plusUntil !== null;
   const receipt = hasLapsed ? await billing.entitlement() : null;
-  if (receipt && !signal.aborted) await updateSessionUser(await submitReceipt(receipt));
+  if (receipt && !signal.aborted) await renewSubscription(receipt);
 
   // The server writes mail in this language.
   const language = getLanguage();

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildDrone, buildDroneInput, buildUser } from '@test/account-builders';
-import { apiMock } from '@test/api-mock';
+import { apiMock, buildErrorBody } from '@test/api-mock';
 import { pressButton } from '@test/press-button';
 import { openScreen } from '@test/render-app';
 import { renderSignedInApp } from '@test/signed-in-app';
+import { buildSpot } from '@test/spot-fixtures';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { removeAccountFromPhone, startSession } from '@/features/auth/session';
+import { invalidateAllLiveData } from '@/features/live/invalidation';
 import { saveRecord } from '@/features/offline/records';
+import { navigationRef } from '@/navigation/stack';
+import { queryClient } from '@/services/query-client';
 
 import type { Billing } from '../billing';
 import { requireCapacity } from '../plan-gate';
@@ -102,4 +106,39 @@ it('never sends the receipt of a slow payment for the next user', async () => {
   await act(() => startSession(dependencies, { token: 'second-token', user: buildUser() }));
   await act(async () => finishPayment('receipt'));
   expect(apiMock.history.post.map(({ url }) => url)).not.toContain('/subscription');
+});
+
+describe('with the receipt of another user on the phone', () => {
+  const billing = createBilling({ entitlement: async () => 'foreign receipt' });
+
+  beforeEach(() => {
+    apiMock.onPost('/subscription', { receipt: 'foreign receipt' }).reply(403, buildErrorBody('receipt_refused'));
+  });
+
+  it('starts a purchase', async () => {
+    const { user } = await openPaywall(billing);
+    apiMock.onPost('/subscription', { receipt: 'receipt' }).reply(200, { ...user, plus: true });
+    await pressGetPlus();
+    expect(await screen.findByText('Welcome to Plus.')).toBeOnTheScreen();
+  });
+
+  it('still sends the language of a user whose Plus has ended', async () => {
+    const user = { language: 'fr', plusUntil: '2020-01-01T00:00:00Z' } as const;
+    await renderSignedInApp({ user, dependencies: { billing } });
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(apiMock.history.patch.map(({ url }) => url)).toContain('/me');
+  });
+});
+
+it('opens at the free limit when a live update arrives during the count', async () => {
+  const { dependencies } = await renderSignedInApp();
+  const items = Array.from({ length: 5 }, () => buildSpot()).map((spot) => ({ spotId: spot.id, spot }));
+  let sendResponse: () => void;
+  const response = new Promise<[number, object]>((resolve) => (sendResponse = () => resolve([200, { items }])));
+  apiMock.onGet('/favourites').reply(() => response);
+  await act(() => startSession(dependencies, { token: 'second-token', user: buildUser() }));
+  await act(async () => requireCapacity('favourites', jest.fn()));
+  await act(async () => invalidateAllLiveData());
+  await act(async () => sendResponse());
+  await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Paywall'));
 });

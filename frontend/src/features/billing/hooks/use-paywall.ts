@@ -25,21 +25,40 @@ export function usePaywall(onPlusGranted: () => void) {
 
   const offerQuery = useQuery({ queryKey: ['offer'], queryFn: () => billing.getOffer() });
 
+  async function confirmReceipt(receipt: string, userId: string | undefined): Promise<void> {
+    setUnconfirmedReceipt(receipt);
+    // A slow payment can end after another user has signed in.
+    if (getCurrentUser()?.id !== userId) throw new ApiError('unauthenticated');
+    await storeWrittenUser(await submitReceipt(receipt));
+    setUnconfirmedReceipt(null);
+  }
+
+  /** Confirms a payment from before the screen was opened. Returns false when there is none for `userId`. */
+  async function confirmEntitlement(userId: string | undefined): Promise<boolean> {
+    const receipt = await billing.entitlement();
+    if (receipt === null) return false;
+    try {
+      await confirmReceipt(receipt, userId);
+      return true;
+    } catch (error) {
+      // The entitlement belongs to the phone, so another user can have paid for it.
+      if (!hasErrorCode(error, 'receipt_refused')) throw error;
+      setUnconfirmedReceipt(null);
+      return false;
+    }
+  }
+
   async function obtainPlus(action: StoreAction): Promise<boolean> {
     const user = getCurrentUser();
     // A guest can sign in to an account that has Plus already.
     if (hasPlus(user)) return true;
-    // The store still knows a payment that was not confirmed before the screen or the app was closed.
-    const receipt = unconfirmedReceipt ?? (await billing.entitlement()) ?? (await billing[action]());
+    if (unconfirmedReceipt === null && (await confirmEntitlement(user?.id))) return true;
+    const receipt = unconfirmedReceipt ?? (await billing[action]());
     if (receipt === null) {
       if (action === 'restore') showToast({ message: t('billing.nothingToRestore') });
       return false;
     }
-    setUnconfirmedReceipt(receipt);
-    // A slow payment can end after another user has signed in.
-    if (getCurrentUser()?.id !== user?.id) throw new ApiError('unauthenticated');
-    await storeWrittenUser(await submitReceipt(receipt));
-    setUnconfirmedReceipt(null);
+    await confirmReceipt(receipt, user?.id);
     return true;
   }
 
