@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { JPEG_TYPE, type MediaFile } from '@/features/media/media-file';
 import { pickMediaFiles } from '@/features/media/pick-media';
 import { navigationRef } from '@/navigation/stack';
 import { queryClient } from '@/services/query-client';
@@ -12,6 +13,7 @@ import { buildSpot } from '@test/spot-fixtures';
 import { fillDetails, openNewSpotForm, pickPhotos } from '@test/spot-form';
 
 import { getDraftPath } from '../services/draft-storage';
+import { FORM_STEPS } from '../spot-draft';
 
 jest.mock('@/features/media/pick-media');
 
@@ -25,6 +27,10 @@ async function closeFilledForm(choice: string) {
   await pressButton(choice);
   await waitUntilClosed();
   return app;
+}
+
+async function pressBackThroughAllSteps() {
+  for (let index = 0; index < FORM_STEPS.length; index++) await act(async () => navigationRef.goBack());
 }
 
 async function keepEditDraft() {
@@ -95,7 +101,10 @@ it('the draft of an edit is deleted with its spot', async () => {
   expect(await dependencies.files.readText(getDraftPath(user.id, spot.id))).toBeNull();
 });
 
-it('the form stays open while photos are being encoded', async () => {
+it.each([
+  ['Close', () => pressButton('Close')],
+  ['Android back', pressBackThroughAllSteps],
+])('the form stays open on %s while photos are being encoded', async (_name, closeForm) => {
   await openNewSpotForm();
   await fillDetails();
   jest.mocked(pickMediaFiles).mockImplementationOnce((_dependencies, { onProcessingStart }) => {
@@ -103,9 +112,22 @@ it('the form stays open while photos are being encoded', async () => {
     return new Promise(jest.fn());
   });
   await pressButton('Choose from library');
-  await pressButton('Close');
+  await closeForm();
   expect(screen.getByText('One moment, your photos are being added.')).toBeOnTheScreen();
   expect(screen.queryByText('Keep this as a draft?')).toBeNull();
+});
+
+it('a kept draft has the photo that arrived while the close dialog was open', async () => {
+  const { user, dependencies } = await openNewSpotForm();
+  await fillDetails();
+  let deliverPhotos: (files: MediaFile[]) => void;
+  jest.mocked(pickMediaFiles).mockReturnValueOnce(new Promise((resolve) => (deliverPhotos = resolve)));
+  await pressButton('Choose from library');
+  await pressButton('Close');
+  await act(async () => deliverPhotos([{ id: 'late-photo', purpose: 'spot_photo', contentType: JPEG_TYPE }]));
+  await pressButton('Keep draft');
+  await waitUntilClosed();
+  expect(await dependencies.files.readText(getDraftPath(user.id))).toContain('late-photo');
 });
 
 it('a draft stays on disk after the session expires', async () => {

@@ -6,9 +6,7 @@ import { Text } from '@/components/Text';
 import { useRecord } from '@/features/offline/hooks/use-records';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTheme } from '@/hooks/use-theme';
-import { showToast } from '@/services/toast';
 
-import { usePhotoField } from '../hooks/use-photo-field';
 import type { SpotDraftHandle } from '../hooks/use-spot-draft';
 import { useSpotForm } from '../hooks/use-spot-form';
 import type { SpotDraft } from '../spot-draft';
@@ -38,13 +36,8 @@ function SubmitNote({ hasChanges, isPublished }: { hasChanges: boolean; isPublis
 
 export function SpotFormSteps({ title, initialDraft, draftHandle, startPoint }: SpotFormStepsProps) {
   const { t } = useTranslation();
-  const { form, values, step, setStep, hasChanges, ...actions } = useSpotForm(initialDraft, draftHandle);
-  const photos = usePhotoField(form);
-  // Photos reach the draft only after they are encoded, so closing sooner would lose them.
-  const onDismiss = photos.isProcessing
-    ? () => showToast({ message: t('submissions.photos.wait') })
-    : actions.closeForm;
-  const frameProps = { title, dismissal: 'close', onDismiss } as const;
+  const { form, values, photos, step, setStep, hasChanges, ...actions } = useSpotForm(initialDraft, draftHandle);
+  const frameProps = { title, dismissal: 'close', onDismiss: actions.closeForm } as const;
   const spotId = initialDraft.recordId;
   // A reviewer can decide while the form is open.
   const storedSpot = useRecord('spots', spotId)?.record;

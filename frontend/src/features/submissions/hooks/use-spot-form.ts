@@ -14,6 +14,7 @@ import { showErrorToast, showToast } from '@/services/toast';
 
 import { FORM_STEPS, type SpotDraft } from '../spot-draft';
 import { areSpotValuesEqual, submissionSchema, type SpotValues, type Submission } from '../spot-values';
+import { usePhotoField } from './use-photo-field';
 import type { SpotDraftHandle } from './use-spot-draft';
 
 export type SpotForm = UseFormReturn<SpotValues, unknown, Submission>;
@@ -42,6 +43,7 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
     mode: 'onTouched',
   });
   const values = useWatch({ control: form.control }) as SpotValues;
+  const photos = usePhotoField(form);
   const [step, setStep] = useState(initialDraft.step);
   const isClosing = useRef(false);
   const hasChanges = !areSpotValuesEqual(values, baseValues);
@@ -59,7 +61,8 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
   /** The write after each change only logs its failure. This one shows it, and returns false. */
   async function keepDraft(): Promise<boolean> {
     try {
-      await saveDraft(draft);
+      // A photo can arrive while the dialog is open, so `draft` can be outdated.
+      await saveDraft({ recordId, baseValues, step, values: form.getValues() });
       return true;
     } catch (error) {
       logError('keep spot draft', error);
@@ -69,6 +72,8 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
   }
 
   async function closeForm() {
+    // Photos reach the draft only after they are encoded, so closing sooner would lose them.
+    if (photos.isProcessing) return showToast({ message: i18n.t('submissions.photos.wait') });
     const choice = hasChanges ? await requestDraftChoice() : 'keep';
     if (!choice) return;
     if (choice === 'keep' && draft && !(await keepDraft())) return;
@@ -78,7 +83,7 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
   }
 
   // Android back and the iOS swipe return to the previous step. Other removals pass, because the draft is on disk.
-  usePreventRemove(hasChanges || previousStep !== undefined, ({ data: { action } }) => {
+  usePreventRemove(hasChanges || photos.isProcessing || previousStep !== undefined, ({ data: { action } }) => {
     if (isClosing.current || !BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
     else if (previousStep) setStep(previousStep);
     else runInBackground('close spot form', closeForm());
@@ -110,5 +115,5 @@ export function useSpotForm(initialDraft: SpotDraft, { saveDraft, discardDraft }
   }
 
   const submitForm = () => form.handleSubmit(queueSubmission)();
-  return { form, values, step, setStep, hasChanges, closeForm, confirmLocation, confirmDetails, submitForm };
+  return { form, values, photos, step, setStep, hasChanges, closeForm, confirmLocation, confirmDetails, submitForm };
 }
