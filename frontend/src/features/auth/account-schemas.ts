@@ -36,7 +36,9 @@ const code = z
     error: deferText('auth.errors.invalidCode', { length: RESET_CODE_LENGTH }),
   });
 
-const deletionWord = z.string().refine((text) => text.trim().toUpperCase() === i18n.t('profile.deletion.word'));
+const deletionWord = z.string().refine((text) => text.trim().toUpperCase() === i18n.t('profile.deletion.word'), {
+  error: deferText('profile.deletion.wordInvalid'),
+});
 
 export const signInSchema = z.object({ email, password });
 export const signUpSchema = z.object({ displayName, email, password: newPassword });
