@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { ApiError } from '@/services/api-error';
 import { requestConfirmation } from '@/services/dialog';
 import { showErrorToast } from '@/services/toast';
+import { mockSpotApi } from '@test/discovery';
 import { renderApp } from '@test/render-app';
 
 it.each(['Map', 'Spots', 'Fleet', 'Licences', 'Profile'])('shows the %s tab', async (title) => {
@@ -13,6 +14,8 @@ it.each(['Map', 'Spots', 'Fleet', 'Licences', 'Profile'])('shows the %s tab', as
 
 it('retries from the error toast', async () => {
   const retry = jest.fn();
+  // The map shows its own Retry when its requests fail.
+  mockSpotApi([]);
   await renderApp();
   act(() => showErrorToast(new ApiError('internal_error', 500), retry));
 
