@@ -8,7 +8,7 @@ import { useZoneCells } from '@/features/legality/hooks/use-zone-cells';
 import { FALLBACK_RADIUS_M, listCellsForCheck } from '@/features/legality/point-check';
 import { sortByDistance } from '@/features/map/geometry';
 import { useSpotsInBounds } from '@/features/spots/hooks/use-spots-in-bounds';
-import { addLaterOrFallbackZones } from '@/features/spots/later-zones';
+import { addLaterZones } from '@/features/spots/later-zones';
 
 const SEARCH_RADIUS_M = 100_000;
 const MAX_SPOT_COUNT = 3;
@@ -40,7 +40,7 @@ export function useNearestAllowedSpots({ lat, lng }: MapPoint, atMs: number) {
   );
   const updatedSpots = useMemo(() => {
     const allCells = new Map([...fallback.cells, ...cells]);
-    return candidates.map((spot) => addLaterOrFallbackZones(spot, allCells));
+    return candidates.map((spot) => addLaterZones(spot, allCells));
   }, [candidates, cells, fallback.cells]);
   const allowedSpots = useSpotVerdicts(updatedSpots, atMs).filter(({ verdict }) => verdict.status === 'allowed');
 

@@ -19,6 +19,13 @@ it('adds a zone of a later cell', () => {
   expect(addLaterZones(SPOT, buildCells()).zones).toEqual([ZONE]);
 });
 
+it('adds a zone of an adjacent cell when the cell under the spot is missing', () => {
+  const adjacentKey = getCellKey(getCellAt(offsetPoint(SWISS_POINT, 20_000)));
+  const cell = indexCell({ zones: [ZONE], publishedCountryCodes: ['CH'], fetchedAtMs: 3 });
+
+  expect(addLaterZones(SPOT, new Map([[adjacentKey, cell]])).zones).toEqual([ZONE]);
+});
+
 it('adds the later version of a zone that the spot has', () => {
   const laterZone = { ...ZONE, type: 'prohibited' as const, version: 2 };
 

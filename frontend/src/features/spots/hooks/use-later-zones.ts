@@ -4,24 +4,25 @@ import type { MapPoint, MapViewport } from '@/adapters/map/map-adapter';
 import { getCellAt } from '@/features/legality/grid';
 import { listViewportCells } from '@/features/legality/hooks/use-viewport-zones';
 import { useSavedZoneCells, useZoneCells } from '@/features/legality/hooks/use-zone-cells';
+import { FALLBACK_RADIUS_M, listCellsForCheck } from '@/features/legality/point-check';
 import type { SpotWithCoverage } from '@/features/legality/spot-verdict';
 
 import { addLaterZones } from '../later-zones';
 
 type LocatedSpot = MapPoint & SpotWithCoverage;
 
-/** Loads the zone cell under `spot`, which also saves it for an offline check, and applies `addLaterZones`. */
-export function useSpotWithLaterZones<Item extends LocatedSpot>(spot: Item): Item {
+/** Applies `addLaterZones` with the cells around `spot` that are in memory or saved. Memoize `spot`. */
+export function useSpotWithSavedZones<Item extends LocatedSpot>(spot: Item): Item {
   const { lat, lng } = spot;
-  const { cells } = useZoneCells(useMemo(() => [getCellAt({ lat, lng })], [lat, lng]));
+  const { cells } = useSavedZoneCells(useMemo(() => listCellsForCheck({ lat, lng }, FALLBACK_RADIUS_M), [lat, lng]));
   return useMemo(() => addLaterZones(spot, cells), [spot, cells]);
 }
 
-/** Like `useSpotWithLaterZones`, but without a download, for the rows of a list. Memoize `spot`. */
-export function useSpotWithSavedZones<Item extends LocatedSpot>(spot: Item): Item {
+/** Like `useSpotWithSavedZones`, but also downloads the cell under `spot`, which saves it for an offline check. */
+export function useSpotWithLaterZones<Item extends LocatedSpot>(spot: Item): Item {
   const { lat, lng } = spot;
-  const { cells } = useSavedZoneCells(useMemo(() => [getCellAt({ lat, lng })], [lat, lng]));
-  return useMemo(() => addLaterZones(spot, cells), [spot, cells]);
+  useZoneCells(useMemo(() => [getCellAt({ lat, lng })], [lat, lng]));
+  return useSpotWithSavedZones(spot);
 }
 
 /** Applies `addLaterZones` with the cells that the map draws for `viewport`. */
