@@ -140,7 +140,7 @@ test.describe('unknown', () => {
   test('rules fail to load', async ({ page }) => {
     await failRequests(page, '/country-rules');
     await openLinkedCheck(page, ALLOWED_POINT);
-    await captureUnknown(page, 'No rules for this country', 'rule-error');
+    await captureUnknown(page, 'We lack this country’s rules', 'rule-error');
   });
 
   test('no country', async ({ page }) => {
@@ -150,13 +150,13 @@ test.describe('unknown', () => {
 
   test('no rule', async ({ page }) => {
     await openLinkedCheck(page, { lat: 46.5, lng: 103.5 });
-    await captureUnknown(page, 'No rules for this country', 'no-rule');
+    await captureUnknown(page, 'We lack this country’s rules', 'no-rule');
   });
 
   test('unpublished rule', async ({ page }) => {
     await rewriteRules(page, { published: false });
     await openLinkedCheck(page, ALLOWED_POINT);
-    await captureUnknown(page, 'No official zones for this country', 'unpublished');
+    await captureUnknown(page, 'We lack this country’s official zones', 'unpublished');
   });
 
   test('expired official zones', async ({ page }) => {

@@ -17,3 +17,7 @@ it.each([
 ])('has the English keys and placeholders in %s', (_name, translations) => {
   expect(listSignatures(translations).sort()).toEqual(listSignatures(en).sort());
 });
+
+it('has no breaking space before French punctuation', () => {
+  expect(JSON.stringify(fr).match(/\S+ [;:?!»]/g)).toBeNull();
+});
