@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Hoverspot API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     Text lengths count Unicode code points. Clients read the server clock from the `Date` response header.
 
